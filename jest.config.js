@@ -1,0 +1,10 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|@exodus/bytes|@reduxjs/toolkit|react-redux|react-error-boundary|immer|uuid))',
+  ],
+  testTimeout: 60000,
+};

@@ -1,0 +1,32 @@
+package app
+
+import (
+	"context"
+
+	"gigbag/server/internal/account"
+	"gigbag/server/internal/api"
+	"gigbag/server/internal/band"
+	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/timeline"
+)
+
+// handlers implements api.StrictServerInterface by embedding each feature's handler.
+type handlers struct {
+	*account.AccountHandler
+	*band.BandHandler
+	*changefeed.ChangesHandler
+	*timeline.TimelineHandler
+}
+
+func (a *App) newHandlers(_ context.Context) (*handlers, error) {
+	return &handlers{
+		AccountHandler:  account.NewHandler(a.feed, a.hub, a.sessions),
+		BandHandler:     band.NewHandler(a.feed),
+		ChangesHandler:  changefeed.NewHandler(a.feed),
+		TimelineHandler: timeline.NewHandler(a.feed),
+	}, nil
+}
+
+func (*handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	return api.GetHealth204Response{}, nil
+}

@@ -1,0 +1,39 @@
+-- name: IncrementBandVersion :one
+UPDATE bands SET version = version + 1 WHERE id = $1 RETURNING version, clock_timestamp()::timestamptz AS locked_at;
+
+-- name: ListActiveMemberRoles :many
+SELECT user_id, role FROM memberships WHERE band_id = $1 AND status = 'active';
+
+-- name: GetActiveMemberRole :one
+SELECT role FROM memberships WHERE band_id = $1 AND user_id = $2 AND status = 'active';
+
+-- name: LockUser :one
+SELECT (deleted_at IS NOT NULL)::boolean AS is_deleted FROM users WHERE id = $1 FOR NO KEY UPDATE;
+
+-- name: UpsertBandChanges :exec
+INSERT INTO band_changes (band_id, resource_type, resource_id, version, deleted, created_by, visible_to)
+SELECT @band_id, @resource_type, unnest(@resource_ids::uuid[]), @version, @deleted, sqlc.narg(created_by),
+    sqlc.narg(visible_to)::uuid[]
+ON CONFLICT (band_id, resource_type, resource_id) DO UPDATE SET version = excluded.version, deleted = excluded.deleted;
+
+-- name: ListBandChangesByID :many
+SELECT * FROM band_changes
+WHERE band_id = @band_id AND resource_type = @resource_type AND resource_id = ANY (@resource_ids::uuid[]);
+
+-- name: GetSyncPosition :one
+SELECT bands.version, sync_epoch.id AS epoch FROM bands, sync_epoch WHERE bands.id = $1;
+
+-- name: ListBandChanges :many
+-- WITH TIES extends the page to the end of its last version.
+SELECT resource_type, resource_id, version, deleted FROM band_changes
+WHERE band_id = @band_id AND version > @after_version AND (visible_to IS NULL OR @user_id::uuid = ANY (visible_to))
+ORDER BY version
+FETCH FIRST (@page_size::integer) ROWS WITH TIES;
+
+-- name: UpsertTimelineItem :exec
+INSERT INTO timeline_items (id, band_id, kind, ref_id, actor_id, item_count, version)
+VALUES ($1, $2, $3, $4, $5, $6, $7)
+ON CONFLICT (id) DO UPDATE SET item_count = timeline_items.item_count + excluded.item_count, version = excluded.version;
+
+-- name: DeleteBand :exec
+DELETE FROM bands WHERE id = $1;

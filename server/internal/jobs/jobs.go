@@ -1,0 +1,44 @@
+// Package jobs runs background jobs on River. A job is retried after an error and must be safe to run twice.
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+)
+
+const maxConcurrentJobs = 8
+
+// Queue is the River client with its workers. Enqueue with InsertTx in the transaction that causes the job.
+type Queue struct {
+	*river.Client[pgx.Tx]
+	workers *river.Workers
+}
+
+// NewQueue returns a stopped queue.
+func NewQueue(pool *pgxpool.Pool) (*Queue, error) {
+	workers := river.NewWorkers()
+	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
+		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Workers:         workers,
+		Logger:          slog.Default(),
+		SoftStopTimeout: 20 * time.Second,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create job queue: %w", err)
+	}
+	return &Queue{Client: client, workers: workers}, nil
+}
+
+// RegisterWorker makes work process the jobs of type Args. Call it before the queue starts.
+func RegisterWorker[Args river.JobArgs](queue *Queue, work func(context.Context, Args) error) {
+	river.AddWorker(queue.workers, river.WorkFunc(func(ctx context.Context, job *river.Job[Args]) error {
+		return work(ctx, job.Args)
+	}))
+}
