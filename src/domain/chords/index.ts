@@ -1,0 +1,4 @@
+export * from './chart';
+export * from './chartWords';
+export * from './chord';
+export * from './keys';

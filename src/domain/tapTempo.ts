@@ -1,0 +1,24 @@
+import clamp from 'lodash/clamp';
+
+const MIN_TEMPO = 20;
+const MAX_TEMPO = 300;
+const MINUTE_MS = 60_000;
+const MAX_TAP_COUNT = 8;
+
+/** Returns the recent tap times with tapTimeMs added. A pause longer than the slowest beat restarts them. */
+export function addTap(tapTimesMs: number[], tapTimeMs: number): number[] {
+  const pauseMs = tapTimeMs - (tapTimesMs.at(-1) ?? tapTimeMs);
+  return pauseMs > MINUTE_MS / MIN_TEMPO
+    ? [tapTimeMs]
+    : [...tapTimesMs, tapTimeMs].slice(-MAX_TAP_COUNT);
+}
+
+/** Returns the mean tempo of tapTimesMs in BPM, or null for fewer than two taps. */
+export function calculateTempo(tapTimesMs: number[]): number | null {
+  const beatCount = tapTimesMs.length - 1;
+  if (beatCount < 1) {
+    return null;
+  }
+  const beatMs = (tapTimesMs[beatCount] - tapTimesMs[0]) / beatCount;
+  return clamp(Math.round(MINUTE_MS / beatMs), MIN_TEMPO, MAX_TEMPO);
+}
