@@ -7,6 +7,7 @@ import (
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/band"
 	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/song"
 	"gigbag/server/internal/timeline"
 )
 
@@ -15,6 +16,7 @@ type handlers struct {
 	*account.AccountHandler
 	*band.BandHandler
 	*changefeed.ChangesHandler
+	*song.SongHandler
 	*timeline.TimelineHandler
 }
 
@@ -23,6 +25,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 		AccountHandler:  account.NewHandler(a.feed, a.hub, a.sessions),
 		BandHandler:     band.NewHandler(a.feed),
 		ChangesHandler:  changefeed.NewHandler(a.feed),
+		SongHandler:     song.NewHandler(a.feed),
 		TimelineHandler: timeline.NewHandler(a.feed),
 	}, nil
 }
