@@ -3,6 +3,7 @@ module gigbag/server
 go 1.26.8
 
 require (
+	github.com/arran4/golang-ical v0.3.8
 	github.com/caarlos0/env/v11 v11.4.2
 	github.com/getkin/kin-openapi v0.154.0
 	github.com/gin-contrib/cors v1.7.7

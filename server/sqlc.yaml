@@ -26,3 +26,7 @@ sql:
             }
           - {db_type: date, go_type: time.Time}
           - {db_type: date, nullable: true, go_type: {import: time, type: Time, pointer: true}}
+          - column: events.schedule
+            go_type: {import: gigbag/server/internal/api, type: EventScheduleItem, slice: true}
+          - column: events.fee
+            go_type: {import: gigbag/server/internal/api, type: EventFee, pointer: true}

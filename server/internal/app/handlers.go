@@ -6,6 +6,7 @@ import (
 	"gigbag/server/internal/account"
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/band"
+	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/song"
 	"gigbag/server/internal/timeline"
@@ -15,6 +16,7 @@ import (
 type handlers struct {
 	*account.AccountHandler
 	*band.BandHandler
+	*calendar.CalendarHandler
 	*changefeed.ChangesHandler
 	*song.SongHandler
 	*timeline.TimelineHandler
@@ -24,6 +26,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 	return &handlers{
 		AccountHandler:  account.NewHandler(a.feed, a.hub, a.sessions),
 		BandHandler:     band.NewHandler(a.feed),
+		CalendarHandler: calendar.NewHandler(a.feed),
 		ChangesHandler:  changefeed.NewHandler(a.feed),
 		SongHandler:     song.NewHandler(a.feed),
 		TimelineHandler: timeline.NewHandler(a.feed),
