@@ -5,12 +5,14 @@ package main
 import (
 	"log/slog"
 	"maps"
+	"net"
 	"os"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 
+	"gigbag/server/internal/account"
 	"gigbag/server/internal/app"
 	"gigbag/server/internal/config"
 )
@@ -23,8 +25,12 @@ func main() {
 }
 
 func runServer() error {
+	_, httpPort, _ := net.SplitHostPort(os.Getenv("HTTP_ADDR"))
 	environment := map[string]string{
 		"JWT_SECRET": "development-only-secret-0123456789abcdef",
+		"PUBLIC_URL": "http://" + net.JoinHostPort("localhost", httpPort),
+		"SMTP_URL":   "smtp://localhost:1025",
+		"MAIL_FROM":  "Gigbag <gigbag@example.com>",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	settings, err := config.Load(environment)
@@ -34,5 +40,9 @@ func runServer() error {
 	corsConfig := cors.DefaultConfig()
 	corsConfig.AllowAllOrigins = true
 	corsConfig.AddAllowHeaders("Authorization")
-	return app.Run(settings, app.Options{Middleware: []gin.HandlerFunc{cors.New(corsConfig)}})
+	options := app.Options{Middleware: []gin.HandlerFunc{cors.New(corsConfig)}}
+	if previewURL := environment["PREVIEW_URL"]; previewURL != "" {
+		options.ExtraLinkTargets = []account.LinkTarget{{Label: "Open the browser preview", URL: previewURL + "/sign-in"}}
+	}
+	return app.Run(settings, options)
 }

@@ -10,32 +10,28 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"golang.org/x/crypto/bcrypt"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/convert"
 	"gigbag/server/internal/db"
-	"gigbag/server/internal/realtime"
 	"gigbag/server/internal/session"
 )
-
-const maxPasswordBytes = 72
 
 var (
 	errEmailTaken         = apierror.New(http.StatusConflict, "email_taken", "email already has an account")
 	errInvalidCredentials = apierror.New(http.StatusUnauthorized, "invalid_credentials", "email or password is wrong")
 )
 
-type service struct {
-	feed     *changefeed.Feed
-	hub      *realtime.Hub
-	sessions *session.Manager
-}
+type service struct{ Dependencies }
 
 func (s *service) signUp(ctx context.Context, request api.SignUpRequest) (result api.AuthResult, err error) {
 	email, err := normalizeEmail(request.Email)
+	if err != nil {
+		return result, err
+	}
+	displayName, err := normalizeDisplayName(request.DisplayName)
 	if err != nil {
 		return result, err
 	}
@@ -43,56 +39,116 @@ func (s *service) signUp(ctx context.Context, request api.SignUpRequest) (result
 	if err != nil {
 		return result, err
 	}
-	err = s.feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		user, err := tx.Queries.CreateUser(ctx, db.CreateUserParams{
-			Email: &email, PasswordHash: &passwordHash, DisplayName: strings.TrimSpace(request.DisplayName),
-		})
+	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
+		user, err := tx.Queries.CreateUser(ctx, db.CreateUserParams{Email: &email, PasswordHash: &passwordHash, DisplayName: displayName})
 		if errors.Is(err, pgx.ErrNoRows) {
 			return errEmailTaken
 		}
 		if err != nil {
 			return fmt.Errorf("create user: %w", err)
 		}
-		result, err = s.startSession(ctx, tx.Queries, user)
+		if err := s.enqueueLink(ctx, tx, email, purposeConfirmation); err != nil {
+			return err
+		}
+		result, err = s.startSession(ctx, tx, user)
 		return err
 	})
 	return result, err
 }
 
-func (s *service) logIn(ctx context.Context, request api.LogInRequest) (api.AuthResult, error) {
+func (s *service) logIn(ctx context.Context, request api.LogInRequest) (result api.AuthResult, err error) {
 	email, err := normalizeEmail(request.Email)
 	if err != nil {
-		return api.AuthResult{}, err
+		return result, err
 	}
-	user, err := s.feed.Queries.GetUserByEmail(ctx, &email)
+	user, err := s.Feed.Queries.GetUserByEmail(ctx, &email)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return api.AuthResult{}, fmt.Errorf("load user by email: %w", err)
+		return result, fmt.Errorf("load user by email: %w", err)
 	}
 	if !isPasswordCorrect(user.PasswordHash, request.Password) {
-		return api.AuthResult{}, errInvalidCredentials
+		return result, errInvalidCredentials
 	}
-	return s.startSession(ctx, s.feed.Queries, user)
+	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
+		lockedUser, err := lockUser(ctx, tx, user.ID)
+		if err != nil {
+			return err
+		}
+		// A password that was replaced while bcrypt ran must not start a session after the revocation.
+		if !hasSamePassword(lockedUser, user) {
+			return errInvalidCredentials
+		}
+		result, err = s.startSession(ctx, tx, lockedUser)
+		return err
+	})
+	return result, err
 }
 
 func (s *service) logOut(ctx context.Context, caller session.Session) error {
-	if err := s.feed.Queries.DeleteSession(ctx, caller.ID); err != nil {
+	if err := s.Feed.Queries.DeleteSession(ctx, caller.ID); err != nil {
 		return fmt.Errorf("delete session %s: %w", caller.ID, err)
 	}
-	s.hub.DisconnectSessions(caller.UserID, caller.ID)
+	s.Hub.DisconnectSessions(caller.UserID, caller.ID)
 	return nil
 }
 
-func (s *service) getUser(ctx context.Context, userID uuid.UUID) (api.User, error) {
-	user, err := s.feed.Queries.GetUser(ctx, userID)
+func (s *service) logOutEverywhere(ctx context.Context, userID uuid.UUID) error {
+	revokedIDs, err := deleteSessions(ctx, s.Feed.Queries, userID, uuid.Nil)
 	if err != nil {
-		return api.User{}, fmt.Errorf("load user %s: %w", userID, err)
+		return err
 	}
-	return toAPIUser(user), nil
+	s.Hub.DisconnectSessions(userID, revokedIDs...)
+	return nil
 }
 
-func (s *service) startSession(ctx context.Context, queries *db.Queries, user db.User) (api.AuthResult, error) {
-	token, err := s.sessions.IssueToken(ctx, queries, user.ID)
+func (s *service) startSession(ctx context.Context, tx *changefeed.OuterTransaction, user db.User) (api.AuthResult, error) {
+	started, err := createSession(ctx, tx, user.ID)
+	if err != nil {
+		return api.AuthResult{}, err
+	}
+	token, err := s.Sessions.SignToken(started)
 	return api.AuthResult{Token: token, User: toAPIUser(user)}, err
+}
+
+func createSession(ctx context.Context, tx *changefeed.OuterTransaction, userID uuid.UUID) (session.Session, error) {
+	sessionID, err := tx.Queries.CreateSession(ctx, userID)
+	if err != nil {
+		return session.Session{}, fmt.Errorf("create session for user %s: %w", userID, err)
+	}
+	return session.Session{ID: sessionID, UserID: userID}, nil
+}
+
+// deleteSessions revokes the sessions of userID except keptSessionID, which may be uuid.Nil.
+// The caller closes the sockets of the returned IDs after the commit.
+func deleteSessions(ctx context.Context, queries *db.Queries, userID, keptSessionID uuid.UUID) ([]uuid.UUID, error) {
+	revokedIDs, err := queries.DeleteOtherSessions(ctx, db.DeleteOtherSessionsParams{UserID: userID, KeptSessionID: keptSessionID})
+	if err != nil {
+		return nil, fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	return revokedIDs, nil
+}
+
+// hasSession reports whether sessionID is an unrevoked session of userID.
+func hasSession(ctx context.Context, tx *changefeed.OuterTransaction, userID, sessionID uuid.UUID) (bool, error) {
+	exists, err := tx.Queries.HasSession(ctx, db.HasSessionParams{ID: sessionID, UserID: userID})
+	if err != nil {
+		return false, fmt.Errorf("load session %s: %w", sessionID, err)
+	}
+	return exists, nil
+}
+
+func loadUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (db.User, error) {
+	user, err := queries.GetUser(ctx, userID)
+	if err != nil {
+		return db.User{}, fmt.Errorf("load user %s: %w", userID, err)
+	}
+	return user, nil
+}
+
+func lockUser(ctx context.Context, tx *changefeed.OuterTransaction, userID uuid.UUID) (db.User, error) {
+	if err := tx.LockUser(ctx, userID); err != nil {
+		return db.User{}, err
+	}
+	return loadUser(ctx, tx.Queries, userID)
 }
 
 func normalizeEmail(typedEmail string) (string, error) {
@@ -103,30 +159,18 @@ func normalizeEmail(typedEmail string) (string, error) {
 	return email, nil
 }
 
-func hashPassword(password string) (string, error) {
-	if len(password) > maxPasswordBytes {
-		return "", apierror.NewFieldError("password", fmt.Sprintf("must have at most %d bytes of UTF-8", maxPasswordBytes))
-	}
-	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
-	return string(hash), err
-}
-
-// isPasswordCorrect checks the length itself, because bcrypt compares only the first 72 bytes.
-func isPasswordCorrect(passwordHash *string, password string) bool {
-	return passwordHash != nil && len(password) <= maxPasswordBytes &&
-		bcrypt.CompareHashAndPassword([]byte(*passwordHash), []byte(password)) == nil
-}
-
 func toAPIUser(row db.User) api.User {
 	return api.User{
-		ID:          row.ID,
-		Email:       convert.GetOrDefault(row.Email, ""),
-		DisplayName: row.DisplayName,
-		PhotoURL:    row.PhotoUrl,
-		Instruments: row.Instruments,
-		Bio:         row.Bio,
-		ThemeID:     row.ThemeID,
-		DarkMode:    api.DarkMode(row.DarkMode),
-		CreatedAt:   row.CreatedAt,
+		ID:              row.ID,
+		Email:           convert.GetOrDefault(row.Email, ""),
+		IsEmailVerified: row.EmailVerifiedAt != nil,
+		HasPassword:     row.PasswordHash != nil,
+		DisplayName:     row.DisplayName,
+		PhotoURL:        row.PhotoUrl,
+		Instruments:     row.Instruments,
+		Bio:             row.Bio,
+		ThemeID:         row.ThemeID,
+		DarkMode:        api.DarkMode(row.DarkMode),
+		CreatedAt:       row.CreatedAt,
 	}
 }

@@ -9,11 +9,13 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"gigbag/server/internal/account"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/config"
 	"gigbag/server/internal/contract"
 	"gigbag/server/internal/database"
 	"gigbag/server/internal/jobs"
+	"gigbag/server/internal/mail"
 	"gigbag/server/internal/realtime"
 	"gigbag/server/internal/session"
 )
@@ -22,6 +24,8 @@ import (
 type Options struct {
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
+	// ExtraLinkTargets are offered beside the app on the page of an email link.
+	ExtraLinkTargets []account.LinkTarget
 }
 
 // App is one server node.
@@ -36,11 +40,16 @@ type App struct {
 	hub      *realtime.Hub
 	feed     *changefeed.Feed
 	sessions *session.Manager
+	mail     *mail.Sender
 }
 
 // New migrates the database and builds a node. Its job queue is not yet started.
 func New(ctx context.Context, settings config.Config, options Options) (*App, error) {
 	apiContract, err := contract.Load()
+	if err != nil {
+		return nil, err
+	}
+	mailSender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
 	if err != nil {
 		return nil, err
 	}
@@ -50,6 +59,7 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	}
 	app := &App{config: settings, options: options, contract: apiContract, pool: pool, hub: realtime.NewHub(apiContract)}
 	app.feed = changefeed.NewFeed(pool, app.hub)
+	app.mail = mailSender
 	app.sessions = session.NewManager(app.feed.Queries, settings.JWTSecret)
 	if app.Jobs, err = jobs.NewQueue(pool); err != nil {
 		pool.Close()

@@ -24,7 +24,7 @@ type handlers struct {
 
 func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 	return &handlers{
-		AccountHandler:  account.NewHandler(a.feed, a.hub, a.sessions),
+		AccountHandler:  a.newAccountHandler(),
 		BandHandler:     band.NewHandler(a.feed),
 		CalendarHandler: calendar.NewHandler(a.feed),
 		ChangesHandler:  changefeed.NewHandler(a.feed),

@@ -35,6 +35,8 @@ type Server struct {
 	// DB reaches the node's database directly.
 	DB    *pgxpool.Pool
 	Setup Setup
+	// Inbox receives the node's mail.
+	Inbox *Inbox
 
 	t testing.TB
 }
@@ -43,8 +45,12 @@ type Server struct {
 // The node gets a new database unless a modifier sets DATABASE_URL.
 func NewServer(t testing.TB, modifiers ...func(*Setup)) *Server {
 	t.Helper()
+	inbox := NewInbox(t)
 	setup := Setup{Environment: map[string]string{
 		"JWT_SECRET": "test-only-secret-0123456789abcdefghij",
+		"PUBLIC_URL": "https://gigbag.example.com",
+		"SMTP_URL":   inbox.URL,
+		"MAIL_FROM":  "gigbag@example.com",
 	}}
 	for _, modify := range modifiers {
 		modify(&setup)
@@ -64,7 +70,7 @@ func NewServer(t testing.TB, modifiers ...func(*Setup)) *Server {
 		pool.Close()
 		require.NoError(t, node.Close(context.Background()))
 	})
-	return &Server{URL: httpServer.URL, App: node, DB: pool, Setup: setup, t: t}
+	return &Server{URL: httpServer.URL, App: node, DB: pool, Setup: setup, Inbox: inbox, t: t}
 }
 
 // StartJobs starts the job queue.

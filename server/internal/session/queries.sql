@@ -1,6 +1,3 @@
--- name: CreateSession :one
-INSERT INTO sessions (user_id) VALUES ($1) RETURNING id;
-
 -- name: GetSessionStatus :one
 SELECT
     EXISTS (SELECT FROM sessions WHERE sessions.id = @session_id AND user_id = users.id) AS is_active,

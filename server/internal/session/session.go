@@ -51,13 +51,9 @@ func NewManager(queries *db.Queries, secret string) *Manager {
 	return &Manager{queries: queries, secret: []byte(secret)}
 }
 
-// IssueToken stores a session for userID through queries, which may be a transaction, and returns its token.
-func (m *Manager) IssueToken(ctx context.Context, queries *db.Queries, userID uuid.UUID) (string, error) {
-	sessionID, err := queries.CreateSession(ctx, userID)
-	if err != nil {
-		return "", fmt.Errorf("create session for user %s: %w", userID, err)
-	}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims{SessionID: sessionID, UserID: userID}).SignedString(m.secret)
+// SignToken returns the token of session, which is valid while the session's row exists.
+func (m *Manager) SignToken(session Session) (string, error) {
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims{SessionID: session.ID, UserID: session.UserID}).SignedString(m.secret)
 }
 
 // VerifyToken returns the session of token, or ErrUnauthenticated or ErrAccountDeleted.

@@ -1,0 +1,118 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"gigbag/server/internal/api"
+	"gigbag/server/internal/apierror"
+	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/db"
+)
+
+func (s *service) updateProfile(ctx context.Context, userID uuid.UUID, request api.UpdateMeRequest) (user db.User, err error) {
+	params := db.UpdateUserProfileParams{
+		ID:          userID,
+		Instruments: normalizeInstruments(request.Instruments),
+		ThemeID:     request.ThemeID,
+		DarkMode:    (*string)(request.DarkMode),
+	}
+	if request.Bio != nil {
+		params.Bio = new(strings.TrimSpace(*request.Bio))
+	}
+	if request.DisplayName != nil {
+		displayName, err := normalizeDisplayName(*request.DisplayName)
+		if err != nil {
+			return user, err
+		}
+		params.DisplayName = &displayName
+	}
+	isVisibleToBands := params.DisplayName != nil || params.Instruments != nil || params.Bio != nil
+
+	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
+		if err := tx.LockUser(ctx, userID); err != nil {
+			return err
+		}
+		if user, err = tx.Queries.UpdateUserProfile(ctx, params); err != nil {
+			return fmt.Errorf("update profile of user %s: %w", userID, err)
+		}
+		if !isVisibleToBands {
+			return nil
+		}
+		return markProfileChanged(ctx, tx, userID)
+	})
+	return user, err
+}
+
+// markProfileChanged makes every band that userID is or was in pull their member record.
+// The caller holds the lock of userID.
+func markProfileChanged(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error {
+	return lockBandsOfUser(ctx, outer, userID, func(tx *changefeed.Transaction) error {
+		return markMemberChanged(ctx, tx)
+	})
+}
+
+// lockBandsOfUser calls write, with userID as the actor, for every band that userID is or was in.
+func lockBandsOfUser(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID, write func(*changefeed.Transaction) error) error {
+	bandIDs, err := outer.Queries.ListAccountBandIDs(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("list bands of user %s: %w", userID, err)
+	}
+	for _, bandID := range bandIDs {
+		tx, err := outer.LockBand(ctx, bandID, userID)
+		if errors.Is(err, apierror.ErrMembershipRequired) {
+			continue // The band was deleted during the wait for its lock.
+		}
+		if err != nil {
+			return err
+		}
+		if err := write(tx); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func markMemberChanged(ctx context.Context, tx *changefeed.Transaction) error {
+	err := tx.Queries.SetAccountMembershipVersion(ctx, db.SetAccountMembershipVersionParams{
+		BandID: tx.Member.BandID, UserID: tx.Member.UserID, Version: tx.Version,
+	})
+	if err != nil {
+		return fmt.Errorf("set version of member %s in band %s: %w", tx.Member.UserID, tx.Member.BandID, err)
+	}
+	tx.MarkChanged(changefeed.Members, tx.Member.UserID)
+	return nil
+}
+
+func normalizeDisplayName(typedName string) (string, error) {
+	displayName := collapseSpaces(typedName)
+	if displayName == "" {
+		return "", apierror.NewFieldError("displayName", "must not be blank")
+	}
+	return displayName, nil
+}
+
+// normalizeInstruments drops blank and repeated entries. It returns nil only for nil, which means unchanged.
+func normalizeInstruments(typedInstruments []string) []string {
+	if typedInstruments == nil {
+		return nil
+	}
+	instruments := []string{}
+	for _, typed := range typedInstruments {
+		instrument := collapseSpaces(typed)
+		isRepeated := slices.ContainsFunc(instruments, func(other string) bool { return strings.EqualFold(other, instrument) })
+		if instrument != "" && !isRepeated {
+			instruments = append(instruments, instrument)
+		}
+	}
+	return instruments
+}
+
+func collapseSpaces(text string) string {
+	return strings.Join(strings.Fields(text), " ")
+}
