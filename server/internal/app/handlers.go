@@ -8,6 +8,7 @@ import (
 	"gigbag/server/internal/band"
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/setlist"
 	"gigbag/server/internal/song"
 	"gigbag/server/internal/timeline"
 )
@@ -19,6 +20,7 @@ type handlers struct {
 	*calendar.CalendarHandler
 	*changefeed.ChangesHandler
 	*song.SongHandler
+	*setlist.SetlistHandler
 	*timeline.TimelineHandler
 }
 
@@ -29,6 +31,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 		CalendarHandler: calendar.NewHandler(a.feed),
 		ChangesHandler:  changefeed.NewHandler(a.feed),
 		SongHandler:     song.NewHandler(a.feed),
+		SetlistHandler:  setlist.NewHandler(a.feed, a.hub),
 		TimelineHandler: timeline.NewHandler(a.feed),
 	}, nil
 }
