@@ -682,6 +682,18 @@ paths:
                 $ref: "#/components/schemas/Rsvp"
         default:
           $ref: "#/components/responses/Error"
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Tells a load balancer whether to send traffic to this node.
+      description: A node that cannot reach PostgreSQL or receive other nodes' events
+        answers 503 unavailable.
+      security: []
+      responses:
+        "204":
+          description: The node can serve requests and sockets.
+        default:
+          $ref: "#/components/responses/Error"
   /bands/{bandId}/setlists:
     parameters:
       - $ref: "#/components/parameters/BandId"

@@ -31,6 +31,9 @@ func runServer() error {
 		"PUBLIC_URL": "http://" + net.JoinHostPort("localhost", httpPort),
 		"SMTP_URL":   "smtp://localhost:1025",
 		"MAIL_FROM":  "Gigbag <gigbag@example.com>",
+		"LOG_LEVEL":  "warn",
+		// Every development client and browser test shares the loopback address.
+		"ATTEMPTS_PER_ADDRESS": "100000",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	settings, err := config.Load(environment)

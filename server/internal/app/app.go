@@ -4,12 +4,14 @@ package app
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"gigbag/server/internal/account"
+	"gigbag/server/internal/attempts"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/config"
 	"gigbag/server/internal/contract"
@@ -26,6 +28,8 @@ type Options struct {
 	Middleware []gin.HandlerFunc
 	// ExtraLinkTargets are offered beside the app on the page of an email link.
 	ExtraLinkTargets []account.LinkTarget
+	// RequestLogger, when set, receives one record per request.
+	RequestLogger *slog.Logger
 }
 
 // App is one server node.
@@ -41,6 +45,7 @@ type App struct {
 	feed     *changefeed.Feed
 	sessions *session.Manager
 	mail     *mail.Sender
+	attempts *attempts.Limiter
 }
 
 // New migrates the database and builds a node. Its job queue is not yet started.
@@ -53,31 +58,40 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	if err != nil {
 		return nil, err
 	}
-	pool, err := database.Open(ctx, settings.DatabaseURL)
+	pool, err := database.Open(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections)
 	if err != nil {
 		return nil, err
 	}
-	app := &App{config: settings, options: options, contract: apiContract, pool: pool, hub: realtime.NewHub(apiContract)}
-	app.feed = changefeed.NewFeed(pool, app.hub)
-	app.mail = mailSender
-	app.sessions = session.NewManager(app.feed.Queries, settings.JWTSecret)
-	if app.Jobs, err = jobs.NewQueue(pool); err != nil {
+	app := &App{config: settings, options: options, contract: apiContract, pool: pool, mail: mailSender}
+	if err := app.initialize(ctx); err != nil {
 		pool.Close()
 		return nil, err
 	}
-	handlers, err := app.newHandlers(ctx)
-	if err != nil {
-		pool.Close()
-		return nil, err
-	}
-	app.Handler = app.newRouter(handlers)
 	return app, nil
 }
 
-// Close closes the sockets, waits for running jobs and closes the database pool.
+func (a *App) initialize(ctx context.Context) (err error) {
+	a.hub = realtime.NewHub(a.contract, a.pool, a.config.SocketPingInterval)
+	a.feed = changefeed.NewFeed(a.pool, a.hub)
+	a.sessions = session.NewManager(a.feed.Queries, a.config.JWTSecret)
+	if a.Jobs, err = jobs.NewQueue(a.pool); err != nil {
+		return err
+	}
+	a.attempts = attempts.NewLimiter(a.feed.Queries, a.Jobs)
+	handlers, err := a.newHandlers(ctx)
+	if err != nil {
+		return err
+	}
+	if a.Handler, err = a.newRouter(nodeHandlers{handlers: handlers, app: a}); err != nil {
+		return err
+	}
+	return a.hub.Start(ctx)
+}
+
+// Close waits for running jobs, closes the sockets and closes the database pool.
 func (a *App) Close(ctx context.Context) error {
 	defer a.pool.Close()
-	a.hub.DisconnectAll()
+	defer a.hub.Stop()
 	if err := a.Jobs.Stop(ctx); err != nil {
 		return fmt.Errorf("stop job queue: %w", err)
 	}

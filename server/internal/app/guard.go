@@ -2,11 +2,13 @@ package app
 
 import (
 	"bytes"
+	"context"
 	"errors"
 	"fmt"
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -15,36 +17,52 @@ import (
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/contract"
+	"gigbag/server/internal/database"
 	"gigbag/server/internal/realtime"
 	"gigbag/server/internal/session"
 )
 
-const maxJSONBodyBytes = 4 << 20
+const (
+	maxJSONBodyBytes = 4 << 20
+	requestTimeout   = time.Minute
+	// transferTimeout permits 50 MB at 240 kbit/s.
+	transferTimeout = 30 * time.Minute
+)
 
 var errBodyTooLarge = apierror.New(
 	http.StatusRequestEntityTooLarge, "body_too_large", fmt.Sprintf("the JSON body exceeds %d bytes", maxJSONBodyBytes))
 
-// newRequestGuard checks each operation of the contract, in this order: session, membership, parameters, body.
-func (a *App) newRequestGuard() gin.HandlerFunc {
-	toGinPath := strings.NewReplacer("{", ":", "}", "")
-	operationsByRoute := map[string]contract.Operation{}
-	for _, operation := range a.contract.Operations {
-		operationsByRoute[operation.Method+toGinPath.Replace(operation.Path)] = operation
-	}
-	checks := []func(*gin.Context, contract.Operation) error{a.checkSession, a.checkMembership, checkParameters, checkBody}
+type validBodyKey struct{}
 
-	return func(c *gin.Context) {
-		operation, ok := operationsByRoute[c.Request.Method+c.FullPath()]
-		if !ok {
+// guardRequest sets the timeout, then checks session, membership, parameters and body, in this order.
+func (a *App) guardRequest(c *gin.Context) {
+	route := getRoute(c)
+	if route == nil {
+		return
+	}
+	timeout := requestTimeout
+	if route.isTransfer {
+		timeout = transferTimeout
+	}
+	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
+	defer cancel()
+	c.Request = c.Request.WithContext(ctx)
+
+	for _, check := range []func(*gin.Context, contract.Operation) error{a.checkSession, a.checkMembership, checkParameters, checkBody} {
+		if err := check(c, route.Operation); err != nil {
+			writeError(c, err)
 			return
 		}
-		for _, check := range checks {
-			if err := check(c, operation); err != nil {
-				writeError(c, err)
-				return
-			}
+	}
+	if route.isTransfer {
+		controller := http.NewResponseController(c.Writer)
+		deadline, _ := ctx.Deadline()
+		if err := errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline)); err != nil {
+			writeError(c, err)
+			return
 		}
 	}
+	c.Next()
 }
 
 // checkSession adds the session to the request context. A public operation gets it only when the token is valid.
@@ -95,9 +113,10 @@ func checkBody(c *gin.Context, operation contract.Operation) error {
 		return errBodyTooLarge
 	}
 	if err != nil {
-		return apierror.NewFieldError("body", "could not be read")
+		return database.ErrUnavailable // The connection is cut or too slow. A 4xx would make the outbox give up.
 	}
 	validBody, err := contract.ValidateJSON(schema, body)
+	c.Set(validBodyKey{}, validBody)
 	c.Request.Body = io.NopCloser(bytes.NewReader(validBody))
 	return err
 }

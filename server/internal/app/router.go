@@ -1,23 +1,47 @@
 package app
 
 import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"strings"
+
+	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/contract"
+	"gigbag/server/internal/database"
+	"gigbag/server/internal/telemetry"
 )
 
-func (a *App) newRouter(handlers api.StrictServerInterface) *gin.Engine {
+const (
+	minCompressedBytes = 1024
+	// statusClientClosedRequest keeps abandoned requests out of the 5xx count. No client receives it.
+	statusClientClosedRequest = 499
+)
+
+func (a *App) newRouter(handlers api.StrictServerInterface) (*gin.Engine, error) {
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
 	router.ContextWithFallback = true
-	router.Use(gin.Recovery())
+	router.RedirectTrailingSlash = false
+	if err := a.trustTLSProxies(router); err != nil {
+		return nil, fmt.Errorf("apply TLS_PROXY_CIDRS: %w", err)
+	}
+	router.Use(a.newRouteResolver(), a.observeRequest, gin.CustomRecoveryWithWriter(nil, writePanic))
 	router.Use(a.options.Middleware...)
-	router.Use(a.newRequestGuard())
+	router.Use(a.requireTLS, a.guardRequest, a.limitAttempts)
+	router.Use(gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)))
 	router.NoRoute(func(c *gin.Context) { writeError(c, apierror.ErrNotFound) })
 
-	router.GET("/ws", gin.WrapH(a.hub))
+	router.GET("/ws", func(c *gin.Context) {
+		if err := a.hub.OpenSocket(c.Writer, c.Request); err != nil {
+			writeError(c, err)
+		}
+	})
 	writeDecodeError := func(c *gin.Context, err error) { writeError(c, contract.ConvertDecodeError(err)) }
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodeError,
@@ -27,7 +51,35 @@ func (a *App) newRouter(handlers api.StrictServerInterface) *gin.Engine {
 	api.RegisterHandlersWithOptions(router, strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodeError(c, err) },
 	})
-	return router
+	return router, nil
+}
+
+// route is the operation of the contract that a request matches.
+type route struct {
+	contract.Operation
+	isTransfer      bool
+	hasJSONResponse bool
+}
+
+type routeKey struct{}
+
+func (a *App) newRouteResolver() gin.HandlerFunc {
+	toGinPath := strings.NewReplacer("{", ":", "}", "")
+	routes := map[string]*route{}
+	for _, operation := range a.contract.Operations {
+		routes[operation.Method+toGinPath.Replace(operation.Path)] = &route{
+			Operation: operation, isTransfer: operation.IsTransfer(), hasJSONResponse: operation.HasJSONResponse(),
+		}
+	}
+	return func(c *gin.Context) { c.Set(routeKey{}, routes[c.Request.Method+c.FullPath()]) }
+}
+
+// getRoute returns nil when the request matches no operation.
+func getRoute(c *gin.Context) *route { return c.MustGet(routeKey{}).(*route) }
+
+func shouldCompress(c *gin.Context) bool {
+	route := getRoute(c)
+	return route != nil && route.hasJSONResponse && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
 }
 
 // copyContext gives handlers a context that outlives the request. Gin reuses the original,
@@ -36,11 +88,23 @@ func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }
 
+// writePanic replaces Gin's own report, which prints the request's URL and headers.
+func writePanic(c *gin.Context, recovered any) {
+	writeError(c, telemetry.ConvertPanic(c.Request.Context(), recovered))
+}
+
 func writeError(c *gin.Context, err error) {
-	if c.Writer.Written() {
+	ctx := c.Request.Context()
+	switch {
+	case c.Writer.Written():
 		c.Abort()
-		return
+	case errors.Is(err, context.Canceled):
+		c.AbortWithStatus(statusClientClosedRequest)
+	default:
+		refusal := apierror.Classify(ctx, database.ConvertOutage(ctx, err))
+		if refusal.Status == http.StatusServiceUnavailable {
+			c.Header("Retry-After", "1")
+		}
+		c.AbortWithStatusJSON(refusal.Status, refusal.ToBody())
 	}
-	refusal := apierror.Classify(c.Request.Context(), err)
-	c.AbortWithStatusJSON(refusal.Status, refusal.ToBody())
 }

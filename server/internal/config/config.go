@@ -4,23 +4,18 @@ package config
 import (
 	"errors"
 	"fmt"
+	"reflect"
 	"regexp"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minJWTSecretBytes = 32
-
 var publicURLPattern = regexp.MustCompile(`^https?://[^\s/?#@]+(/[^\s?#]*)?$`)
 
 // Config holds the settings that every entry point needs.
 type Config struct {
-	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
-	HTTPAddr    string `env:"HTTP_ADDR" envDefault:":8443"`
-	JWTSecret   string `env:"JWT_SECRET,notEmpty"`
-	TLSCertFile string `env:"TLS_CERT_FILE"`
-	TLSKeyFile  string `env:"TLS_KEY_FILE"`
+	Node
 
 	// PublicURL is the address at which phones reach the server. It has no trailing slash.
 	PublicURL string `env:"PUBLIC_URL,notEmpty"`
@@ -32,10 +27,10 @@ type Config struct {
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, err
+		return Config{}, addVariableName(err)
 	}
-	if len(config.JWTSecret) < minJWTSecretBytes {
-		return Config{}, fmt.Errorf("JWT_SECRET must have at least %d bytes", minJWTSecretBytes)
+	if err := config.validateNode(); err != nil {
+		return Config{}, err
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	if !publicURLPattern.MatchString(config.PublicURL) {
@@ -49,8 +44,19 @@ func (c Config) RequireTLS() error {
 	if !strings.HasPrefix(c.PublicURL, "https://") {
 		return errors.New("PUBLIC_URL must start with https://")
 	}
-	if c.TLSCertFile == "" || c.TLSKeyFile == "" {
-		return errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set")
+	if !c.HasTLS() {
+		return errors.New("TLS_CERT_FILE and TLS_KEY_FILE, or TLS_PROXY_CIDRS, must be set")
 	}
 	return nil
+}
+
+// addVariableName adds the variable to a parse error, which names only the struct field.
+func addVariableName(err error) error {
+	parseError, _ := errors.AsType[env.ParseError](err)
+	field, ok := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+	if !ok {
+		return err
+	}
+	variable, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+	return fmt.Errorf("%s is invalid: %w", variable, err)
 }

@@ -3,6 +3,8 @@ package contract
 
 import (
 	"fmt"
+	"maps"
+	"slices"
 	"strings"
 	"sync"
 
@@ -11,6 +13,8 @@ import (
 
 	openapi "gigbag/server/api"
 )
+
+const jsonMediaType = "application/json"
 
 // Operation is one operation of the contract.
 type Operation struct {
@@ -67,12 +71,33 @@ func (o Operation) IsBandScoped() bool {
 	return strings.HasPrefix(o.Path, "/bands/{bandId}")
 }
 
+// HasJSONResponse reports whether a successful response has a JSON body.
+func (o Operation) HasJSONResponse() bool {
+	return slices.Contains(o.listSuccessMediaTypes(), jsonMediaType)
+}
+
+// IsTransfer reports whether the request or a successful response has a body other than JSON, such as a file.
+func (o Operation) IsTransfer() bool {
+	isUpload := o.RequestBody != nil && o.GetBodySchema() == nil
+	return isUpload || (len(o.listSuccessMediaTypes()) > 0 && !o.HasJSONResponse())
+}
+
+func (o Operation) listSuccessMediaTypes() []string {
+	var mediaTypes []string
+	for status, response := range o.Responses.Map() {
+		if strings.HasPrefix(status, "2") {
+			mediaTypes = slices.AppendSeq(mediaTypes, maps.Keys(response.Value.Content))
+		}
+	}
+	return mediaTypes
+}
+
 // GetBodySchema returns the schema of the JSON request body, or nil when the operation takes none.
 func (o Operation) GetBodySchema() *openapi3.Schema {
 	if o.RequestBody == nil {
 		return nil
 	}
-	if mediaType := o.RequestBody.Value.Content["application/json"]; mediaType != nil {
+	if mediaType := o.RequestBody.Value.Content[jsonMediaType]; mediaType != nil {
 		return mediaType.Schema.Value
 	}
 	return nil

@@ -11,9 +11,17 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"gigbag/server/internal/telemetry"
 )
 
-const maxConcurrentJobs = 8
+const (
+	maxConcurrentJobs = 8
+	jobTimeout        = time.Minute
+	softStopTimeout   = 20 * time.Second
+	// rescueDelay is when a job whose node was killed runs again. An email link is still valid by then.
+	rescueDelay = 2 * jobTimeout
+)
 
 // Queue is the River client with its workers. Enqueue with InsertTx in the transaction that causes the job.
 type Queue struct {
@@ -25,10 +33,12 @@ type Queue struct {
 func NewQueue(pool *pgxpool.Pool) (*Queue, error) {
 	workers := river.NewWorkers()
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
-		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
-		Workers:         workers,
-		Logger:          slog.Default(),
-		SoftStopTimeout: 20 * time.Second,
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Workers:              workers,
+		Logger:               slog.Default(),
+		JobTimeout:           jobTimeout,
+		SoftStopTimeout:      softStopTimeout,
+		RescueStuckJobsAfter: rescueDelay,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create job queue: %w", err)
@@ -39,6 +49,19 @@ func NewQueue(pool *pgxpool.Pool) (*Queue, error) {
 // RegisterWorker makes work process the jobs of type Args. Call it before the queue starts.
 func RegisterWorker[Args river.JobArgs](queue *Queue, work func(context.Context, Args) error) {
 	river.AddWorker(queue.workers, river.WorkFunc(func(ctx context.Context, job *river.Job[Args]) error {
-		return work(ctx, job.Args)
+		err := work(ctx, job.Args)
+		if err != nil {
+			telemetry.JobFailures.WithLabelValues(job.Kind).Inc()
+		}
+		return err
 	}))
+}
+
+// RegisterPeriodicWorker is RegisterWorker for a job that one node enqueues, with zero Args, every interval.
+func RegisterPeriodicWorker[Args river.JobArgs](queue *Queue, interval time.Duration, work func(context.Context, Args) error) {
+	RegisterWorker(queue, work)
+	queue.PeriodicJobs().Add(river.NewPeriodicJob(river.PeriodicInterval(interval), func() (river.JobArgs, *river.InsertOpts) {
+		var args Args
+		return args, nil
+	}, nil))
 }

@@ -1,113 +1,132 @@
 package realtime
 
 import (
-	"context"
-	"net/http"
 	"sync"
 	"time"
 
 	"github.com/gorilla/websocket"
+	"golang.org/x/time/rate"
 
 	"gigbag/server/internal/session"
+	"gigbag/server/internal/telemetry"
 )
 
 const (
-	// BearerSubprotocol is offered, followed by the token, by clients that cannot set the Authorization header.
-	BearerSubprotocol = "bearer"
+	maxSendBufferBytes = 1 << 20
+	writeTimeout       = 10 * time.Second
+	// closeTimeout is how long a client has to answer a close frame.
+	closeTimeout = 2 * time.Second
 
-	maxFrameBytes    = 64 << 10
-	sendBufferFrames = 256
-	writeTimeout     = 10 * time.Second
-	pingInterval     = 30 * time.Second
-	readTimeout      = 2*pingInterval + writeTimeout
+	framesPerSecond = 100
+	frameBurst      = 1000
 )
 
-var upgrader = websocket.Upgrader{
-	Subprotocols:    []string{BearerSubprotocol},
-	WriteBufferPool: &sync.Pool{},
-	// The token is never a cookie, so a page from another origin has no credential to use.
-	CheckOrigin: func(*http.Request) bool { return true },
+type outgoingFrame struct {
+	messageType int
+	data        []byte
 }
 
+// connection is one socket with its send buffer. An idle connection holds no writer goroutine and no buffer.
 type connection struct {
-	session    session.Session
-	sendBuffer chan []byte
-	closeCodes chan int
+	session     session.Session
+	rateLimiter *rate.Limiter
+
+	mutex sync.Mutex
+	// socket is nil until the upgrade completes. Frames are buffered meanwhile.
+	socket          *websocket.Conn
+	sendBuffer      []outgoingFrame
+	sendBufferBytes int
+	hasWriter       bool
+	isClosing       bool
 }
 
-// ServeHTTP upgrades a request whose context carries a session, and returns when the socket closes.
-func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	connection := &connection{
-		session:    session.FromContext(request.Context()),
-		sendBuffer: make(chan []byte, sendBufferFrames),
-		closeCodes: make(chan int, 1),
-	}
-	// Adding the connection before the upgrade leaves no gap between the client's first pull and its first event.
-	h.addConnection(connection)
-	defer h.removeConnection(connection)
-
-	socket, err := upgrader.Upgrade(writer, request, nil)
-	if err != nil {
-		return // Upgrade has written the HTTP error.
-	}
-	go connection.writeFrames(socket)
-	defer connection.requestClose(websocket.CloseNormalClosure)
-	h.readFrames(request.Context(), connection, socket)
+func newConnection(caller session.Session) *connection {
+	return &connection{session: caller, rateLimiter: rate.NewLimiter(framesPerSecond, frameBurst)}
 }
 
-// readFrames handles one frame at a time, which keeps a sender's order.
-func (h *Hub) readFrames(ctx context.Context, connection *connection, socket *websocket.Conn) {
-	extendDeadline := func(string) error { return socket.SetReadDeadline(time.Now().Add(readTimeout)) }
-	socket.SetReadLimit(maxFrameBytes)
-	socket.SetPongHandler(extendDeadline)
-	for extendDeadline("") == nil {
-		_, frame, err := socket.ReadMessage()
-		if err != nil {
-			return
-		}
-		if reply := h.handleFrame(ctx, frame); reply != nil {
-			connection.enqueueFrame(reply)
-		}
-	}
+func (c *connection) attachSocket(socket *websocket.Conn) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	c.socket = socket
+	c.startWriter()
 }
 
-func (c *connection) writeFrames(socket *websocket.Conn) {
-	defer socket.Close()
-	pingTicker := time.NewTicker(pingInterval)
-	defer pingTicker.Stop()
-	writeMessage := func(messageType int, data []byte) error {
-		_ = socket.SetWriteDeadline(time.Now().Add(writeTimeout))
-		return socket.WriteMessage(messageType, data)
+// enqueueFrame never blocks. It closes the connection when the send buffer is full; the client then catches up by pulling.
+func (c *connection) enqueueFrame(messageType int, data []byte) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if c.isClosing {
+		return
 	}
-	for {
-		var err error
-		select {
-		case frame := <-c.sendBuffer:
-			err = writeMessage(websocket.TextMessage, frame)
-		case <-pingTicker.C:
-			err = writeMessage(websocket.PingMessage, nil)
-		case closeCode := <-c.closeCodes:
-			_ = writeMessage(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""))
-			return
-		}
-		if err != nil {
-			return
-		}
+	if c.sendBufferBytes+len(data) > maxSendBufferBytes {
+		telemetry.SendBufferOverflows.Inc()
+		c.sendBuffer, c.sendBufferBytes = nil, 0
+		c.appendCloseFrame(websocket.CloseTryAgainLater)
+		return
 	}
+	c.appendFrame(messageType, data)
 }
 
-// enqueueFrame closes the connection when its send buffer is full. The client then catches up by pulling.
-func (c *connection) enqueueFrame(frame []byte) {
-	select {
-	case c.sendBuffer <- frame:
-	default:
-		c.requestClose(websocket.CloseTryAgainLater)
-	}
-}
-
+// requestClose sends closeCode after the buffered frames, and stops handling the client's frames.
 func (c *connection) requestClose(closeCode int) {
-	select {
-	case c.closeCodes <- closeCode:
-	default:
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if !c.isClosing {
+		c.appendCloseFrame(closeCode)
 	}
+}
+
+func (c *connection) isOpen() bool {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	return !c.isClosing
+}
+
+// appendCloseFrame, appendFrame and startWriter require c.mutex.
+func (c *connection) appendCloseFrame(closeCode int) {
+	c.isClosing = true
+	c.appendFrame(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""))
+}
+
+func (c *connection) appendFrame(messageType int, data []byte) {
+	c.sendBuffer = append(c.sendBuffer, outgoingFrame{messageType: messageType, data: data})
+	c.sendBufferBytes += len(data)
+	c.startWriter()
+}
+
+func (c *connection) startWriter() {
+	if c.socket != nil && !c.hasWriter {
+		c.hasWriter = true
+		go c.writeFrames()
+	}
+}
+
+// writeFrames returns when the send buffer is empty. Closing the socket ends the reader, which removes the connection.
+func (c *connection) writeFrames() {
+	for {
+		frame, ok := c.dequeueFrame()
+		if !ok {
+			return
+		}
+		_ = c.socket.SetWriteDeadline(time.Now().Add(writeTimeout))
+		if err := c.socket.WriteMessage(frame.messageType, frame.data); err != nil {
+			_ = c.socket.Close()
+			return
+		}
+		if frame.messageType == websocket.CloseMessage {
+			time.AfterFunc(closeTimeout, func() { _ = c.socket.Close() })
+		}
+	}
+}
+
+func (c *connection) dequeueFrame() (frame outgoingFrame, ok bool) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if len(c.sendBuffer) == 0 {
+		c.sendBuffer, c.hasWriter = nil, false
+		return frame, false
+	}
+	frame, c.sendBuffer = c.sendBuffer[0], c.sendBuffer[1:]
+	c.sendBufferBytes -= len(frame.data)
+	return frame, true
 }

@@ -5,11 +5,23 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
+	"net/http"
+	"strconv"
+	"time"
+
+	"github.com/gorilla/websocket"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/contract"
+	"gigbag/server/internal/database"
+	"gigbag/server/internal/telemetry"
 )
+
+const frameTimeout = 30 * time.Second
+
+var errRateLimited = apierror.New(
+	http.StatusTooManyRequests, "rate_limited", fmt.Sprintf("the socket exceeds %d frames per second", framesPerSecond))
 
 type frameHandler func(ctx context.Context, payload []byte) (*Event, error)
 
@@ -33,24 +45,37 @@ func RegisterHandler[Payload any](hub *Hub, eventType string, handle func(contex
 	}
 }
 
-// handleFrame returns the encoded reply to data, or nil when there is none.
-func (h *Hub) handleFrame(ctx context.Context, data []byte) []byte {
-	reply, err := h.routeFrame(ctx, data)
+// handleFrame sends sender the reply to data, if there is one.
+func (h *Hub) handleFrame(ctx context.Context, sender *connection, data []byte) {
+	ctx, cancel := context.WithTimeout(ctx, frameTimeout)
+	defer cancel()
+	status := http.StatusOK
+	reply, err := h.routeFrame(ctx, sender, data)
 	if err != nil {
-		reply = newErrorEvent(data, apierror.Classify(ctx, err))
+		refusal := apierror.Classify(ctx, database.ConvertOutage(ctx, err))
+		status, reply = refusal.Status, newErrorEvent(data, refusal)
 	}
+	telemetry.SocketFrames.WithLabelValues(strconv.Itoa(status)).Inc()
 	if reply == nil {
-		return nil
+		return
 	}
 	encoded, err := json.Marshal(reply)
 	if err != nil {
 		slog.ErrorContext(ctx, "encode reply", "type", reply.Type, "error", err)
-		return nil
+		return
 	}
-	return encoded
+	sender.enqueueFrame(websocket.TextMessage, encoded)
 }
 
-func (h *Hub) routeFrame(ctx context.Context, data []byte) (*Event, error) {
+func (h *Hub) routeFrame(ctx context.Context, sender *connection, data []byte) (reply *Event, err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = telemetry.ConvertPanic(ctx, recovered)
+		}
+	}()
+	if !sender.rateLimiter.Allow() {
+		return nil, errRateLimited
+	}
 	var frame struct {
 		Type    string          `json:"type"`
 		Payload json.RawMessage `json:"payload"`
