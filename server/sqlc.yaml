@@ -30,3 +30,5 @@ sql:
             go_type: {import: gigbag/server/internal/api, type: EventScheduleItem, slice: true}
           - column: events.fee
             go_type: {import: gigbag/server/internal/api, type: EventFee, pointer: true}
+          - column: messages.reactions
+            go_type: {import: gigbag/server/internal/api, type: MessageReaction, slice: true}

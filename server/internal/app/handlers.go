@@ -8,6 +8,7 @@ import (
 	"gigbag/server/internal/band"
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/chat"
 	"gigbag/server/internal/setlist"
 	"gigbag/server/internal/song"
 	"gigbag/server/internal/timeline"
@@ -19,6 +20,7 @@ type handlers struct {
 	*band.BandHandler
 	*calendar.CalendarHandler
 	*changefeed.ChangesHandler
+	*chat.ChatHandler
 	*song.SongHandler
 	*setlist.SetlistHandler
 	*timeline.TimelineHandler
@@ -30,6 +32,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 		BandHandler:     band.NewHandler(a.feed),
 		CalendarHandler: calendar.NewHandler(a.feed),
 		ChangesHandler:  changefeed.NewHandler(a.feed),
+		ChatHandler:     chat.NewHandler(a.feed, a.hub),
 		SongHandler:     song.NewHandler(a.feed),
 		SetlistHandler:  setlist.NewHandler(a.feed, a.hub),
 		TimelineHandler: timeline.NewHandler(a.feed),
