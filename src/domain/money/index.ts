@@ -1,0 +1,3 @@
+export {getFractionDigits} from './currency';
+export * from './formatAmount';
+export * from './parseAmount';
