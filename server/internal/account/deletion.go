@@ -93,6 +93,14 @@ func updateMembership(ctx context.Context, tx *changefeed.Transaction, userID uu
 
 // eraseAccount is the job that erases the personal data of a deleted account.
 func (s *service) eraseAccount(ctx context.Context, args eraseAccountArgs) error {
+	eraseInBand := func(tx *changefeed.Transaction) error {
+		for _, erase := range s.MemberErasers {
+			if err := erase(ctx, tx); err != nil {
+				return err
+			}
+		}
+		return markMemberChanged(ctx, tx)
+	}
 	return s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
 		if err := outer.LockUser(ctx, args.UserID); !errors.Is(err, apierror.ErrAccountDeleted) {
 			return err
@@ -100,7 +108,7 @@ func (s *service) eraseAccount(ctx context.Context, args eraseAccountArgs) error
 		if err := outer.Queries.EraseUserProfile(ctx, args.UserID); err != nil {
 			return fmt.Errorf("erase profile of user %s: %w", args.UserID, err)
 		}
-		if err := markProfileChanged(ctx, outer, args.UserID); err != nil {
+		if err := lockBandsOfUser(ctx, outer, args.UserID, eraseInBand); err != nil {
 			return err
 		}
 		if err := outer.Queries.CompleteDeletionRequest(ctx, args.UserID); err != nil {

@@ -24,6 +24,8 @@ type Dependencies struct {
 	PublicURL string
 	// ExtraLinkTargets are offered beside the app on the page of an email link.
 	ExtraLinkTargets []LinkTarget
+	// MemberErasers run for every band that a deleted user is or was in, with that user as the actor.
+	MemberErasers []changefeed.Hook
 }
 
 // AccountHandler serves the /auth and /me routes.

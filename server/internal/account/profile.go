@@ -44,14 +44,14 @@ func (s *service) updateProfile(ctx context.Context, userID uuid.UUID, request a
 		if !isVisibleToBands {
 			return nil
 		}
-		return markProfileChanged(ctx, tx, userID)
+		return MarkProfileChanged(ctx, tx, userID)
 	})
 	return user, err
 }
 
-// markProfileChanged makes every band that userID is or was in pull their member record.
+// MarkProfileChanged makes every band that userID is or was in pull their member record.
 // The caller holds the lock of userID.
-func markProfileChanged(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error {
+func MarkProfileChanged(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error {
 	return lockBandsOfUser(ctx, outer, userID, func(tx *changefeed.Transaction) error {
 		return markMemberChanged(ctx, tx)
 	})

@@ -1,6 +1,10 @@
 package app
 
-import "gigbag/server/internal/account"
+import (
+	"gigbag/server/internal/account"
+	"gigbag/server/internal/calendar"
+	"gigbag/server/internal/changefeed"
+)
 
 func (a *App) newAccountHandler() *account.AccountHandler {
 	return account.NewHandler(account.Dependencies{
@@ -11,5 +15,6 @@ func (a *App) newAccountHandler() *account.AccountHandler {
 		Mail:             a.mail,
 		PublicURL:        a.config.PublicURL,
 		ExtraLinkTargets: a.options.ExtraLinkTargets,
+		MemberErasers:    []changefeed.Hook{calendar.EraseMemberData},
 	})
 }
