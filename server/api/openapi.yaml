@@ -256,6 +256,80 @@ paths:
           description: The deletion is requested.
         default:
           $ref: "#/components/responses/Error"
+  /bands/{bandId}/announcements:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+    get:
+      operationId: listAnnouncements
+      summary: Lists the announcements, newest first.
+      responses:
+        "200":
+          description: The announcements.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AnnouncementList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createAnnouncement
+      summary: Posts an announcement. Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateAnnouncementRequest"
+      responses:
+        "200":
+          description: The stored announcement, when id is repeated.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Announcement"
+        "201":
+          description: The new announcement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Announcement"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/announcements/{announcementId}:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+      - name: announcementId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    patch:
+      operationId: updateAnnouncement
+      summary: Pins or unpins an announcement. Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateAnnouncementRequest"
+      responses:
+        "200":
+          description: The announcement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Announcement"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteAnnouncement
+      summary: Deletes an announcement. Admins only.
+      responses:
+        "200":
+          $ref: "#/components/responses/Deleted"
+        default:
+          $ref: "#/components/responses/Error"
   /bands:
     get:
       operationId: listBands
@@ -795,6 +869,112 @@ paths:
           description: The mark is at or past the message.
         default:
           $ref: "#/components/responses/Error"
+  /bands/{bandId}/kitty-entries:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+    get:
+      operationId: listKittyEntries
+      summary: Lists the ledger, newest first.
+      responses:
+        "200":
+          description: The entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KittyEntryList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createKittyEntry
+      summary: Adds an entry. An admin's is confirmed, and a member's is pending.
+      description: A write that takes the sum of confirmed amounts past 15 digits gets
+        409 ledger_full.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateKittyEntryRequest"
+      responses:
+        "200":
+          description: The stored entry, when id is repeated.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KittyEntry"
+        "201":
+          description: The new entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KittyEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/kitty-entries/{entryId}:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+      - name: entryId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    patch:
+      operationId: updateKittyEntry
+      summary: Confirms or rejects an entry. Admins only. Confirming a rejected entry
+        gets 409 entry_rejected.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateKittyEntryRequest"
+      responses:
+        "200":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KittyEntry"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteKittyEntry
+      summary: Withdraws the caller's own pending entry. Any other status gets 409
+        entry_not_pending.
+      responses:
+        "200":
+          $ref: "#/components/responses/Deleted"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/kitty-splits:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+    post:
+      operationId: splitKittyFee
+      summary: Pays equal shares of a fee as confirmed expenses, in one transaction.
+        Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SplitKittyFeeRequest"
+      responses:
+        "200":
+          description: The stored entries, when id is repeated.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KittyEntryList"
+        "201":
+          description: The new entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KittyEntryList"
+        default:
+          $ref: "#/components/responses/Error"
   /bands/{bandId}/channels/{channelId}/messages:
     parameters:
       - $ref: "#/components/parameters/BandId"
@@ -1012,6 +1192,216 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/MessageSearchResults"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/polls:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+    get:
+      operationId: listPolls
+      summary: Lists the polls, newest first.
+      responses:
+        "200":
+          description: The polls.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PollList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createPoll
+      summary: Opens a poll that closes at closesAt.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreatePollRequest"
+      responses:
+        "200":
+          description: The stored poll, when id is repeated.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Poll"
+        "201":
+          description: The new poll.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Poll"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/polls/{pollId}:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+      - name: pollId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getPoll
+      summary: Returns the poll.
+      responses:
+        "200":
+          description: The poll.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Poll"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updatePoll
+      summary: Moves the close time. Its creator or an admin only. A closed poll gets
+        409 poll_closed.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdatePollRequest"
+      responses:
+        "200":
+          description: The poll.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Poll"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deletePoll
+      summary: Deletes the poll and its votes. Its creator or an admin only.
+      responses:
+        "200":
+          $ref: "#/components/responses/Deleted"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/polls/{pollId}/vote:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+      - name: pollId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    put:
+      operationId: setPollVote
+      summary: Sets or replaces the caller's vote. A closed poll gets 409 poll_closed.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SetPollVoteRequest"
+      responses:
+        "200":
+          description: The poll, with its votes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Poll"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/polls/{pollId}/close:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+      - name: pollId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    post:
+      operationId: closePoll
+      summary: Closes the poll now. Its creator or an admin only.
+      responses:
+        "200":
+          description: The poll, with its votes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Poll"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/practice-logs:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+    get:
+      operationId: listPracticeLogs
+      summary: Lists the caller's logs, newest first.
+      responses:
+        "200":
+          description: The logs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeLogList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createPracticeLog
+      summary: Adds a log that only the caller can see.
+      description: A date that has not yet begun in any time zone is refused.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreatePracticeLogRequest"
+      responses:
+        "200":
+          description: The stored log, when id is repeated.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeLog"
+        "201":
+          description: The new log.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeLog"
+        default:
+          $ref: "#/components/responses/Error"
+  /bands/{bandId}/practice-logs/{logId}:
+    parameters:
+      - $ref: "#/components/parameters/BandId"
+      - name: logId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    put:
+      operationId: updatePracticeLog
+      summary: Replaces one of the caller's logs.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PracticeLogFields"
+      responses:
+        "200":
+          description: The log.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeLog"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deletePracticeLog
+      summary: Deletes one of the caller's logs.
+      responses:
+        "200":
+          $ref: "#/components/responses/Deleted"
         default:
           $ref: "#/components/responses/Error"
   /readyz:
@@ -1403,6 +1793,10 @@ components:
       type: object
       description: One array per resource type. Each record has an id and a version.
       properties:
+        announcements:
+          type: array
+          items:
+            $ref: "#/components/schemas/Announcement"
         bands:
           type: array
           items:
@@ -1419,6 +1813,18 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Rsvp"
+        kittyEntries:
+          type: array
+          items:
+            $ref: "#/components/schemas/KittyEntry"
+        polls:
+          type: array
+          items:
+            $ref: "#/components/schemas/Poll"
+        practiceLogs:
+          type: array
+          items:
+            $ref: "#/components/schemas/PracticeLog"
         setlists:
           type: array
           items:
@@ -1712,6 +2118,69 @@ components:
         userId:
           type: string
           format: uuid
+    AnnouncementList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Announcement"
+    Announcement:
+      type: object
+      required:
+        - id
+        - bandId
+        - authorId
+        - text
+        - pinned
+        - createdAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        bandId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        pinned:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    CreateAnnouncementRequest:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+          pattern: \S
+        pinned:
+          type: boolean
+          description: The default is true.
+    UpdateAnnouncementRequest:
+      type: object
+      required:
+        - pinned
+      properties:
+        pinned:
+          type: boolean
     Band:
       type: object
       required:
@@ -2354,6 +2823,183 @@ components:
         userId:
           type: string
           format: uuid
+    KittyEntryList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/KittyEntry"
+    KittyEntryType:
+      type: string
+      enum:
+        - income
+        - expense
+    KittyEntryStatus:
+      type: string
+      enum:
+        - pending
+        - confirmed
+        - rejected
+    KittyEntry:
+      type: object
+      required:
+        - id
+        - bandId
+        - type
+        - amountMinor
+        - description
+        - date
+        - payerId
+        - status
+        - createdBy
+        - createdAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        bandId:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/KittyEntryType"
+        amountMinor:
+          type: integer
+          format: int64
+          description: In the minor unit of the band's currency.
+        description:
+          type: string
+        date:
+          type: string
+          format: date
+        payerId:
+          type: string
+          format: uuid
+        payeeId:
+          type: string
+          format: uuid
+          description: The member who receives this share of a split fee.
+        eventId:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/KittyEntryStatus"
+        createdBy:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        confirmedBy:
+          type: string
+          format: uuid
+        confirmedAt:
+          type: string
+          format: date-time
+        rejectedBy:
+          type: string
+          format: uuid
+        rejectedAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    CreateKittyEntryRequest:
+      type: object
+      required:
+        - id
+        - type
+        - amountMinor
+        - description
+        - date
+        - payerId
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/KittyEntryType"
+        amountMinor:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 999999999999
+        currency:
+          type: string
+          maxLength: 3
+          description: The currency of amountMinor. Any but the band's gets 409
+            currency_changed.
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: \S
+        date:
+          type: string
+          format: date
+        payerId:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+    UpdateKittyEntryRequest:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
+          enum:
+            - confirmed
+            - rejected
+    SplitKittyFeeRequest:
+      type: object
+      required:
+        - id
+        - feeMinor
+        - payeeIds
+        - description
+        - date
+      properties:
+        id:
+          type: string
+          format: uuid
+        feeMinor:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 999999999999
+        currency:
+          type: string
+          maxLength: 3
+          description: As in CreateKittyEntryRequest.
+        payeeIds:
+          type: array
+          minItems: 1
+          maxItems: 200
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: \S
+        date:
+          type: string
+          format: date
+        eventId:
+          type: string
+          format: uuid
+        addsIncome:
+          type: boolean
+          description: Also adds feeMinor as a confirmed income entry.
     Message:
       type: object
       required:
@@ -2599,6 +3245,235 @@ components:
             $ref: "#/components/schemas/Message"
         nextCursor:
           type: string
+    PollList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Poll"
+    PollStatus:
+      type: string
+      enum:
+        - open
+        - closed
+    PollOption:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+    PollVote:
+      type: object
+      required:
+        - userId
+        - optionIds
+      properties:
+        userId:
+          type: string
+          format: uuid
+        optionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    Poll:
+      type: object
+      required:
+        - id
+        - bandId
+        - question
+        - options
+        - multi
+        - closesAt
+        - status
+        - voterCount
+        - createdBy
+        - createdAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        bandId:
+          type: string
+          format: uuid
+        question:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: "#/components/schemas/PollOption"
+        multi:
+          type: boolean
+        closesAt:
+          type: string
+          format: date-time
+        status:
+          $ref: "#/components/schemas/PollStatus"
+        voterCount:
+          type: integer
+        votes:
+          type: array
+          description: Absent until the caller has voted or the poll has closed, and when
+            nobody voted.
+          items:
+            $ref: "#/components/schemas/PollVote"
+        createdBy:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    NewPollOption:
+      type: object
+      required:
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated when absent.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: \S
+    CreatePollRequest:
+      type: object
+      required:
+        - id
+        - question
+        - options
+        - multi
+        - closesAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        question:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: \S
+        options:
+          type: array
+          minItems: 2
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/NewPollOption"
+        multi:
+          type: boolean
+        closesAt:
+          type: string
+          format: date-time
+    UpdatePollRequest:
+      type: object
+      required:
+        - closesAt
+      properties:
+        closesAt:
+          type: string
+          format: date-time
+    SetPollVoteRequest:
+      type: object
+      required:
+        - optionIds
+      properties:
+        optionIds:
+          type: array
+          minItems: 1
+          maxItems: 10
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+    PracticeLogList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PracticeLog"
+    PracticeLog:
+      type: object
+      required:
+        - id
+        - bandId
+        - userId
+        - date
+        - minutes
+        - createdAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        bandId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        minutes:
+          type: integer
+          format: int32
+        songId:
+          type: string
+          format: uuid
+        note:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    PracticeLogFields:
+      type: object
+      required:
+        - date
+        - minutes
+      properties:
+        date:
+          type: string
+          format: date
+        minutes:
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 600
+        songId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          maxLength: 500
+    CreatePracticeLogRequest:
+      allOf:
+        - $ref: "#/components/schemas/PracticeLogFields"
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              type: string
+              format: uuid
     SetlistItemType:
       type: string
       enum:

@@ -4,11 +4,15 @@ import (
 	"context"
 
 	"gigbag/server/internal/account"
+	"gigbag/server/internal/announcement"
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/band"
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/chat"
+	"gigbag/server/internal/kitty"
+	"gigbag/server/internal/poll"
+	"gigbag/server/internal/practice"
 	"gigbag/server/internal/setlist"
 	"gigbag/server/internal/song"
 	"gigbag/server/internal/timeline"
@@ -23,19 +27,27 @@ type handlers struct {
 	*chat.ChatHandler
 	*song.SongHandler
 	*setlist.SetlistHandler
+	*announcement.AnnouncementHandler
+	*kitty.KittyHandler
+	*poll.PollHandler
+	*practice.PracticeHandler
 	*timeline.TimelineHandler
 }
 
 func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 	return &handlers{
-		AccountHandler:  a.newAccountHandler(),
-		BandHandler:     band.NewHandler(a.feed),
-		CalendarHandler: calendar.NewHandler(a.feed),
-		ChangesHandler:  changefeed.NewHandler(a.feed),
-		ChatHandler:     chat.NewHandler(a.feed, a.hub),
-		SongHandler:     song.NewHandler(a.feed),
-		SetlistHandler:  setlist.NewHandler(a.feed, a.hub),
-		TimelineHandler: timeline.NewHandler(a.feed),
+		AccountHandler:      a.newAccountHandler(),
+		BandHandler:         band.NewHandler(a.feed),
+		CalendarHandler:     calendar.NewHandler(a.feed),
+		ChangesHandler:      changefeed.NewHandler(a.feed),
+		ChatHandler:         chat.NewHandler(a.feed, a.hub),
+		SongHandler:         song.NewHandler(a.feed),
+		SetlistHandler:      setlist.NewHandler(a.feed, a.hub),
+		AnnouncementHandler: announcement.NewHandler(a.feed),
+		KittyHandler:        kitty.NewHandler(a.feed),
+		PollHandler:         poll.NewHandler(a.feed, a.Jobs),
+		PracticeHandler:     practice.NewHandler(a.feed),
+		TimelineHandler:     timeline.NewHandler(a.feed),
 	}, nil
 }
 
