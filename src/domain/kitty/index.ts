@@ -1,0 +1,3 @@
+export * from './chartScale';
+export * from './ledger';
+export * from './ledgerCsv';
