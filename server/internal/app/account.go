@@ -4,6 +4,7 @@ import (
 	"gigbag/server/internal/account"
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/practice"
 )
 
 func (a *App) newAccountHandler() *account.AccountHandler {
@@ -15,6 +16,6 @@ func (a *App) newAccountHandler() *account.AccountHandler {
 		Mail:             a.mail,
 		PublicURL:        a.config.PublicURL,
 		ExtraLinkTargets: a.options.ExtraLinkTargets,
-		MemberErasers:    []changefeed.Hook{calendar.EraseMemberData},
+		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData},
 	})
 }

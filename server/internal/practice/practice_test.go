@@ -112,3 +112,20 @@ func TestReplayDoesNotRestoreDeletedLog(t *testing.T) {
 
 	postLog(band, band.Admin, apptest.JSON{"id": id}).RequireError(http.StatusGone, "resource_deleted")
 }
+
+func TestAccountDeletionErasesOnlyThatUsersLogs(t *testing.T) {
+	server := apptest.NewServer(t)
+	band := server.CreateBand()
+	member := band.AddMember("B")
+	createLog(band, member)
+	createLog(band, band.Admin)
+
+	member.Post("/me/deletion-request", apptest.JSON{"confirmation": "DELETE"}).RequireStatus(http.StatusNoContent)
+	server.StartJobs()
+
+	assert.Eventually(t, func() bool {
+		var logCount int
+		return server.DB.QueryRow(t.Context(), "SELECT count(*) FROM practice_logs").Scan(&logCount) == nil && logCount == 1
+	}, 30*time.Second, 50*time.Millisecond)
+	assert.Len(t, listLogs(band, band.Admin), 1)
+}

@@ -126,11 +126,11 @@ func toAPILog(row db.PracticeLog) api.PracticeLog {
 	}
 }
 
-// EraseLogs deletes the logs of userID in the band of tx. No client is told: only userID could see them.
-func EraseLogs(ctx context.Context, tx *changefeed.Transaction, userID uuid.UUID) error {
-	err := tx.Queries.DeletePracticeLogsOfMember(ctx, db.DeletePracticeLogsOfMemberParams{BandID: tx.Member.BandID, UserID: userID})
+// EraseLogs deletes the actor's logs in the band of tx. No client is told: only the actor could see them.
+func EraseLogs(ctx context.Context, tx *changefeed.Transaction) error {
+	err := tx.Queries.DeletePracticeLogsOfMember(ctx, db.DeletePracticeLogsOfMemberParams{BandID: tx.Member.BandID, UserID: tx.Member.UserID})
 	if err != nil {
-		return fmt.Errorf("erase practice logs of user %s: %w", userID, err)
+		return fmt.Errorf("erase practice logs of user %s: %w", tx.Member.UserID, err)
 	}
 	return nil
 }
