@@ -10,6 +10,7 @@ import (
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/chat"
+	"gigbag/server/internal/file"
 	"gigbag/server/internal/kitty"
 	"gigbag/server/internal/poll"
 	"gigbag/server/internal/practice"
@@ -24,6 +25,7 @@ type handlers struct {
 	*band.BandHandler
 	*calendar.CalendarHandler
 	*changefeed.ChangesHandler
+	*file.FileHandler
 	*chat.ChatHandler
 	*song.SongHandler
 	*setlist.SetlistHandler
@@ -35,12 +37,17 @@ type handlers struct {
 }
 
 func (a *App) newHandlers(_ context.Context) (*handlers, error) {
+	files, err := a.newFileHandler()
+	if err != nil {
+		return nil, err
+	}
 	return &handlers{
 		AccountHandler:      a.newAccountHandler(),
 		BandHandler:         band.NewHandler(a.feed),
 		CalendarHandler:     calendar.NewHandler(a.feed),
 		ChangesHandler:      changefeed.NewHandler(a.feed),
 		ChatHandler:         chat.NewHandler(a.feed, a.hub),
+		FileHandler:         files,
 		SongHandler:         song.NewHandler(a.feed),
 		SetlistHandler:      setlist.NewHandler(a.feed, a.hub),
 		AnnouncementHandler: announcement.NewHandler(a.feed),

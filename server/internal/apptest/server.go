@@ -51,6 +51,8 @@ func NewServer(t testing.TB, modifiers ...func(*Setup)) *Server {
 		"PUBLIC_URL": "https://gigbag.example.com",
 		"SMTP_URL":   inbox.URL,
 		"MAIL_FROM":  "gigbag@example.com",
+
+		"STORAGE_DIRECTORY": t.TempDir(),
 	}}
 	for _, modify := range modifiers {
 		modify(&setup)

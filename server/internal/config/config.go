@@ -9,6 +9,8 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+
+	"gigbag/server/internal/storage"
 )
 
 var publicURLPattern = regexp.MustCompile(`^https?://[^\s/?#@]+(/[^\s?#]*)?$`)
@@ -21,6 +23,9 @@ type Config struct {
 	PublicURL string `env:"PUBLIC_URL,notEmpty"`
 	SMTPURL   string `env:"SMTP_URL,notEmpty"`
 	MailFrom  string `env:"MAIL_FROM,notEmpty"`
+
+	Storage               storage.Config
+	BandStorageQuotaBytes uint64 `env:"BAND_STORAGE_QUOTA_BYTES" envDefault:"5368709120"`
 }
 
 // Load parses environment. The error names each missing or invalid variable.

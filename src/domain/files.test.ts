@@ -1,0 +1,44 @@
+import {formatFileSize, getFileKind, isInlineImage, toLocalFileName} from './files';
+
+describe('formatFileSize', () => {
+  it.each([
+    [0, '0 KB'],
+    [1, '1 KB'],
+    [245_760, '240 KB'],
+    [1_048_575, '1 MB'],
+    [52_428_800, '50 MB'],
+    [52_428_801, '50.1 MB'],
+    [222_000_000, '212 MB'],
+  ])('formats %d bytes as %s', (sizeBytes, expected) => {
+    expect(formatFileSize(sizeBytes)).toBe(expected);
+  });
+});
+
+describe('getFileKind', () => {
+  it.each([
+    ['image/heic', 'image'],
+    ['audio/x-m4a', 'audio'],
+    ['video/quicktime', 'video'],
+    ['application/pdf', 'document'],
+    ['text/plain', 'document'],
+    ['application/zip', 'other'],
+  ])('classifies %s as %s', (mime, expected) => {
+    expect(getFileKind(mime)).toBe(expected);
+  });
+});
+
+describe('isInlineImage', () => {
+  it('excludes SVG', () => {
+    expect(isInlineImage('image/svg+xml')).toBe(false);
+  });
+});
+
+describe('toLocalFileName', () => {
+  it('replaces path separators and URI delimiters', () => {
+    expect(toLocalFileName('../Take #2: 100%.wav')).toBe('.._Take _2_ 100_.wav');
+  });
+
+  it('shortens a long name and keeps its extension', () => {
+    expect(toLocalFileName(`${'🎸'.repeat(251)}.pdf`)).toBe(`${'🎸'.repeat(56)}.pdf`);
+  });
+});
