@@ -22,7 +22,9 @@ const (
 func (h *Hub) connectListener(ctx context.Context) (*pgx.Conn, error) {
 	ctx, cancel := context.WithTimeout(ctx, databaseTimeout)
 	defer cancel()
-	listener, err := pgx.ConnectConfig(ctx, h.pool.Config().ConnConfig)
+	connConfig := h.pool.Config().ConnConfig
+	connConfig.RuntimeParams["application_name"] = "gigbag event listener"
+	listener, err := pgx.ConnectConfig(ctx, connConfig)
 	if err != nil {
 		return nil, fmt.Errorf("connect event listener: %w", err)
 	}
