@@ -1,0 +1,4 @@
+export * from './beat';
+export * from './position';
+export * from './scrolling';
+export * from './snapshot';
