@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
+import {SONG_LIMITS} from './songLimits';
 
-const MIN_TEMPO = 20;
-const MAX_TEMPO = 300;
+const {minimum: MIN_TEMPO, maximum: MAX_TEMPO} = SONG_LIMITS.tempo;
 const MINUTE_MS = 60_000;
 const MAX_TAP_COUNT = 8;
 

@@ -1,0 +1,7 @@
+export * from './batches';
+export * from './chordLines';
+export * from './chordProExport';
+export * from './importPlan';
+export * from './pastedSong';
+export * from './songFile';
+export * from './types';
