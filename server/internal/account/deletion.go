@@ -105,6 +105,9 @@ func (s *service) eraseAccount(ctx context.Context, args eraseAccountArgs) error
 		if err := outer.LockUser(ctx, args.UserID); !errors.Is(err, apierror.ErrAccountDeleted) {
 			return err
 		}
+		if err := s.ErasePhoto(ctx, outer, args.UserID); err != nil {
+			return err
+		}
 		if err := outer.Queries.EraseUserProfile(ctx, args.UserID); err != nil {
 			return fmt.Errorf("erase profile of user %s: %w", args.UserID, err)
 		}

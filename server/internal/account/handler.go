@@ -5,6 +5,8 @@ import (
 	"bytes"
 	"context"
 
+	"github.com/google/uuid"
+
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/jobs"
@@ -26,6 +28,8 @@ type Dependencies struct {
 	ExtraLinkTargets []LinkTarget
 	// MemberErasers run for every band that a deleted user is or was in, with that user as the actor.
 	MemberErasers []changefeed.Hook
+	// ErasePhoto removes the photo of a deleted user, whose lock is held.
+	ErasePhoto func(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error
 }
 
 // AccountHandler serves the /auth and /me routes.
@@ -91,4 +95,9 @@ func (h *AccountHandler) SetPassword(ctx context.Context, request api.SetPasswor
 
 func (h *AccountHandler) DeleteAccount(ctx context.Context, request api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
 	return api.DeleteAccount204Response{}, h.service.requestDeletion(ctx, session.FromContext(ctx).UserID, request.Body.Successors)
+}
+
+func (h *AccountHandler) ExportAccount(ctx context.Context, _ api.ExportAccountRequestObject) (api.ExportAccountResponseObject, error) {
+	export, err := h.service.exportAccount(ctx, session.FromContext(ctx).UserID)
+	return api.ExportAccount200JSONResponse(export), err
 }

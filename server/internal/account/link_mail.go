@@ -49,6 +49,7 @@ func (s *service) registerLinkJobs() {
 	jobs.RegisterWorker(s.Jobs, func(ctx context.Context, _ purgeLinksArgs) error {
 		return s.Feed.Queries.DeleteStaleEmailLinks(ctx)
 	})
+	// RunOnStart keeps a server that restarts more often than the interval from never purging.
 	s.Jobs.PeriodicJobs().Add(river.NewPeriodicJob(
 		river.PeriodicInterval(time.Hour),
 		func() (river.JobArgs, *river.InsertOpts) { return purgeLinksArgs{}, nil },

@@ -4,10 +4,11 @@ import (
 	"gigbag/server/internal/account"
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/file"
 	"gigbag/server/internal/practice"
 )
 
-func (a *App) newAccountHandler() *account.AccountHandler {
+func (a *App) newAccountHandler(files *file.FileHandler) *account.AccountHandler {
 	return account.NewHandler(account.Dependencies{
 		Feed:             a.feed,
 		Hub:              a.hub,
@@ -16,6 +17,7 @@ func (a *App) newAccountHandler() *account.AccountHandler {
 		Mail:             a.mail,
 		PublicURL:        a.config.PublicURL,
 		ExtraLinkTargets: a.options.ExtraLinkTargets,
-		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData},
+		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData, files.EraseDirectUploads},
+		ErasePhoto:       files.ErasePhoto,
 	})
 }

@@ -42,7 +42,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 		return nil, err
 	}
 	return &handlers{
-		AccountHandler:      a.newAccountHandler(),
+		AccountHandler:      a.newAccountHandler(files),
 		BandHandler:         band.NewHandler(a.feed),
 		CalendarHandler:     calendar.NewHandler(a.feed),
 		ChangesHandler:      changefeed.NewHandler(a.feed),
