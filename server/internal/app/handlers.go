@@ -41,12 +41,15 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 	if err != nil {
 		return nil, err
 	}
+	attachments := chat.Attachments{
+		Require: files.RequireAttachments, Delete: files.DeleteAttachments, DeleteOfChannel: files.DeleteChannelAttachments,
+	}
 	return &handlers{
 		AccountHandler:      a.newAccountHandler(files),
 		BandHandler:         band.NewHandler(a.feed),
 		CalendarHandler:     calendar.NewHandler(a.feed),
 		ChangesHandler:      changefeed.NewHandler(a.feed),
-		ChatHandler:         chat.NewHandler(a.feed, a.hub),
+		ChatHandler:         chat.NewHandler(a.feed, a.hub, attachments),
 		FileHandler:         files,
 		SongHandler:         song.NewHandler(a.feed),
 		SetlistHandler:      setlist.NewHandler(a.feed, a.hub),

@@ -160,7 +160,7 @@ func (s *service) deleteChannel(ctx context.Context, member changefeed.Member, c
 			return struct{}{}, fmt.Errorf("delete channel %s: %w", channelID, err)
 		}
 		tx.RequestPull(tx.ListMemberIDs())
-		return struct{}{}, nil
+		return struct{}{}, s.attachments.DeleteOfChannel(ctx, tx, channelID)
 	})
 	return err
 }

@@ -4,22 +4,33 @@ package chat
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/realtime"
 )
 
+// Attachments is the part of the file feature that messages use.
+type Attachments struct {
+	// Require returns a 400 unless the actor uploaded each of fileIDs to channelID.
+	Require         func(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID, fileIDs []uuid.UUID) error
+	Delete          func(ctx context.Context, tx *changefeed.Transaction, fileIDs []uuid.UUID) error
+	DeleteOfChannel func(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID) error
+}
+
 type service struct {
-	feed *changefeed.Feed
-	hub  *realtime.Hub
+	attachments Attachments
+	feed        *changefeed.Feed
+	hub         *realtime.Hub
 }
 
 // ChatHandler serves the channel and message routes.
 type ChatHandler struct{ service *service }
 
 // NewHandler registers the feature with feed and hub, and returns its handler.
-func NewHandler(feed *changefeed.Feed, hub *realtime.Hub) *ChatHandler {
-	chat := &service{feed: feed, hub: hub}
+func NewHandler(feed *changefeed.Feed, hub *realtime.Hub, attachments Attachments) *ChatHandler {
+	chat := &service{feed: feed, hub: hub, attachments: attachments}
 	feed.RegisterBandCreationHook(createDefaultChannel)
 	feed.RegisterSummaryLoader(loadChannelSummaries)
 	realtime.RegisterHandler(hub, "message.send", chat.handleSendFrame)

@@ -65,6 +65,9 @@ func (s *service) deleteMessage(ctx context.Context, member changefeed.Member, c
 		if err != nil {
 			return db.Message{}, err
 		}
+		if err := s.attachments.Delete(ctx, tx, stored.AttachmentIds); err != nil {
+			return db.Message{}, err
+		}
 		// The deletion may change unreadCount and lastMessage, which only a pull carries.
 		tx.RequestPull(listRecipients(tx, channel))
 		return erased, updateReplySummary(ctx, tx, channel, stored.ParentID)

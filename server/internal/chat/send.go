@@ -119,7 +119,7 @@ func (s *service) validateMessage(ctx context.Context, tx *changefeed.Transactio
 			return err
 		}
 	}
-	if err := tx.RequireReferences(ctx, "attachmentIds", changefeed.Files, message.AttachmentIds...); err != nil {
+	if err := s.attachments.Require(ctx, tx, message.ChannelID, message.AttachmentIds); err != nil {
 		return err
 	}
 	if message.ParentID == nil {
