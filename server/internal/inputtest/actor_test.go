@@ -1,0 +1,125 @@
+package inputtest
+
+import (
+	"encoding/json"
+	"net/http"
+	"path"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"gigbag/server/internal/api"
+	"gigbag/server/internal/apptest"
+)
+
+// creatorsByField maps each field that refers to a record to the operation that creates one.
+var creatorsByField = map[string]string{
+	"announcementId":   "createAnnouncement",
+	"attachmentIds":    "uploadFile",
+	"bandId":           "createBand",
+	"channelId":        "createChannel",
+	"entryId":          "createKittyEntry",
+	"eventId":          "createEvent",
+	"fileId":           "uploadFile",
+	"logId":            "createPracticeLog",
+	"messageId":        "sendMessage",
+	"aroundId":         "sendMessage",
+	"parentId":         "sendMessage",
+	"photoId":          "uploadPhoto",
+	"pollId":           "createPoll",
+	"optionIds":        "createPoll",
+	"requestedSongId":  "createSong",
+	"setlistId":        "createSetlist",
+	"songId":           "createSong",
+	"card.id":          "createSong",
+	"unavailabilityId": "createUnavailability",
+	"userId":           "joinBand",
+	"memberIds":        "joinBand",
+	"payeeIds":         "joinBand",
+	"payerId":          "joinBand",
+}
+
+// record holds what examples need from the response of a creator.
+type record struct {
+	ID       string
+	Version  int64
+	PhotoURL string
+	FeedPath string
+	Options  []struct{ ID string }
+}
+
+// actor is a user with a band of their own, whose records are created when an example first refers to them.
+type actor struct {
+	server    *apptest.Server
+	endpoints map[string]endpoint
+	client    *apptest.Client
+	// text is the value of the actor's free-text fields.
+	text    string
+	records map[string]record
+
+	t *testing.T
+}
+
+var getPasswordHash = sync.OnceValues(func() ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(apptest.Password), bcrypt.MinCost)
+})
+
+// newActor inserts the user with a cheap password hash, because thousands of sign-ups would take minutes.
+func newActor(t *testing.T, server *apptest.Server, endpoints map[string]endpoint, text string) *actor {
+	passwordHash, err := getPasswordHash()
+	require.NoError(t, err)
+	user := api.User{ID: uuid.New(), Email: uuid.NewString() + "@example.com"}
+	_, err = server.DB.Exec(t.Context(), "INSERT INTO users (id, email, password_hash, display_name) VALUES ($1, $2, $3, $4)",
+		user.ID, user.Email, string(passwordHash), text)
+	require.NoError(t, err)
+	response := server.NewClient("").Post("/auth/login", apptest.JSON{"email": user.Email, "password": apptest.Password})
+	client := server.NewClient(apptest.Decode[api.AuthResult](response, http.StatusOK).Token)
+	client.User = user
+	return &actor{server: server, endpoints: endpoints, client: client, text: text, records: map[string]record{}, t: t}
+}
+
+func (a *actor) getReferenceID(field string) string {
+	referenced := a.getRecord(creatorsByField[field])
+	switch field {
+	case "optionIds":
+		return referenced.Options[0].ID
+	case "photoId":
+		return path.Base(referenced.PhotoURL)
+	}
+	return referenced.ID
+}
+
+func (a *actor) getRecord(creator string) record {
+	if _, ok := a.records[creator]; !ok {
+		a.records[creator] = a.createRecord(creator)
+	}
+	return a.records[creator]
+}
+
+func (a *actor) createRecord(creator string) (created record) {
+	if creator == "joinBand" {
+		return record{ID: a.addMember().client.User.ID.String()}
+	}
+	a.records[creator] = record{} // Marks the record as in progress, so that its example omits references to its own type.
+	outcome := a.sendInput(a.endpoints[creator], a.buildExample(a.endpoints[creator]))
+	require.True(a.t, outcome.isSuccess(), "%s: %s", creator, outcome.body)
+	require.NoError(a.t, json.Unmarshal(outcome.body, &created))
+	if creator == "createKittyEntry" { // An admin's entry is confirmed at once, and only a pending one can be deleted.
+		_, err := a.server.DB.Exec(a.t.Context(), "UPDATE kitty_entries SET status = 'pending' WHERE id = $1", created.ID)
+		require.NoError(a.t, err)
+	}
+	return created
+}
+
+func (a *actor) getInviteCode() string {
+	return apptest.Decode[api.InviteCode](a.client.Get("/bands/"+a.getReferenceID("bandId")+"/invite-code"), http.StatusOK).InviteCode
+}
+
+func (a *actor) addMember() *actor {
+	member := newActor(a.t, a.server, a.endpoints, a.text)
+	member.client.Post("/bands/join", apptest.JSON{"inviteCode": a.getInviteCode()}).RequireStatus(http.StatusOK)
+	return member
+}
