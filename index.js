@@ -1,9 +1,6 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
+import {serverUrl} from './app.json';
+import {registerApp} from './src/registerApp';
+import {nativeDevice} from './src/services/device/nativeDevice';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp({device: nativeDevice, defaultServerUrl: serverUrl, allowsInsecureHttp: false});

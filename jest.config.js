@@ -6,5 +6,10 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|@exodus/bytes|@reduxjs/toolkit|react-redux|react-error-boundary|immer|uuid|fontkit|restructure|unicode-|dfa))',
   ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    './dev/testing/setupJest.js',
+  ],
   testTimeout: 60000,
 };

@@ -48,4 +48,8 @@ components:
     CalendarSubscription:
       type: object
       properties:
-        feedPath: {type: string, description: Relative to the server's address. Absent without a subscription.}
+        feedPath:
+          {
+            type: string,
+            description: Relative to the server's address. Absent without a subscription.,
+          }

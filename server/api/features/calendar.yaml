@@ -169,11 +169,28 @@ components:
       required: [intervalWeeks, until]
       properties:
         intervalWeeks: {type: integer, minimum: 1, maximum: 2}
-        until: {type: string, format: date, description: The last local date on which one may start.}
+        until:
+          {type: string, format: date, description: The last local date on which one may start.}
     Event:
       type: object
       required:
-        [id, bandId, type, status, title, start, end, timeZone, notes, schedule, createdBy, createdAt, updatedBy, updatedAt, version]
+        [
+          id,
+          bandId,
+          type,
+          status,
+          title,
+          start,
+          end,
+          timeZone,
+          notes,
+          schedule,
+          createdBy,
+          createdAt,
+          updatedBy,
+          updatedAt,
+          version,
+        ]
       properties:
         id: {type: string, format: uuid}
         bandId: {type: string, format: uuid}

@@ -91,10 +91,20 @@ components:
       type: object
       required: [type]
       properties:
-        id: {type: string, format: uuid, description: Unique within the setlist. Generated when absent.}
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: Unique within the setlist. Generated when absent.,
+          }
         type: {$ref: '#/components/schemas/SetlistItemType'}
         position:
-          {type: integer, minimum: 0, maximum: 100000, description: The sort key. The default is the index in items.}
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 100000,
+            description: The sort key. The default is the index in items.,
+          }
         songId: {type: string, format: uuid, description: Required for a song.}
         key: {type: string, maxLength: 3, pattern: '^([A-G][#b]?m?)?$'}
         label: {type: string, maxLength: 40}
@@ -131,7 +141,8 @@ components:
       properties:
         name: {type: string, minLength: 1, maxLength: 80, pattern: '\S'}
         items: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/SetlistItemInput'}}
-        version: {type: integer, format: int64, minimum: 0, description: The version that was edited.}
+        version:
+          {type: integer, format: int64, minimum: 0, description: The version that was edited.}
     ClientEvents:
       properties:
         gig.join: {$ref: '#/components/schemas/GigJoinEvent'}
@@ -146,7 +157,11 @@ components:
       properties:
         itemId: {type: string, format: uuid, description: The current setlist item.}
         requestedSongId:
-          {type: string, format: uuid, description: A song from outside the setlist that is played after itemId.}
+          {
+            type: string,
+            format: uuid,
+            description: A song from outside the setlist that is played after itemId.,
+          }
     GigJoinEvent:
       type: object
       description: Asks for the gig.state of a setlist.
@@ -163,7 +178,12 @@ components:
       properties:
         bandId: {type: string, format: uuid}
         setlistId: {type: string, format: uuid}
-        leaseId: {type: string, format: uuid, description: Client-generated. Tells two devices of one user apart.}
+        leaseId:
+          {
+            type: string,
+            format: uuid,
+            description: Client-generated. Tells two devices of one user apart.,
+          }
         position: {$ref: '#/components/schemas/GigPosition'}
         isTakeover: {type: boolean}
     GigReleaseEvent:
@@ -187,5 +207,6 @@ components:
       properties:
         bandId: {type: string, format: uuid}
         setlistId: {type: string, format: uuid}
-        version: {type: integer, format: int64, description: A state with a lower version is outdated.}
+        version:
+          {type: integer, format: int64, description: A state with a lower version is outdated.}
         leader: {$ref: '#/components/schemas/GigLeader'}

@@ -5,7 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="referrer" content="no-referrer" />
     <meta name="robots" content="noindex" />
-    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'none'; style-src 'unsafe-inline'" />
     <title>Sign in to Gigbag</title>
     <style>
       body {
@@ -14,7 +16,9 @@
         min-height: 100vh;
         margin: 0;
         background: linear-gradient(135deg, #272ea8, #0062c6);
-        font: 16px/1.5 system-ui, sans-serif;
+        font:
+          16px/1.5 system-ui,
+          sans-serif;
       }
       main {
         max-width: 340px;
@@ -24,8 +28,14 @@
         background: #fefeff;
         color: #161b23;
       }
-      h1 { margin: 0; font-size: 24px; }
-      p { margin: 8px 0 20px; color: #5c6471; }
+      h1 {
+        margin: 0;
+        font-size: 24px;
+      }
+      p {
+        margin: 8px 0 20px;
+        color: #5c6471;
+      }
       a {
         display: block;
         margin-top: 12px;
@@ -37,13 +47,18 @@
         text-align: center;
         text-decoration: none;
       }
-      a + a { background: #d9e6ff; color: #072884; }
+      a + a {
+        background: #d9e6ff;
+        color: #072884;
+      }
     </style>
   </head>
   <body>
     <main>
       <h1>One more tap</h1>
-      <p>Finish in the Gigbag app. Reading this on a computer? Open the same email on your phone.</p>
+      <p>
+        Finish in the Gigbag app. Reading this on a computer? Open the same email on your phone.
+      </p>
       {{range .}}<a href="{{.URL}}">{{.Label}}</a>{{end}}
     </main>
   </body>

@@ -1,0 +1,26 @@
+import type {Device} from '../../src/services/device/types';
+import {createFakeAppLifecycle} from './fakeAppLifecycle';
+import {createFakeNetwork} from './fakeNetwork';
+import {createMemoryCacheStorage, createMemorySecureStorage} from './memoryStorage';
+
+/** A Device for Node. Passing the same one to a second core is an app restart. */
+export function createFakeDevice() {
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    cacheStorage: createMemoryCacheStorage(),
+    clipboard: {copyText: () => {}},
+    datePicker: {isInline: true, Picker: () => null},
+    filePicker: {pickFiles: async () => [], readBytes: async () => new Uint8Array()},
+    locale: {
+      getLanguageTag: () => 'en-GB',
+      getCurrency: () => 'GBP',
+      getTimeZone: () => 'Europe/London',
+      uses24HourClock: () => true,
+    },
+    network: createFakeNetwork(),
+    secureStorage: createMemorySecureStorage(),
+    sharing: {shareText: async () => {}, shareBytes: async () => {}},
+  } satisfies Device;
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -1,0 +1,21 @@
+import NodeWebSocket from 'ws';
+import type {Network} from '../../src/services/device/types';
+import {createEmitter} from './createEmitter';
+
+/** Opens real sockets from Node. Only the reported status is fake. */
+export function createFakeNetwork(): Network & {setHasNetwork(hasNetwork: boolean): void} {
+  const emitter = createEmitter<boolean>();
+  let currentStatus = true;
+  return {
+    subscribe(listener) {
+      listener(currentStatus);
+      return emitter.subscribe(listener);
+    },
+    setHasNetwork(hasNetwork) {
+      currentStatus = hasNetwork;
+      emitter.emit(hasNetwork);
+    },
+    openWebSocket: (url, token) =>
+      new NodeWebSocket(url, {headers: {Authorization: `Bearer ${token}`}}) as unknown as WebSocket,
+  };
+}

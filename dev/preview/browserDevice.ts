@@ -1,0 +1,36 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {locale} from '../../src/services/device/locale';
+import type {Device} from '../../src/services/device/types';
+import {browserDatePicker} from './browserDatePicker';
+import {browserFilePicker, browserSharing} from './browserFiles';
+
+/** Stand-ins built on browser APIs. The cache is AsyncStorage's own IndexedDB backend. */
+export const browserDevice: Device = {
+  appLifecycle: {
+    isInForeground: () => true,
+    subscribe: () => () => {},
+    openSettings: async () => console.info('A phone opens its settings here.'),
+  },
+  cacheStorage: createAsyncStorage('gigbag'),
+  clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+  datePicker: browserDatePicker,
+  filePicker: browserFilePicker,
+  locale,
+  network: {
+    subscribe(listener) {
+      const reportStatus = () => listener(navigator.onLine);
+      const controller = new AbortController();
+      window.addEventListener('online', reportStatus, {signal: controller.signal});
+      window.addEventListener('offline', reportStatus, {signal: controller.signal});
+      reportStatus();
+      return () => controller.abort();
+    },
+    openWebSocket: (url, token) => new WebSocket(url, ['bearer', token]),
+  },
+  secureStorage: {
+    getSecret: async key => localStorage.getItem(key),
+    setSecret: async (key, value) => localStorage.setItem(key, value),
+    removeSecret: async key => localStorage.removeItem(key),
+  },
+  sharing: browserSharing,
+};

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Gigbag preview</title>
+    <style>
+      @font-face {
+        font-family: Poppins-Regular;
+        src: url(/assets/src/assets/fonts/Poppins-Regular.ttf);
+      }
+      @font-face {
+        font-family: Poppins-Medium;
+        src: url(/assets/src/assets/fonts/Poppins-Medium.ttf);
+      }
+      @font-face {
+        font-family: Poppins-SemiBold;
+        src: url(/assets/src/assets/fonts/Poppins-SemiBold.ttf);
+      }
+      @font-face {
+        font-family: MaterialDesignIcons;
+        src: url(/assets/node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root" data-server-url="%SERVER_URL%"></div>
+    <script src="%BUNDLE_URL%"></script>
+  </body>
+</html>

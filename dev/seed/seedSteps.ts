@@ -1,0 +1,5 @@
+import {seedOtherBands} from './seedOtherBands';
+import type {SeedStep} from './types';
+
+/** In dependency order: songs, setlists, events, then what refers to them. */
+export const seedSteps: SeedStep[] = [seedOtherBands];

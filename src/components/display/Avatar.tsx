@@ -1,0 +1,83 @@
+import {sumBy} from 'lodash';
+import {StyleSheet, View} from 'react-native';
+import {selectRecord} from '../../core/resources/resourceSelectors';
+import {selectUser} from '../../core/session/sessionSlice';
+import {getInitials} from '../../domain/text';
+import {useAppSelector} from '../../hooks';
+import {avatarColors, radii, useTheme} from '../../theme';
+import type {ColorName} from '../../theme';
+import {Text} from './Text';
+
+/** Gives each ID a stable colour pair. */
+export function getAvatarColors(id: string): (typeof avatarColors)[number] {
+  return avatarColors[sumBy([...id], character => character.charCodeAt(0)) % avatarColors.length];
+}
+
+interface AvatarProps {
+  userId: string;
+  size?: number;
+}
+
+/** Shows the signed-in user or a member of the active band. */
+export function Avatar({userId, size = 40}: AvatarProps) {
+  const profile = useAppSelector(state => {
+    const user = selectUser(state);
+    return user?.id === userId ? user : selectRecord(state, 'members', userId);
+  });
+  const {background, text} = getAvatarColors(userId);
+  const initials = getInitials(profile?.displayName ?? '');
+  const isSmall = size < 30;
+  const fontSize = Math.round(size * (isSmall ? 0.42 : 0.36));
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, {width: size, height: size, backgroundColor: background}]}>
+      <Text
+        weight="semiBold"
+        allowFontScaling={false}
+        style={{color: text, fontSize, lineHeight: fontSize * 1.5}}>
+        {isSmall ? [...initials][0] : initials}
+      </Text>
+    </View>
+  );
+}
+
+interface AvatarStackProps {
+  userIds: string[];
+  size?: number;
+  maxCount?: number;
+  /** The colour behind the stack. */
+  ringColor?: ColorName;
+}
+
+export function AvatarStack({
+  userIds,
+  size = 24,
+  maxCount = 5,
+  ringColor = 'surface',
+}: AvatarStackProps) {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.stack}>
+      {userIds.slice(0, maxCount).map((userId, index) => (
+        <View
+          key={userId}
+          style={[styles.ring, index > 0 && styles.overlap, {backgroundColor: colors[ringColor]}]}>
+          <Avatar userId={userId} size={size} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  stack: {flexDirection: 'row'},
+  ring: {borderRadius: radii.pill, padding: 2},
+  overlap: {marginLeft: -8},
+});

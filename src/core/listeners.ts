@@ -1,0 +1,11 @@
+import {addConnectionListeners} from './connection/connectionListeners';
+import {addOutboxListeners} from './outbox/outboxListeners';
+import {addSyncListeners} from './sync/syncListeners';
+import type {StartListening} from './types';
+
+/** Registers every reaction to an action that is more than a state change. */
+export function addListeners(startListening: StartListening): void {
+  addConnectionListeners(startListening);
+  addOutboxListeners(startListening);
+  addSyncListeners(startListening);
+}

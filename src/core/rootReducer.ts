@@ -1,0 +1,40 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import type {Reducer} from '@reduxjs/toolkit';
+import {api} from '../services/api';
+import {bandsSlice} from './bands/bandsSlice';
+import {connectionSlice} from './connection/connectionSlice';
+import {draftsSlice} from './drafts/draftsSlice';
+import {outboxSlice} from './outbox/outboxSlice';
+import {persistSlice} from './persistence/persistSlice';
+import type {PersistOptions, PersistTarget} from './persistence/persistSlice';
+import {preferencesSlice} from './preferences/preferencesSlice';
+import {resourcesSlice} from './resources/resourcesSlice';
+import {sessionSlice, signedOut} from './session/sessionSlice';
+
+function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
+  return (state, action) => reducer(signedOut.match(action) ? undefined : state, action);
+}
+
+export function createRootReducer(target: PersistTarget) {
+  /** Stores a slice that belongs to the signed-in user. Its name is part of the stored format. */
+  const persistUserSlice = <State>(
+    slice: {name: string; reducer: Reducer<State>},
+    options?: PersistOptions,
+  ) => persistSlice(target, slice.name, resetOnSignOut(slice.reducer), options);
+
+  return combineReducers({
+    [api.reducerPath]: api.reducer,
+    bands: persistUserSlice(bandsSlice, {transientFields: ['syncErrorCodes']}),
+    connection: connectionSlice.reducer,
+    drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
+    outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
+    preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),
+    resources: persistUserSlice(resourcesSlice, {
+      depths: {records: 3, cursors: 1},
+      checkpointField: 'cursors',
+    }),
+    session: persistSlice(target, sessionSlice.name, sessionSlice.reducer, {
+      transientFields: ['token'],
+    }),
+  });
+}

@@ -1,0 +1,66 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Chat: undefined;
+  Songs: undefined;
+  Setlists: undefined;
+  Calendar: undefined;
+  More: undefined;
+};
+
+/** Routes of a signed-in user that need no open band. */
+export type AccountParamList = {
+  CreateBand: undefined;
+  JoinBand: undefined;
+
+  Settings: undefined;
+
+  EditProfile: undefined;
+};
+
+/** Routes of the open band. They cover the tabs, and close when the band changes. */
+export type BandParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  EditBand: undefined;
+  Members: undefined;
+  Timeline: undefined;
+
+  Conversation: {channelId: string; messageId?: string};
+
+  Song: {songId: string};
+  SongEditor: {songId?: string} | undefined;
+  SongImport: undefined;
+
+  Setlist: {setlistId: string};
+  GigMode: {setlistId: string; eventId?: string};
+
+  EventDetail: {eventId: string};
+  EventEditor: {eventId?: string; date?: string} | undefined;
+  BlockedDates: undefined;
+
+  Kitty: undefined;
+  Practice: undefined;
+  Polls: undefined;
+  Poll: {pollId: string};
+  Announcements: undefined;
+
+  Files: undefined;
+  Profile: {userId: string};
+};
+
+export type RootParamList = AccountParamList & BandParamList & {BandPicker: undefined};
+
+export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {Hero, HeroTitle, Screen, TabHeader} from '../../components';
+
+export function HomeScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen
+      header={<TabHeader />}
+      hero={
+        <Hero>
+          <HeroTitle title={t('tabs.Home')} />
+        </Hero>
+      }>
+      {null}
+    </Screen>
+  );
+}

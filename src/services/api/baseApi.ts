@@ -1,0 +1,37 @@
+import {createApi, fetchBaseQuery} from '@reduxjs/toolkit/query';
+import type {BaseQueryFn, FetchArgs, FetchBaseQueryError} from '@reduxjs/toolkit/query';
+import {isObject} from 'lodash';
+import type {ErrorBody} from './api.generated';
+import {ApiError, createNoResponseError} from './ApiError';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+interface StateWithSession {
+  session: {serverUrl: string; token: string | null};
+}
+
+function isErrorBody(data: unknown): data is ErrorBody {
+  return isObject(data) && 'code' in data && 'message' in data;
+}
+
+function toApiError(error: FetchBaseQueryError): ApiError {
+  if (typeof error.status === 'number' && isErrorBody(error.data)) {
+    return new ApiError(error.status, error.data);
+  }
+  // Any other response came from something in between, such as a proxy or a venue's Wi-Fi login page.
+  const code = error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'unreachable';
+  return createNoResponseError(code, `request got no API response (${error.status})`);
+}
+
+/** Reads the server address and the token from the store for each request. */
+const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api, extraOptions) => {
+  const {serverUrl, token} = (api.getState() as StateWithSession).session;
+  const result = await fetchBaseQuery({
+    baseUrl: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? {Authorization: `Bearer ${token}`} : {},
+  })(args, api, extraOptions);
+  return result.error ? {error: toApiError(result.error)} : {data: result.data};
+};
+
+export const baseApi = createApi({baseQuery: sendRequest, endpoints: () => ({})});
