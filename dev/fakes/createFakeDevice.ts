@@ -1,5 +1,6 @@
 import type {Device} from '../../src/services/device/types';
 import {createFakeAppLifecycle} from './fakeAppLifecycle';
+import {FakeCalendar} from './FakeCalendar';
 import {createFakeNetwork} from './fakeNetwork';
 import {createMemoryCacheStorage, createMemorySecureStorage} from './memoryStorage';
 
@@ -8,6 +9,7 @@ export function createFakeDevice() {
   return {
     appLifecycle: createFakeAppLifecycle(),
     cacheStorage: createMemoryCacheStorage(),
+    calendar: new FakeCalendar(),
     clipboard: {copyText: () => {}},
     datePicker: {isInline: true, Picker: () => null},
     filePicker: {pickFiles: async () => [], readBytes: async () => new Uint8Array()},

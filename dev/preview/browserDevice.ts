@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {locale} from '../../src/services/device/locale';
 import type {Device} from '../../src/services/device/types';
+import {browserCalendar} from './browserCalendar';
 import {browserDatePicker} from './browserDatePicker';
 import {browserFilePicker, browserSharing} from './browserFiles';
 
@@ -12,6 +13,7 @@ export const browserDevice: Device = {
     openSettings: async () => console.info('A phone opens its settings here.'),
   },
   cacheStorage: createAsyncStorage('gigbag'),
+  calendar: browserCalendar,
   clipboard: {copyText: text => navigator.clipboard.writeText(text)},
   datePicker: browserDatePicker,
   filePicker: browserFilePicker,

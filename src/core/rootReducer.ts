@@ -2,6 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {Reducer} from '@reduxjs/toolkit';
 import {api} from '../services/api';
 import {bandsSlice} from './bands/bandsSlice';
+import {deviceCalendarSlice} from './calendar/deviceCalendarSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
@@ -26,6 +27,9 @@ export function createRootReducer(target: PersistTarget) {
     [api.reducerPath]: api.reducer,
     bands: persistUserSlice(bandsSlice, {transientFields: ['syncErrorCodes']}),
     connection: connectionSlice.reducer,
+    deviceCalendar: persistSlice(target, deviceCalendarSlice.name, deviceCalendarSlice.reducer, {
+      depths: {links: 1},
+    }),
     drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
     outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
     preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),

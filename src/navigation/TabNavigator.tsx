@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {CalendarScreen} from '../screens/calendar/CalendarScreen';
+import {CalendarScreen} from '../screens/calendar/overview/CalendarScreen';
 import {ChatListScreen} from '../screens/chat/ChatListScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';

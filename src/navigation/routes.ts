@@ -37,8 +37,13 @@ export type BandParamList = {
   GigMode: {setlistId: string; eventId?: string};
 
   EventDetail: {eventId: string};
-  EventEditor: {eventId?: string; date?: string} | undefined;
+  EventEditor: {eventId?: string; date?: string; pickedDate?: string} | undefined;
+  /** A picker returns its date to the open EventEditor, as pickedDate. */
+  FindDate: {isPicker?: boolean} | undefined;
   BlockedDates: undefined;
+  BlockedDatesEditor: {unavailabilityId?: string} | undefined;
+  AttendanceRecord: undefined;
+  CalendarSync: undefined;
 
   Kitty: undefined;
   Practice: undefined;

@@ -4,6 +4,13 @@ import {CreateBandScreen} from '../screens/band/CreateBandScreen';
 import {EditBandScreen} from '../screens/band/EditBandScreen';
 import {JoinBandScreen} from '../screens/band/JoinBandScreen';
 import {MembersScreen} from '../screens/band/MembersScreen';
+import {AttendanceRecordScreen} from '../screens/calendar/AttendanceRecordScreen';
+import {BlockedDatesEditorScreen} from '../screens/calendar/availability/BlockedDatesEditorScreen';
+import {BlockedDatesScreen} from '../screens/calendar/availability/BlockedDatesScreen';
+import {FindDateScreen} from '../screens/calendar/availability/FindDateScreen';
+import {EventDetailScreen} from '../screens/calendar/detail/EventDetailScreen';
+import {EventEditorScreen} from '../screens/calendar/editor/EventEditorScreen';
+import {CalendarSyncScreen} from '../screens/calendar/sync/CalendarSyncScreen';
 import type {AccountParamList, BandParamList, RootParamList, ScreenProps} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -21,6 +28,13 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   Tabs: () => TabNavigator,
   EditBand: () => EditBandScreen,
   Members: () => MembersScreen,
+  AttendanceRecord: () => AttendanceRecordScreen,
+  BlockedDatesEditor: () => BlockedDatesEditorScreen,
+  BlockedDates: () => BlockedDatesScreen,
+  FindDate: () => FindDateScreen,
+  EventDetail: () => EventDetailScreen,
+  EventEditor: () => EventEditorScreen,
+  CalendarSync: () => CalendarSyncScreen,
 };
 
 export const screenOptions: {[Name in keyof RootParamList]?: NativeStackNavigationOptions} = {

@@ -1,4 +1,4 @@
-import {buildEvent, buildUnavailability} from '../../../dev/fakes/calendarRecords';
+import {buildEvent, buildUnavailability} from '../../../dev/testing/calendarFixtures';
 import {findClashes, listDayAvailability} from '.';
 
 describe('findClashes', () => {

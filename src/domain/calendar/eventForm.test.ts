@@ -1,9 +1,12 @@
-import {buildEvent} from '../../../dev/fakes/calendarRecords';
+import {buildEvent} from '../../../dev/testing/calendarFixtures';
 import {
   countSeriesEvents,
+  listDifferentFields,
+  listSeriesPeriods,
   createFormValues,
   moveStart,
   setEndTime,
+  toEventFields,
   toFormValues,
   toPeriod,
 } from './eventForm';
@@ -54,4 +57,25 @@ describe('countSeriesEvents', () => {
   ] as const)('counts %s until %s as %d', (repeat, repeatUntil, expectedCount) => {
     expect(countSeriesEvents({...values, repeat, repeatUntil})).toBe(expectedCount);
   });
+});
+
+it('lists only the fields that an edit changed', () => {
+  const event = buildEvent();
+  const edited = {...toFormValues(event, 'en-GB'), title: ' Spring Fair ', endTime: '23:00'};
+
+  expect(listDifferentFields(event, toEventFields(edited, undefined))).toEqual(['period']);
+});
+
+it('keeps the local time of a series across a daylight-saving change', () => {
+  const series = {
+    ...values,
+    timeZone: 'Europe/London',
+    repeat: 'fortnightly' as const,
+    repeatUntil: '2027-04-03',
+  };
+
+  expect(listSeriesPeriods(series).map(period => period.start)).toEqual([
+    '2027-03-20T19:00:00.000Z',
+    '2027-04-03T18:00:00.000Z',
+  ]);
 });

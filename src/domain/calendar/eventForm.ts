@@ -1,3 +1,4 @@
+import {isEqual, times} from 'lodash';
 import type {
   Event,
   EventFee,
@@ -142,4 +143,37 @@ export function countSeriesEvents({repeat, repeatUntil, startDate}: EventFormVal
   }
   const weekCount = countDaysBetween(startDate, repeatUntil) / 7;
   return Math.max(0, Math.floor(weekCount / intervalWeeksByRepeat[repeat]) + 1);
+}
+
+/** The periods of the events that values create, up to MAX_SERIES_LENGTH. */
+export function listSeriesPeriods(values: EventFormValues): EventPeriod[] {
+  const intervalDays = values.repeat === 'none' ? 0 : intervalWeeksByRepeat[values.repeat] * 7;
+  return times(Math.min(countSeriesEvents(values), MAX_SERIES_LENGTH), index =>
+    toPeriod(moveStart(values, addDays(values.startDate, index * intervalDays), values.startTime)),
+  );
+}
+
+function getComparableFields(fields: EventFields) {
+  return {
+    title: fields.title.trim(),
+    type: fields.type,
+    status: fields.status,
+    period: [Date.parse(fields.start), Date.parse(fields.end), fields.timeZone],
+    venue: fields.venue?.trim() ?? '',
+    setlistId: fields.setlistId,
+    schedule: fields.schedule?.map(item => [item.label.trim(), item.time]),
+    contact: fields.contact?.trim() ?? '',
+    fee: fields.fee,
+    notes: fields.notes?.trim() ?? '',
+  };
+}
+
+export type ComparedField = keyof ReturnType<typeof getComparableFields>;
+
+/** Ignores the white space that the server trims. */
+export function listDifferentFields(left: EventFields, right: EventFields): ComparedField[] {
+  const [leftFields, rightFields] = [left, right].map(getComparableFields);
+  return (Object.keys(leftFields) as ComparedField[]).filter(
+    field => !isEqual(leftFields[field], rightFields[field]),
+  );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
-import {buildEvent} from '../../../dev/fakes/calendarRecords';
+import {buildEvent} from '../../../dev/testing/calendarFixtures';
 import {
   findNextEvent,
   getBookedDates,

@@ -1,4 +1,4 @@
-import {buildEvent, buildRsvp, buildUnavailability} from '../../../dev/fakes/calendarRecords';
+import {buildEvent, buildRsvp, buildUnavailability} from '../../../dev/testing/calendarFixtures';
 import {getEffectiveReply, listAttendanceEntries} from './replies';
 
 describe('getEffectiveReply', () => {

@@ -1,5 +1,6 @@
 import {appLifecycle} from './appLifecycle';
 import {cacheStorage} from './cacheStorage';
+import {calendar} from './calendar';
 import {clipboard} from './clipboard';
 import {datePicker} from './datePicker';
 import {filePicker} from './filePicker';
@@ -12,6 +13,7 @@ import type {Device} from './types';
 export const nativeDevice: Device = {
   appLifecycle,
   cacheStorage,
+  calendar,
   clipboard,
   datePicker,
   filePicker,

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {DeviceCalendar} from './calendarTypes';
 
 export type Unsubscribe = () => void;
 
@@ -84,6 +85,7 @@ export interface DatePicker {
 export interface Device {
   appLifecycle: AppLifecycle;
   cacheStorage: CacheStorage;
+  calendar: DeviceCalendar;
   clipboard: Clipboard;
   datePicker: DatePicker;
   filePicker: FilePicker;

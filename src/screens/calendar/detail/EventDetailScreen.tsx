@@ -1,0 +1,162 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  EmptyState,
+  Hero,
+  HeroTitle,
+  Icon,
+  ListRow,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../components';
+import type {IconButtonProps} from '../../../components';
+import {EventFacts} from '../../../components/calendar/EventFacts';
+import {useEventFormats} from '../../../components/calendar/useEventFormats';
+import {useLinkedSetlist} from '../../../components/calendar/useLinkedSetlist';
+import {selectCanManageEvent} from '../../../core/calendar/calendarSelectors';
+import {hasEnded, hasStarted, toWallClock} from '../../../domain/calendar/eventTime';
+import {useAppSelector, useDateFormats, useNow, useRecord} from '../../../hooks';
+import type {ScreenProps} from '../../../navigation/routes';
+import type {Event} from '../../../services/api';
+import {EventInfo} from './EventInfo';
+import {EventMenu} from './EventMenu';
+import {EventSchedule} from './EventSchedule';
+import {OwnReply, RepliesSection} from './RepliesSection';
+
+export function EventDetailScreen({route}: ScreenProps<'EventDetail'>) {
+  const {t} = useTranslation();
+  const event = useRecord('events', route.params.eventId);
+  if (event) {
+    return <EventDetail key={event.id} event={event} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('calendar.detail.title')} />}>
+      <EmptyState
+        icon="calendar-remove-outline"
+        title={t('calendar.detail.missingTitle')}
+        text={t('calendar.detail.missingText')}
+      />
+    </Screen>
+  );
+}
+
+function EventDetail({event}: {event: Event}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useNow();
+  const {formatPeriod} = useEventFormats();
+  const setlist = useLinkedSetlist(event);
+  const canManage = useAppSelector(state => selectCanManageEvent(state, event));
+  const isCancelled = event.status === 'cancelled';
+  const openEditor = () => navigation.navigate('EventEditor', {eventId: event.id});
+
+  return (
+    <Screen
+      header={
+        <DetailHeader event={event} nowMs={nowMs} onEdit={canManage ? openEditor : undefined} />
+      }
+      offlineText={t('calendar.detail.offlineText')}
+      hero={
+        <Hero>
+          <HeroTitle title={event.title} />
+          <EventFacts timeText={formatPeriod(event)} venue={event.venue} />
+        </Hero>
+      }
+      footer={
+        setlist && (
+          <ActionBar>
+            <Button
+              icon="play"
+              label={t('calendar.detail.startGigMode')}
+              onPress={() =>
+                navigation.navigate('GigMode', {setlistId: setlist.id, eventId: event.id})
+              }
+            />
+          </ActionBar>
+        )
+      }>
+      {isCancelled && (
+        <Banner
+          tone="danger"
+          icon="calendar-remove-outline"
+          title={t('calendar.statuses.cancelled')}
+          text={t('calendar.detail.cancelledText')}
+        />
+      )}
+      {event.status === 'tentative' && (
+        <Banner
+          tone="warning"
+          icon="calendar-question-outline"
+          title={t('calendar.statuses.tentative')}
+          text={t('calendar.detail.tentativeText')}
+        />
+      )}
+      <RowCard>
+        {event.schedule.length > 0 && <EventSchedule event={event} nowMs={nowMs} />}
+        {setlist ? (
+          <ListRow
+            title={setlist.name}
+            leading={<Icon name="playlist-music-outline" color="primary" />}
+            trailing={
+              <Text variant="caption" color="textMuted">
+                {setlist.summary}
+              </Text>
+            }
+            hasChevron
+            onPress={() => navigation.navigate('Setlist', {setlistId: setlist.id})}
+          />
+        ) : (
+          <ListRow
+            title={t(canManage ? 'calendar.detail.linkSetlist' : 'calendar.editor.noSetlist')}
+            subtitle={t('calendar.detail.needsSetlist')}
+            leading={<Icon name="playlist-plus" color="textMuted" />}
+            hasChevron={canManage}
+            onPress={canManage ? openEditor : undefined}
+          />
+        )}
+      </RowCard>
+      {!isCancelled && <OwnReply event={event} />}
+      <RepliesSection event={event} hasChecklist={!isCancelled && hasStarted(event, nowMs)} />
+      <EventInfo event={event} />
+    </Screen>
+  );
+}
+
+function DetailHeader({event, nowMs, onEdit}: {event: Event; nowMs: number; onEdit?(): void}) {
+  const {t} = useTranslation();
+  const {formatDay} = useDateFormats();
+  const {formatClockTime} = useEventFormats();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const start = toWallClock(event.start, event.timeZone);
+  const isInProgress =
+    event.status !== 'cancelled' && hasStarted(event, nowMs) && !hasEnded(event, nowMs);
+  const subtitle = isInProgress
+    ? t('calendar.detail.started', {time: formatClockTime(start.time)})
+    : formatDay(start.date);
+  const editActions: IconButtonProps[] = onEdit
+    ? [{icon: 'pencil-outline', label: t('calendar.detail.edit'), onPress: onEdit}]
+    : [];
+  return (
+    <>
+      <ScreenHeader
+        title={t(`calendar.types.${event.type}`)}
+        subtitle={subtitle}
+        actions={[
+          ...editActions,
+          {
+            icon: 'dots-vertical',
+            label: t('common.moreOptions'),
+            onPress: () => setIsMenuOpen(true),
+          },
+        ]}
+      />
+      <EventMenu event={event} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </>
+  );
+}

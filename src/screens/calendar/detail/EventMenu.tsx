@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ActionSheet} from '../../../components';
+import type {SheetAction} from '../../../components';
+import {useEventFormats} from '../../../components/calendar/useEventFormats';
+import {selectCanManageEvent} from '../../../core/calendar/calendarSelectors';
+import {deleteEvent} from '../../../core/calendar/eventThunks';
+import {selectIsOffline} from '../../../core/connection/connectionSlice';
+import {resolveSchedule} from '../../../domain/calendar/eventTime';
+import {
+  showToast,
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  useConfirm,
+  useDevice,
+} from '../../../hooks';
+import type {Event, SeriesScope} from '../../../services/api';
+
+export function EventMenu({
+  event,
+  isOpen,
+  onClose,
+}: {
+  event: Event;
+  isOpen: boolean;
+  onClose(): void;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const {sharing} = useDevice();
+  const {runAction} = useAction();
+  const {formatPeriod, formatClockTime} = useEventFormats();
+  const canManage = useAppSelector(state => selectCanManageEvent(state, event));
+  const isOffline = useAppSelector(selectIsOffline);
+
+  function shareDetails() {
+    const schedule = resolveSchedule(event).map(
+      item => `${formatClockTime(item.time)} ${item.label}`,
+    );
+    const lines = [event.title, formatPeriod(event), event.venue, ...schedule];
+    return runAction(() => sharing.shareText(lines.filter(Boolean).join('\n')));
+  }
+
+  async function confirmDeletion(scope: SeriesScope) {
+    const isConfirmed = await confirm({
+      title: t(`calendar.detail.deleteTitles.${scope}`, {title: event.title}),
+      text: t('calendar.detail.deleteText'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed && (await runAction(() => dispatch(deleteEvent(event, scope))))) {
+      showToast(t('calendar.detail.deleted'));
+      navigation.goBack();
+    }
+  }
+
+  const buildDeleteAction = (scope: SeriesScope): SheetAction => ({
+    label: t(`calendar.detail.deleteActions.${scope}`),
+    icon: scope === 'single' ? 'delete-outline' : 'delete-sweep-outline',
+    hint: isOffline ? t('common.needsConnection') : undefined,
+    isDestructive: true,
+    isDisabled: isOffline,
+    onPress: () => confirmDeletion(scope),
+  });
+
+  return (
+    <ActionSheet
+      title={event.title}
+      isOpen={isOpen}
+      onClose={onClose}
+      actions={[
+        {label: t('calendar.detail.share'), icon: 'share-variant-outline', onPress: shareDetails},
+        {
+          label: t('calendar.deviceSync.toggle'),
+          icon: 'calendar-sync-outline',
+          onPress: () => navigation.navigate('CalendarSync'),
+        },
+        canManage && buildDeleteAction('single'),
+        canManage && event.seriesId !== undefined && buildDeleteAction('following'),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
+import {BottomSheet, Icon, ListRow, PickerField, SearchField, Text} from '../../../components';
+import type {PickerFieldProps} from '../../../components';
+
+export interface Choice {
+  value: string;
+  title: string;
+  subtitle?: string;
+}
+
+interface ChoiceFieldProps extends Omit<PickerFieldProps, 'onPress'> {
+  value: string;
+  searchPlaceholder: string;
+  searchChoices(query: string): Choice[];
+  onChange(value: string): void;
+}
+
+/** A field whose value comes from a searchable list. */
+export function ChoiceField({
+  value,
+  searchPlaceholder,
+  searchChoices,
+  onChange,
+  ...fieldProps
+}: ChoiceFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function chooseValue(chosenValue: string) {
+    setIsOpen(false);
+    onChange(chosenValue);
+  }
+
+  return (
+    <>
+      <PickerField {...fieldProps} onPress={openSheet} />
+      <BottomSheet title={fieldProps.label} isTall isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <ChoiceList
+          value={value}
+          searchPlaceholder={searchPlaceholder}
+          searchChoices={searchChoices}
+          onChange={chooseValue}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+function ChoiceList({
+  value,
+  searchPlaceholder,
+  searchChoices,
+  onChange,
+}: Pick<ChoiceFieldProps, 'value' | 'searchPlaceholder' | 'searchChoices' | 'onChange'>) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <SearchField placeholder={searchPlaceholder} value={query} onChangeText={setQuery} />
+      <FlatList
+        data={searchChoices(query)}
+        keyExtractor={choice => choice.value}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Text color="textMuted" align="center">
+            {t('calendar.editor.noMatches')}
+          </Text>
+        }
+        renderItem={({item}) => (
+          <ListRow
+            title={item.title}
+            subtitle={item.subtitle}
+            aria-selected={item.value === value}
+            trailing={item.value === value && <Icon name="check" color="primary" />}
+            onPress={() => onChange(item.value)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({list: {paddingHorizontal: 8}});
