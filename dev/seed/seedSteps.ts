@@ -1,5 +1,6 @@
 import {seedOtherBands} from './seedOtherBands';
+import {seedSongs} from './seedSongs';
 import type {SeedStep} from './types';
 
 /** In dependency order: songs, setlists, events, then what refers to them. */
-export const seedSteps: SeedStep[] = [seedOtherBands];
+export const seedSteps: SeedStep[] = [seedSongs, seedOtherBands];

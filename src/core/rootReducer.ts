@@ -11,6 +11,7 @@ import type {PersistOptions, PersistTarget} from './persistence/persistSlice';
 import {preferencesSlice} from './preferences/preferencesSlice';
 import {resourcesSlice} from './resources/resourcesSlice';
 import {sessionSlice, signedOut} from './session/sessionSlice';
+import {songViewsSlice} from './songs/songViewsSlice';
 
 function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
   return (state, action) => reducer(signedOut.match(action) ? undefined : state, action);
@@ -40,5 +41,6 @@ export function createRootReducer(target: PersistTarget) {
     session: persistSlice(target, sessionSlice.name, sessionSlice.reducer, {
       transientFields: ['token'],
     }),
+    songViews: persistUserSlice(songViewsSlice),
   });
 }

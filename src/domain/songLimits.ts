@@ -1,4 +1,5 @@
 import type {fieldLimits} from '../services/api/fieldLimits.generated';
+import {countCodePoints} from './text';
 
 /** The contract's limits. The literal types make any difference from the contract a compile error. */
 export const SONG_LIMITS: typeof fieldLimits.SongFields = {
@@ -17,5 +18,5 @@ export const MAX_SONG_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_IMPORT_SONG_COUNT = 2000;
 
 export function exceedsLength(text: string, maxCodePointCount: number): boolean {
-  return text.length > maxCodePointCount && Array.from(text).length > maxCodePointCount;
+  return text.length > maxCodePointCount && countCodePoints(text) > maxCodePointCount;
 }

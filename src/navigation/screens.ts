@@ -11,6 +11,9 @@ import {FindDateScreen} from '../screens/calendar/availability/FindDateScreen';
 import {EventDetailScreen} from '../screens/calendar/detail/EventDetailScreen';
 import {EventEditorScreen} from '../screens/calendar/editor/EventEditorScreen';
 import {CalendarSyncScreen} from '../screens/calendar/sync/CalendarSyncScreen';
+import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
+import {SongImportScreen} from '../screens/songs/SongImportScreen';
+import {SongScreen} from '../screens/songs/SongScreen';
 import type {AccountParamList, BandParamList, RootParamList, ScreenProps} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -35,6 +38,9 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   EventDetail: () => EventDetailScreen,
   EventEditor: () => EventEditorScreen,
   CalendarSync: () => CalendarSyncScreen,
+  Song: () => SongScreen,
+  SongEditor: () => SongEditorScreen,
+  SongImport: () => SongImportScreen,
 };
 
 export const screenOptions: {[Name in keyof RootParamList]?: NativeStackNavigationOptions} = {

@@ -39,8 +39,7 @@ export interface ChartOptions {
 
 const BRACKET_PATTERN = /\[([^[\]]*)\]/;
 const SECTION_START_PREFIX = 'start_of_';
-/** Bar lines, beat marks and repeat counts, which mean nothing without their chords. */
-const RHYTHM_ONLY_PATTERN = /^(?:[\s|/.:%()–-]|[x×]\d|\d[x×]?)*$/i;
+const RHYTHM_ONLY_PATTERN = /^[\s\d|/.:%()x×–-]*$/;
 
 /** Returns the sections of lyrics, which is ChordPro text. */
 export function parseChart(lyrics: string, options: ChartOptions = {}): ChartSection[] {
@@ -71,6 +70,11 @@ export function inferKey(lyrics: string): string | null {
   return extractChords(lyrics).map(getChordKey).find(Boolean) ?? null;
 }
 
+/** Reports whether text holds only bar lines, beat marks and repeat counts, and so nothing to sing. */
+export function isRhythmOnly(text: string): boolean {
+  return RHYTHM_ONLY_PATTERN.test(text);
+}
+
 function listSegments(sections: ChartSection[]): ChartSegment[] {
   return sections.flatMap(section =>
     section.lines.flatMap(line => (line.kind === 'lyrics' ? line.segments : [])),
@@ -91,7 +95,10 @@ function removeChords(section: ChartSection): ChartSection {
       .join('')
       .replace(/\s+/g, ' ')
       .trim();
-    return RHYTHM_ONLY_PATTERN.test(text) ? [] : [{kind: 'lyrics', segments: [{text}]}];
+    const hasChords = line.segments.some(segment => segment.chord);
+    return text === '' || (hasChords && isRhythmOnly(text))
+      ? []
+      : [{kind: 'lyrics', segments: [{text}]}];
   });
   return {...section, lines};
 }

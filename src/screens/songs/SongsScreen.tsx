@@ -1,17 +1,182 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Hero, HeroTitle, Screen, TabHeader} from '../../components';
+import {
+  ActionSheet,
+  Button,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  Hero,
+  HeroTitle,
+  IconButton,
+  ListScreen,
+  SearchField,
+  TabHeader,
+} from '../../components';
+import {SongRow, useSongSearch} from '../../components/music';
+import {selectActiveBand} from '../../core/bands/bandSelectors';
+import {selectSongKeys, selectSortedSongs} from '../../core/songs/songSelectors';
+import {exportSongs} from '../../core/songs/songThunks';
+import {songViewOptionsChanged} from '../../core/songs/songViewsSlice';
+import {filterSongsByKey, SONG_SORT_ORDERS} from '../../domain/songSearch';
+import type {SongSortOrder} from '../../domain/songSearch';
+import {useAction, useAppDispatch, useAppSelector} from '../../hooks';
+import type {IconName} from '../../components';
+
+const SORT_ICONS: Record<SongSortOrder, IconName> = {
+  title: 'sort-alphabetical-variant',
+  artist: 'account-music-outline',
+  key: 'music-accidental-sharp',
+  tempo: 'metronome',
+  updatedAt: 'history',
+};
 
 export function SongsScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {runAction} = useAction();
+  const songs = useAppSelector(selectSortedSongs);
+  const songKeys = useAppSelector(selectSongKeys);
+  const sortOrder = useAppSelector(state => state.songViews.sortOrder);
+  const bandName = useAppSelector(selectActiveBand)?.name;
+  const [query, setQuery] = useState('');
+  const [chosenKey, setChosenKey] = useState<string>();
+  const [openSheet, setOpenSheet] = useState<'options' | 'sort'>();
+
+  // The last song in the chosen key may have been deleted or edited.
+  const activeKey = songKeys.find(key => key === chosenKey);
+  const songsInKey = useMemo(
+    () => (activeKey ? filterSongsByKey(songs, activeKey) : songs),
+    [songs, activeKey],
+  );
+  const matchingSongs = useSongSearch(songsInKey, query);
+  const sections = useMemo(() => [{items: matchingSongs}], [matchingSongs]);
+  const hasSongs = songs.length > 0;
+
+  const openEditor = () => navigation.navigate('SongEditor');
+  const openImport = () => navigation.navigate('SongImport');
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function clearFilters() {
+    setQuery('');
+    setChosenKey(undefined);
+  }
+
+  const hero = hasSongs ? (
+    <Hero>
+      <HeroTitle title={t('songs.title')} detail={String(songs.length)}>
+        <IconButton
+          variant="translucent"
+          icon="dots-horizontal"
+          label={t('common.moreOptions')}
+          onPress={() => setOpenSheet('options')}
+        />
+        <IconButton variant="inverse" icon="plus" label={t('songs.add')} onPress={openEditor} />
+      </HeroTitle>
+      <SearchField
+        placeholder={t('songs.searchPlaceholder')}
+        value={query}
+        onChangeText={setQuery}
+      />
+    </Hero>
+  ) : (
+    <Hero>
+      <HeroTitle title={t('songs.title')} />
+    </Hero>
+  );
+
+  const keyFilter = songKeys.length > 0 && (
+    <ChipRow>
+      <FilterChip
+        label={t('songs.allKeys')}
+        isSelected={!activeKey}
+        onPress={() => setChosenKey(undefined)}
+      />
+      {songKeys.map(key => (
+        <FilterChip
+          key={key}
+          label={key}
+          isSelected={key === activeKey}
+          onPress={() => setChosenKey(key === activeKey ? undefined : key)}
+        />
+      ))}
+    </ChipRow>
+  );
+
+  const emptyState = hasSongs ? (
+    <EmptyState
+      icon="magnify"
+      title={t('songs.noMatchTitle')}
+      text={t('songs.noMatchText')}
+      action={{variant: 'tonal', label: t('common.clearFilters'), onPress: clearFilters}}
+    />
+  ) : (
+    <EmptyState
+      icon="music"
+      title={t('songs.emptyTitle')}
+      text={t('songs.emptyText')}
+      action={{icon: 'plus', label: t('songs.addFirst'), onPress: openEditor}}>
+      <Button
+        variant="text"
+        icon="tray-arrow-down"
+        label={t('songs.importAction')}
+        onPress={openImport}
+      />
+    </EmptyState>
+  );
+
   return (
-    <Screen
-      header={<TabHeader />}
-      hero={
-        <Hero>
-          <HeroTitle title={t('tabs.Songs')} />
-        </Hero>
-      }>
-      {null}
-    </Screen>
+    <>
+      <ListScreen
+        isRefreshable
+        header={<TabHeader />}
+        hero={hero}
+        listHeader={keyFilter}
+        sections={sections}
+        emptyState={emptyState}
+        renderItem={song => (
+          <SongRow song={song} onPress={() => navigation.navigate('Song', {songId: song.id})} />
+        )}
+      />
+      <ActionSheet
+        title={t('songs.title')}
+        isOpen={openSheet === 'options'}
+        onClose={closeSheet}
+        actions={[
+          {
+            icon: 'sort',
+            label: t('songs.sort'),
+            hint: t(`songs.sortOrders.${sortOrder}`),
+            onPress: () => setOpenSheet('sort'),
+          },
+          {
+            icon: 'tray-arrow-down',
+            label: t('songs.importAction'),
+            hint: t('songs.importHint'),
+            onPress: openImport,
+          },
+          {
+            icon: 'tray-arrow-up',
+            label: t('songs.exportAll'),
+            hint: t('songs.exportHint'),
+            onPress: () =>
+              runAction(() => dispatch(exportSongs(songs, t('songs.exportName', {bandName})))),
+          },
+        ]}
+      />
+      <ActionSheet
+        title={t('songs.sort')}
+        isOpen={openSheet === 'sort'}
+        onClose={closeSheet}
+        actions={SONG_SORT_ORDERS.map(order => ({
+          icon: SORT_ICONS[order],
+          label: t(`songs.sortOrders.${order}`),
+          isSelected: order === sortOrder,
+          onPress: () => dispatch(songViewOptionsChanged({sortOrder: order})),
+        }))}
+      />
+    </>
   );
 }

@@ -1,0 +1,225 @@
+import {truncate} from 'lodash';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  EmptyState,
+  flexStyles,
+  Hero,
+  IconTile,
+  ListRow,
+  ListScreen,
+  Row,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  StatGroup,
+  Text,
+} from '../../components';
+import type {ListSection} from '../../components';
+import {SongRow} from '../../components/music';
+import {selectIsOffline} from '../../core/connection/connectionSlice';
+import {toSongFields} from '../../domain/songImport';
+import type {ImportedSong, ImportPlan} from '../../domain/songImport';
+import {useAppSelector} from '../../hooks';
+import {createStyles, radii} from '../../theme';
+import {useSongImport} from './useSongImport';
+import type {ImportProgress, SongImportFlow} from './useSongImport';
+
+type FileProblem = ImportPlan['problems'][number];
+type PreviewItem = {id: string} & ({song: ImportedSong} | {problem: FileProblem});
+
+export function SongImportScreen() {
+  const flow = useSongImport();
+  return flow.plan ? <ImportPreview flow={flow} plan={flow.plan} /> : <ImportIntro flow={flow} />;
+}
+
+function ImportIntro({flow}: {flow: SongImportFlow}) {
+  const {t} = useTranslation();
+  const footer = (
+    <ActionBar>
+      {flow.progress ? (
+        <ProgressRow {...flow.progress} />
+      ) : (
+        <Button
+          icon="folder-open-outline"
+          label={t('songs.import.chooseFiles')}
+          onPress={flow.addFiles}
+        />
+      )}
+    </ActionBar>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={t('songs.importAction')} />}
+      footer={footer}
+      offlineText={t('songs.import.offlineText')}>
+      <EmptyState
+        icon="tray-arrow-down"
+        title={t('songs.import.introTitle')}
+        text={t('songs.import.introText')}
+      />
+      <RowCard>
+        <ListRow
+          leading={<IconTile icon="music-box-multiple-outline" />}
+          title={t('songs.import.chartsTitle')}
+          subtitle={t('songs.import.chartsText')}
+        />
+        <ListRow
+          leading={<IconTile icon="text-box-outline" />}
+          title={t('songs.import.textTitle')}
+          subtitle={t('songs.import.textText')}
+        />
+        <ListRow
+          leading={<IconTile icon="table" />}
+          title={t('songs.import.sheetTitle')}
+          subtitle={t('songs.import.sheetText')}
+        />
+      </RowCard>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('songs.import.limits')}
+      </Text>
+    </Screen>
+  );
+}
+
+function ImportPreview({flow, plan}: {flow: SongImportFlow; plan: ImportPlan}) {
+  const {t} = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const newSongCount = plan.newSongs.length;
+
+  const sections = useMemo(
+    (): ListSection<PreviewItem>[] => [
+      {
+        title: t('songs.import.problems'),
+        items: plan.problems.map((problem, index) => ({id: `problem/${index}`, problem})),
+      },
+      {
+        title: t('songs.import.newSongs'),
+        items: plan.newSongs.map((song, index) => ({id: `new/${index}`, song})),
+      },
+      {
+        title: t('songs.import.duplicates'),
+        detail: t('songs.import.duplicatesDetail'),
+        items: plan.duplicateSongs.map((song, index) => ({id: `duplicate/${index}`, song})),
+      },
+    ],
+    [plan, t],
+  );
+
+  const hero = (
+    <Hero>
+      <StatGroup
+        stats={[
+          {label: t('songs.import.newSongs'), value: newSongCount},
+          {label: t('songs.import.duplicates'), value: plan.duplicateSongs.length},
+          {label: t('songs.import.problems'), value: plan.problems.length},
+        ]}
+      />
+    </Hero>
+  );
+  const startLabel =
+    newSongCount > 0
+      ? t('songs.import.start', {count: newSongCount})
+      : t('songs.import.nothingNew');
+  const footer = (
+    <ActionBar>
+      {flow.errorText && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('songs.import.failedTitle')}
+          text={t('songs.import.failedText', {cause: flow.errorText})}
+        />
+      )}
+      {flow.progress ? (
+        <ProgressRow {...flow.progress} />
+      ) : (
+        <Button
+          label={flow.errorText ? t('common.tryAgain') : startLabel}
+          isDisabled={newSongCount === 0 || isOffline}
+          onPress={flow.saveSongs}
+        />
+      )}
+    </ActionBar>
+  );
+  const addFilesAction = {
+    icon: 'file-plus-outline',
+    label: t('songs.import.addFiles'),
+    isDisabled: !!flow.progress,
+    onPress: flow.addFiles,
+  } as const;
+
+  return (
+    <ListScreen
+      header={<ScreenHeader title={t('songs.importAction')} actions={[addFilesAction]} />}
+      hero={hero}
+      footer={footer}
+      offlineText={t('songs.import.offlineText')}
+      sections={sections}
+      renderItem={item =>
+        'song' in item ? (
+          <SongRow song={toSongFields(item.song)} />
+        ) : (
+          <ProblemRow problem={item.problem} />
+        )
+      }
+    />
+  );
+}
+
+function ProblemRow({problem: {code, fileName, rowNumber, title, value}}: {problem: FileProblem}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const location = [fileName, rowNumber && t('songs.import.row', {rowNumber}), title]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row accessible gap={12} style={styles.problem}>
+      <IconTile
+        icon={value ? 'alert-outline' : 'file-cancel-outline'}
+        tone={value ? 'warning' : 'danger'}
+        size={44}
+      />
+      <View style={flexStyles.fill}>
+        <Text variant="label">{location}</Text>
+        <Text variant="caption" color="textMuted">
+          {t(`songs.import.problemTexts.${code}`, {value: truncate(value)})}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+function ProgressRow({phase, done, total}: ImportProgress) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const label = t(`songs.import.${phase}`, {done, total});
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={done}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      style={styles.progress}>
+      <Text variant="label" align="center">
+        {label}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.fill, {width: `${(100 * done) / total}%`}]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  problem: {paddingVertical: 11},
+  progress: {minHeight: 52, justifyContent: 'center', gap: 8},
+  track: {height: 6, borderRadius: radii.pill, backgroundColor: colors.surfaceVariant},
+  fill: {height: 6, borderRadius: radii.pill, backgroundColor: colors.primary},
+}));

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {SheetAction} from '../../components';
+import {selectIsAdmin} from '../../core/bands/bandSelectors';
+import {selectIsOffline} from '../../core/connection/connectionSlice';
+import {selectUserId} from '../../core/session/sessionSlice';
+import {selectSetlistNamesOfSong} from '../../core/songs/songSelectors';
+import {deleteSong, exportSongs} from '../../core/songs/songThunks';
+import {showToast, useAction, useAppSelector, useAppStore, useConfirm} from '../../hooks';
+import type {Song} from '../../services/api';
+
+/** Returns Export, and Delete for the song's creator or an admin. */
+export function useSongActions(song: Song): (SheetAction | false)[] {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const {runAction} = useAction();
+  const isOffline = useAppSelector(selectIsOffline);
+  const canDelete = useAppSelector(
+    state => selectIsAdmin(state) || selectUserId(state) === song.createdBy,
+  );
+
+  async function confirmAndDelete() {
+    const names = selectSetlistNamesOfSong(store.getState(), song.id).map(name => `“${name}”`);
+    const isConfirmed = await confirm({
+      title: t('songs.view.deleteTitle', {title: song.title}),
+      text:
+        names.length > 0
+          ? t('songs.view.deleteUsedText', {count: names.length, names: names.join(', ')})
+          : t('songs.view.deleteText'),
+      confirmLabel: t('songs.view.delete'),
+    });
+    if (isConfirmed && (await runAction(() => store.dispatch(deleteSong(song.id))))) {
+      navigation.goBack();
+      showToast(t('songs.view.deleted'));
+    }
+  }
+
+  return [
+    {
+      icon: 'tray-arrow-up',
+      label: t('songs.exportOne'),
+      hint: t('songs.exportHint'),
+      onPress: () => runAction(() => store.dispatch(exportSongs([song], song.title))),
+    },
+    canDelete && {
+      icon: 'trash-can-outline',
+      label: t('songs.view.delete'),
+      hint: isOffline ? t('common.needsConnection') : undefined,
+      isDestructive: true,
+      isDisabled: isOffline,
+      onPress: confirmAndDelete,
+    },
+  ];
+}

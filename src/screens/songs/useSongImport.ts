@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import {selectSongs} from '../../core/songs/songSelectors';
+import {importSongs, loadSongFile} from '../../core/songs/songThunks';
+import type {SongImport} from '../../core/songs/songThunks';
+import {planImport, toSongFields} from '../../domain/songImport';
+import type {ImportPlan, SongFile} from '../../domain/songImport';
+import {showErrorToast, showToast, useAppStore, useDevice} from '../../hooks';
+import {getErrorText} from '../../locales/i18n';
+
+export interface ImportProgress {
+  phase: 'reading' | 'saving';
+  done: number;
+  total: number;
+}
+
+interface Preview {
+  files: SongFile[];
+  plan: ImportPlan;
+  /** Its IDs are made once, so that a retry repeats the same requests. */
+  songImport: SongImport;
+}
+
+export interface SongImportFlow {
+  /** Undefined until files are chosen. */
+  plan: ImportPlan | undefined;
+  progress: ImportProgress | undefined;
+  /** Why the last upload stopped. */
+  errorText: string | undefined;
+  addFiles(): Promise<void>;
+  saveSongs(): Promise<void>;
+}
+
+export function useSongImport(): SongImportFlow {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const {filePicker} = useDevice();
+  const [importId] = useState(() => createUuid());
+  const [preview, setPreview] = useState<Preview>();
+  const [progress, setProgress] = useState<ImportProgress>();
+  const [errorText, setErrorText] = useState<string>();
+
+  async function addFiles() {
+    try {
+      const pickedFiles = await filePicker.pickFiles({allowsMultiple: true});
+      const files = [...(preview?.files ?? [])];
+      for (const [index, file] of pickedFiles.entries()) {
+        setProgress({phase: 'reading', done: index + 1, total: pickedFiles.length});
+        files.push(await store.dispatch(loadSongFile(file)));
+      }
+      if (pickedFiles.length > 0) {
+        const plan = planImport(files, selectSongs(store.getState()));
+        const songs = plan.newSongs.map(song => ({...toSongFields(song), id: createUuid()}));
+        setPreview({files, plan, songImport: {importId, songs}});
+      }
+    } catch (error) {
+      showErrorToast(error);
+    } finally {
+      setProgress(undefined);
+    }
+  }
+
+  async function saveSongs() {
+    if (!preview) {
+      return;
+    }
+    const reportProgress = (done: number) =>
+      setProgress({phase: 'saving', done, total: preview.songImport.songs.length});
+    reportProgress(0);
+    setErrorText(undefined);
+    try {
+      const count = await store.dispatch(importSongs(preview.songImport, reportProgress));
+      showToast(t('songs.import.done', {count}));
+      // The upload goes on when the user leaves the screen.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch (error) {
+      setErrorText(getErrorText(error));
+      if (!navigation.isFocused()) {
+        showErrorToast(error);
+      }
+    } finally {
+      setProgress(undefined);
+    }
+  }
+
+  return {plan: preview?.plan, progress, errorText, addFiles, saveSongs};
+}
