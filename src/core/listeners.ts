@@ -1,4 +1,5 @@
 import {addDeviceCalendarListeners} from './calendar/deviceCalendarSync';
+import {addChatListeners} from './chat/chatListeners';
 import {addConnectionListeners} from './connection/connectionListeners';
 import {addOutboxListeners} from './outbox/outboxListeners';
 import {addSyncListeners} from './sync/syncListeners';
@@ -6,6 +7,7 @@ import type {StartListening} from './types';
 
 /** Registers every reaction to an action that is more than a state change. */
 export function addListeners(startListening: StartListening): void {
+  addChatListeners(startListening);
   addConnectionListeners(startListening);
   addDeviceCalendarListeners(startListening);
   addOutboxListeners(startListening);

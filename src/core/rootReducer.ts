@@ -3,6 +3,8 @@ import type {Reducer} from '@reduxjs/toolkit';
 import {api} from '../services/api';
 import {bandsSlice} from './bands/bandsSlice';
 import {deviceCalendarSlice} from './calendar/deviceCalendarSlice';
+import {chatSlice} from './chat/chatSlice';
+import {typingSlice} from './chat/typingSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
@@ -27,6 +29,11 @@ export function createRootReducer(target: PersistTarget) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
     bands: persistUserSlice(bandsSlice, {transientFields: ['syncErrorCodes']}),
+    chat: persistUserSlice(chatSlice, {
+      depths: {channels: 1, caches: 1},
+      transientFields: ['views', 'threadReadMarks'],
+    }),
+    typing: typingSlice.reducer,
     connection: connectionSlice.reducer,
     deviceCalendar: persistSlice(target, deviceCalendarSlice.name, deviceCalendarSlice.reducer, {
       depths: {links: 1},

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CountBadge, Icon, Text, Touchable} from '../components';
 import type {IconName} from '../components';
+import {selectUnreadCount} from '../core/chat/chatSelectors';
+import {useAppSelector} from '../hooks';
 import {createStyles, getBottomBarStyle, radii} from '../theme';
 import type {TabParamList} from './routes';
 
@@ -18,7 +20,7 @@ const tabs: {name: keyof TabParamList; icon: IconName; focusedIcon: IconName}[] 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const unreadCount = 0;
+  const unreadCount = useAppSelector(selectUnreadCount);
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: Math.max(insets.bottom - 6, 8)}]}>
       {tabs.map(({name, icon, focusedIcon}) => {

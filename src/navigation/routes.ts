@@ -28,6 +28,10 @@ export type BandParamList = {
   Timeline: undefined;
 
   Conversation: {channelId: string; messageId?: string};
+  Thread: {channelId: string; parentId: string; messageId?: string};
+  ChannelEditor: {channelId?: string};
+  NewDirectMessage: undefined;
+  MessageSearch: {channelId?: string};
 
   Song: {songId: string};
   SongEditor: {songId?: string} | undefined;

@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {BandSummary} from '../../core/bands/bandSelectors';
+import {selectUnreadCount} from '../../core/chat/chatSelectors';
 import {selectActiveBandId} from '../../core/resources/resourceSelectors';
 import {getInitials} from '../../domain/text';
 import {useAppSelector} from '../../hooks';
 import type {Band} from '../../services/api';
 import {createStyles, shapes} from '../../theme';
 import {getAvatarColors} from '../display/Avatar';
+import {CountBadge} from '../display/Badges';
 import {Gradient} from '../display/Gradient';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -40,6 +42,7 @@ export function BandRow({
 }) {
   const {t} = useTranslation();
   const isActive = useAppSelector(selectActiveBandId) === band.id;
+  const unreadCount = useAppSelector(state => selectUnreadCount(state, band.id));
   const details = [
     band.genre,
     memberCount > 0 && t('band.memberCount', {count: memberCount}),
@@ -50,7 +53,9 @@ export function BandRow({
       title={band.name}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<BandTile band={band} />}
-      trailing={isActive && <Icon name="check-circle" color="primary" />}
+      trailing={
+        isActive ? <Icon name="check-circle" color="primary" /> : <CountBadge count={unreadCount} />
+      }
       aria-selected={isActive}
       onPress={onPress}
     />

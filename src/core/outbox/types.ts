@@ -1,8 +1,13 @@
-import type {CreateKittyEntryRequest, CreatePracticeLogRequest} from '../../services/api';
+import type {
+  CreateKittyEntryRequest,
+  CreatePracticeLogRequest,
+  SendMessageFrame,
+} from '../../services/api';
 
 /** The payload of each kind of queued write. These shapes are part of the stored format. */
 export interface OutboxPayloads {
   kittyEntry: CreateKittyEntryRequest;
+  message: Omit<SendMessageFrame, 'bandId'>;
   practiceLog: CreatePracticeLogRequest;
 }
 

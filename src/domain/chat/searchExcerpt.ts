@@ -1,0 +1,19 @@
+import {escapeRegExp} from 'lodash';
+
+const LEADING_CONTEXT_LENGTH = 40;
+
+export interface ExcerptPart {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Marks the words of query in text, and cuts the start of text when the first of them is far in. */
+export function buildSearchExcerpt(text: string, query: string): ExcerptPart[] {
+  const pattern = new RegExp(`(${query.split(/\s+/).map(escapeRegExp).join('|')})`, 'i');
+  const parts = text.split(pattern).map((part, index) => ({text: part, isMatch: index % 2 === 1}));
+  const leadingCharacters = [...parts[0].text];
+  if (parts.length > 1 && leadingCharacters.length > LEADING_CONTEXT_LENGTH) {
+    parts[0].text = `…${leadingCharacters.slice(-LEADING_CONTEXT_LENGTH).join('')}`;
+  }
+  return parts.filter(part => part.text !== '');
+}
