@@ -65,6 +65,8 @@ export function createCore(options: AppOptions): Core {
       })
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware),
+    // Batching waits for an animation frame, and only serves RTK Query's cache, which is unused.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({autoBatch: false}),
   });
 
   let persistor: Persistor;

@@ -38,7 +38,8 @@ export function applyOpacity(color: string, opacity: number): string {
 function buildTheme(definition: (typeof palette.themes)[number], scheme: ColorScheme): Theme {
   const base = definition[scheme];
   const {derived} = palette;
-  const hasLightGradientText = base.onGradient === '#FFFFFF';
+  // The green channel carries most of a colour's luminance.
+  const hasLightGradientText = parseInt(base.onGradient.slice(3, 5), 16) > 0x80;
   return {
     id: definition.id,
     name: definition.name,
