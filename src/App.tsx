@@ -11,6 +11,7 @@ import type {Core} from './core/createCore';
 import {DeviceContext, useAppSelector} from './hooks';
 import './locales/i18n';
 import {RootNavigator} from './navigation/RootNavigator';
+import {EmailLinkHandler} from './screens/auth/EmailLinkHandler';
 import type {Device} from './services/device/types';
 import {getTheme, ThemeContext} from './theme';
 
@@ -33,6 +34,7 @@ function ThemedApp() {
           </ConfirmProvider>
         </NavigationContainer>
       </ErrorBoundary>
+      <EmailLinkHandler />
       <Toasts />
     </ThemeContext>
   );

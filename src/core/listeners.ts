@@ -1,3 +1,4 @@
+import {addAccountListeners} from './account/accountListeners';
 import {addDeviceCalendarListeners} from './calendar/deviceCalendarSync';
 import {addChatListeners} from './chat/chatListeners';
 import {addConnectionListeners} from './connection/connectionListeners';
@@ -7,6 +8,7 @@ import type {StartListening} from './types';
 
 /** Registers every reaction to an action that is more than a state change. */
 export function addListeners(startListening: StartListening): void {
+  addAccountListeners(startListening);
   addChatListeners(startListening);
   addConnectionListeners(startListening);
   addDeviceCalendarListeners(startListening);

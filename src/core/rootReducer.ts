@@ -12,6 +12,7 @@ import {persistSlice} from './persistence/persistSlice';
 import type {PersistOptions, PersistTarget} from './persistence/persistSlice';
 import {preferencesSlice} from './preferences/preferencesSlice';
 import {resourcesSlice} from './resources/resourcesSlice';
+import {emailLinkSlice} from './session/emailLinkSlice';
 import {sessionSlice, signedOut} from './session/sessionSlice';
 import {songViewsSlice} from './songs/songViewsSlice';
 
@@ -39,6 +40,7 @@ export function createRootReducer(target: PersistTarget) {
       depths: {links: 1},
     }),
     drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
+    emailLink: persistUserSlice(emailLinkSlice, {transientFields: ['step', 'passwordPrompt']}),
     outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
     preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),
     resources: persistUserSlice(resourcesSlice, {

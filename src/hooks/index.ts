@@ -8,5 +8,6 @@ export * from './useLeaveBand';
 export * from './useMemberNames';
 export * from './useNow';
 export * from './useRecord';
+export * from './useSignOut';
 export * from './useStore';
 export * from './useUnsavedChangesGuard';

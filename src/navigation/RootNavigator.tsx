@@ -1,8 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import {selectActiveBand} from '../core/bands/bandSelectors';
-import {selectIsSignedIn} from '../core/session/sessionSlice';
+import {selectIsSignedIn, selectUser} from '../core/session/sessionSlice';
 import {useAppSelector} from '../hooks';
+import {DisplayNameScreen} from '../screens/auth/DisplayNameScreen';
+import {NewPasswordScreen} from '../screens/auth/NewPasswordScreen';
 import {BandPickerScreen} from '../screens/band/BandPickerScreen';
 import {AuthNavigator} from './AuthNavigator';
 import type {RootParamList} from './routes';
@@ -25,8 +27,16 @@ function renderScreens(screens: typeof accountScreens | typeof bandScreens) {
 export function RootNavigator() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const bandId = useAppSelector(state => selectActiveBand(state)?.id);
+  const needsDisplayName = useAppSelector(state => selectUser(state)?.displayName === '');
+  const passwordPrompt = useAppSelector(state => state.emailLink.passwordPrompt);
   if (!isSignedIn) {
     return <AuthNavigator />;
+  }
+  if (needsDisplayName) {
+    return <DisplayNameScreen />;
+  }
+  if (passwordPrompt) {
+    return <NewPasswordScreen reason={passwordPrompt} />;
   }
   return (
     <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait'}}>

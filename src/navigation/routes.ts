@@ -10,12 +10,19 @@ export type TabParamList = {
   More: undefined;
 };
 
+export type AuthParamList = {
+  SignIn: undefined;
+  SignUp: {email: string; server: string};
+};
+
 /** Routes of a signed-in user that need no open band. */
 export type AccountParamList = {
   CreateBand: undefined;
   JoinBand: undefined;
 
   Settings: undefined;
+  Theme: undefined;
+  ChangePassword: undefined;
 
   EditProfile: undefined;
 };

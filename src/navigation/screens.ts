@@ -1,5 +1,6 @@
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
+import {ChangePasswordScreen} from '../screens/auth/ChangePasswordScreen';
 import {CreateBandScreen} from '../screens/band/CreateBandScreen';
 import {EditBandScreen} from '../screens/band/EditBandScreen';
 import {JoinBandScreen} from '../screens/band/JoinBandScreen';
@@ -14,6 +15,8 @@ import {CalendarSyncScreen} from '../screens/calendar/sync/CalendarSyncScreen';
 import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
 import {SongImportScreen} from '../screens/songs/SongImportScreen';
 import {SongScreen} from '../screens/songs/SongScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {ThemeScreen} from '../screens/settings/ThemeScreen';
 import type {AccountParamList, BandParamList, RootParamList, ScreenProps} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -25,6 +28,9 @@ type ScreenGetters<Name extends keyof RootParamList> = {
 export const accountScreens: ScreenGetters<keyof AccountParamList> = {
   CreateBand: () => CreateBandScreen,
   JoinBand: () => JoinBandScreen,
+  Settings: () => SettingsScreen,
+  Theme: () => ThemeScreen,
+  ChangePassword: () => ChangePasswordScreen,
 };
 
 export const bandScreens: ScreenGetters<keyof BandParamList> = {

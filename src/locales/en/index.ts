@@ -1,3 +1,4 @@
+import account from './account.json';
 import band from './band.json';
 import calendar from './calendar.json';
 import chat from './chat.json';
@@ -5,4 +6,4 @@ import common from './common.json';
 import songs from './songs.json';
 
 /** Each file holds its feature's keys, and may add error codes to "errors". */
-export const englishFiles = [band, calendar, chat, common, songs] as const;
+export const englishFiles = [account, band, calendar, chat, common, songs] as const;

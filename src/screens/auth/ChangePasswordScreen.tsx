@@ -1,0 +1,65 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
+import * as yup from 'yup';
+import {Banner, EditorScreen, useForm} from '../../components';
+import {setPassword} from '../../core/account/accountThunks';
+import {requestEmailLink} from '../../core/session/emailLinkThunks';
+import {selectUser} from '../../core/session/sessionSlice';
+import {showToast, useAction, useAppDispatch, useAppSelector} from '../../hooks';
+import type {ScreenProps} from '../../navigation/routes';
+import {AuthLink, AuthText} from './AuthScreen';
+import {currentPasswordSchema, newPasswordSchema, PasswordField} from './fields';
+
+export function ChangePasswordScreen({navigation}: ScreenProps<'ChangePassword'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {runAction} = useAction();
+  const {email = '', hasPassword = false} = useAppSelector(selectUser) ?? {};
+  const newPasswordRef = useRef<TextInput>(null);
+  const [isLinkSent, setIsLinkSent] = useState(false);
+  const form = useForm({
+    initialValues: {currentPassword: '', password: ''},
+    schema: yup.object({
+      currentPassword: hasPassword ? currentPasswordSchema : yup.string(),
+      password: newPasswordSchema,
+    }),
+    async onSubmit(setPasswordRequest) {
+      await dispatch(setPassword(setPasswordRequest));
+      showToast(t('auth.passwordSaved'));
+      navigation.goBack();
+    },
+  });
+  async function requestResetLink() {
+    setIsLinkSent(await runAction(() => dispatch(requestEmailLink(email, true))));
+  }
+  return (
+    <EditorScreen
+      title={t(hasPassword ? 'auth.changePassword' : 'auth.setPassword')}
+      form={form}
+      needsBandData={false}>
+      {hasPassword && (
+        <PasswordField
+          name="currentPassword"
+          label={t('auth.currentPassword')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => newPasswordRef.current?.focus()}
+        />
+      )}
+      <PasswordField isNew ref={newPasswordRef} label={t('auth.newPassword')} />
+      <AuthText>{t('auth.newPasswordReasons.forgotten')}</AuthText>
+      {isLinkSent && (
+        <Banner
+          tone="success"
+          icon="email-fast-outline"
+          title={t('auth.checkEmail')}
+          text={t('auth.linkSent', {email})}
+        />
+      )}
+      {hasPassword && !isLinkSent && (
+        <AuthLink label={t('auth.forgot')} onPress={requestResetLink} />
+      )}
+    </EditorScreen>
+  );
+}
