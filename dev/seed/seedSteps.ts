@@ -1,6 +1,8 @@
+import {seedCalendar} from './seedCalendar';
 import {seedOtherBands} from './seedOtherBands';
 import {seedSongs} from './seedSongs';
 import type {SeedStep} from './types';
 
 /** In dependency order: songs, setlists, events, then what refers to them. */
 export const seedSteps: SeedStep[] = [seedSongs, seedOtherBands];
+export const seedSteps: SeedStep[] = [seedOtherBands, seedCalendar];

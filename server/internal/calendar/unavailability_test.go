@@ -2,7 +2,9 @@ package calendar_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -58,4 +60,15 @@ func TestDeletedUnavailabilityIsSyncedAsDeletion(t *testing.T) {
 	band.Admin.Delete(path).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []uuid.UUID{id}, band.listDeletedIDs())
+}
+
+func TestAccountDeletionErasesUnavailabilities(t *testing.T) {
+	band := newFixture(t)
+	member := band.AddMember("B")
+	id, _ := band.blockDates(member)
+	band.server.StartJobs()
+
+	member.Post("/me/deletion-request", JSON{"confirmation": "DELETE"}).RequireStatus(http.StatusNoContent)
+
+	assert.Eventually(t, func() bool { return slices.Contains(band.listDeletedIDs(), id) }, time.Minute, 100*time.Millisecond)
 }
