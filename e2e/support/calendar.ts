@@ -5,7 +5,7 @@ import type {ApiClient} from '../../dev/seed/ApiClient';
 import {toInstant, toWallClock} from '../../src/domain/calendar/eventTime';
 import {addDays} from '../../src/domain/calendar/plainDate';
 import type {CreateEventRequest, Event} from '../../src/services/api';
-import {getButton, getField, openTab, restartApp} from './phone';
+import {getButton, getField, openTab} from './phone';
 
 const DEVICE_CALENDAR_KEY = 'gigbag.deviceCalendar';
 const timeZone = 'Europe/London';
@@ -75,7 +75,8 @@ export async function denyCalendarPermission(page: Page): Promise<void> {
     key => localStorage.setItem(key, '{"permission":"denied"}'),
     DEVICE_CALENDAR_KEY,
   );
-  await restartApp(page);
+  await page.evaluate(() => window.gigbag.core.flushStorage());
+  await page.reload();
 }
 
 export async function listDeviceCalendarTitles(page: Page): Promise<string[]> {

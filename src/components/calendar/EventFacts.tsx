@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -18,11 +18,11 @@ function Fact({icon, text}: {icon: IconName; text: string}) {
 /** An event's time and venue, below its title in a Hero. */
 export function EventFacts({timeText, venue}: {timeText: string; venue: string | undefined}) {
   return (
-    <Row isWrapping gap={4} style={styles.facts}>
+    <View style={styles.facts}>
       <Fact icon="clock-outline" text={timeText} />
       {!!venue && <Fact icon="map-marker-outline" text={venue} />}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({facts: {columnGap: 16, paddingHorizontal: 4}});
+const styles = StyleSheet.create({facts: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 4, columnGap: 16, paddingHorizontal: 4}});

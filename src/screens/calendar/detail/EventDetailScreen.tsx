@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   ActionBar,
   Banner,
@@ -64,8 +65,10 @@ function EventDetail({event}: {event: Event}) {
       offlineText={t('calendar.detail.offlineText')}
       hero={
         <Hero>
-          <HeroTitle title={event.title} />
+          <View>
+<HeroTitle title={event.title} />
           <EventFacts timeText={formatPeriod(event)} venue={event.venue} />
+</View>
         </Hero>
       }
       footer={

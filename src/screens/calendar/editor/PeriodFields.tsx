@@ -129,6 +129,6 @@ export function RepeatFields() {
 const styles = StyleSheet.create({
   pair: {alignItems: 'flex-start'},
   date: {flexGrow: 3, flexBasis: 148},
-  time: {flexGrow: 1, flexBasis: 132},
+  time: {flexGrow: 1, flexBasis: 144},
   hint: {marginTop: -6, marginHorizontal: 4},
 });

@@ -56,7 +56,9 @@ export function useEventEditor(eventId: string | undefined, date: string | undef
       ? toFormValues(event, languageTag)
       : createFormValues(date ?? today, locale.getTimeZone());
   const [savedValues, setSavedValues] = useState(getSavedValues);
-  const [newId, setNewId] = useState(() => draft?.newId ?? createUuid());
+  // A draft outlives a create whose response was lost. Reusing that ID would overwrite the event.
+  const isDraftIdUsed = useRecord('events', draft?.newId) !== undefined;
+  const [newId, setNewId] = useState(() => (draft && !isDraftIdUsed ? draft.newId : createUuid()));
   const [isDraftRestored, setIsDraftRestored] = useState(draft !== undefined);
   const [question, setQuestion] = useState<'scope' | 'conflict'>();
   const chosenScope = useRef<SeriesScope>(undefined);

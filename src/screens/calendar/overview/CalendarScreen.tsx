@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   Banner,
   Button,
@@ -29,6 +29,8 @@ import {MonthCard} from './MonthCard';
 import {useEventSections} from './useEventSections';
 import type {CalendarView} from './useEventSections';
 
+const LABELLED_BUTTON_MIN_WIDTH = 360;
+
 export function CalendarScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -49,13 +51,7 @@ export function CalendarScreen() {
       hero={
         <Hero isFading={isMonth}>
           <HeroTitle title={t('calendar.title')}>
-            <Button
-              variant="translucent"
-              size="small"
-              icon="calendar-search"
-              label={t('calendar.findDate.title')}
-              onPress={() => navigation.navigate('FindDate')}
-            />
+            <FindDateButton />
             <IconButton
               variant="inverse"
               icon="plus"
@@ -87,6 +83,14 @@ export function CalendarScreen() {
       listFooter={isMonth && <CalendarLinks />}
     />
   );
+}
+
+function FindDateButton() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const props = {variant: 'translucent', icon: 'calendar-search', label: t('calendar.findDate.title'), onPress: () => navigation.navigate('FindDate')} as const;
+  return width / fontScale < LABELLED_BUTTON_MIN_WIDTH ? <IconButton {...props} /> : <Button {...props} size="small" />;
 }
 
 function AgendaControls({
