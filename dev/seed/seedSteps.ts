@@ -4,5 +4,4 @@ import {seedSongs} from './seedSongs';
 import type {SeedStep} from './types';
 
 /** In dependency order: songs, setlists, events, then what refers to them. */
-export const seedSteps: SeedStep[] = [seedSongs, seedOtherBands];
-export const seedSteps: SeedStep[] = [seedOtherBands, seedCalendar];
+export const seedSteps: SeedStep[] = [seedSongs, seedCalendar, seedOtherBands];
