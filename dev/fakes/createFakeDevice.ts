@@ -1,6 +1,8 @@
+import type {PhotoPickResult} from '../../src/services/device/fileTypes';
 import type {Device} from '../../src/services/device/types';
 import {createFakeAppLifecycle} from './fakeAppLifecycle';
 import {FakeCalendar} from './FakeCalendar';
+import {createFakeFileTransfer} from './fakeFileTransfer';
 import {createFakeNetwork} from './fakeNetwork';
 import {createMemoryCacheStorage, createMemorySecureStorage} from './memoryStorage';
 
@@ -13,6 +15,8 @@ export function createFakeDevice() {
     clipboard: {copyText: () => {}},
     datePicker: {isInline: true, Picker: () => null},
     filePicker: {pickFiles: async () => [], readBytes: async () => new Uint8Array()},
+    fileTransfer: createFakeFileTransfer(),
+    fileViewer: {openFile: async () => true, saveFile: async () => true, shareFile: async () => {}},
     locale: {
       getLanguageTag: () => 'en-GB',
       getCurrency: () => 'GBP',
@@ -20,6 +24,7 @@ export function createFakeDevice() {
       uses24HourClock: () => true,
     },
     network: createFakeNetwork(),
+    photoPicker: {pickPhoto: async (): Promise<PhotoPickResult> => ({status: 'cancelled'})},
     secureStorage: createMemorySecureStorage(),
     sharing: {shareText: async () => {}, shareBytes: async () => {}},
   } satisfies Device;

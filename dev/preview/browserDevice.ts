@@ -4,6 +4,7 @@ import type {Device} from '../../src/services/device/types';
 import {browserCalendar} from './browserCalendar';
 import {browserDatePicker} from './browserDatePicker';
 import {browserFilePicker, browserSharing} from './browserFiles';
+import {browserFileTransfer, browserFileViewer, browserPhotoPicker} from './browserFileTransfer';
 
 /** Stand-ins built on browser APIs. The cache is AsyncStorage's own IndexedDB backend. */
 export const browserDevice: Device = {
@@ -17,6 +18,8 @@ export const browserDevice: Device = {
   clipboard: {copyText: text => navigator.clipboard.writeText(text)},
   datePicker: browserDatePicker,
   filePicker: browserFilePicker,
+  fileTransfer: browserFileTransfer,
+  fileViewer: browserFileViewer,
   locale,
   network: {
     subscribe(listener) {
@@ -29,6 +32,7 @@ export const browserDevice: Device = {
     },
     openWebSocket: (url, token) => new WebSocket(url, ['bearer', token]),
   },
+  photoPicker: browserPhotoPicker,
   secureStorage: {
     getSecret: async key => localStorage.getItem(key),
     setSecret: async (key, value) => localStorage.setItem(key, value),

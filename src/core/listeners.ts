@@ -2,6 +2,7 @@ import {addAccountListeners} from './account/accountListeners';
 import {addDeviceCalendarListeners} from './calendar/deviceCalendarSync';
 import {addChatListeners} from './chat/chatListeners';
 import {addConnectionListeners} from './connection/connectionListeners';
+import {addFileListeners} from './files/fileListeners';
 import {addOutboxListeners} from './outbox/outboxListeners';
 import {addSyncListeners} from './sync/syncListeners';
 import type {StartListening} from './types';
@@ -12,6 +13,7 @@ export function addListeners(startListening: StartListening): void {
   addChatListeners(startListening);
   addConnectionListeners(startListening);
   addDeviceCalendarListeners(startListening);
+  addFileListeners(startListening);
   addOutboxListeners(startListening);
   addSyncListeners(startListening);
 }

@@ -7,6 +7,8 @@ import {chatSlice} from './chat/chatSlice';
 import {typingSlice} from './chat/typingSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {draftsSlice} from './drafts/draftsSlice';
+import {downloadsSlice} from './files/downloadsSlice';
+import {uploadsSlice} from './files/uploadsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {persistSlice} from './persistence/persistSlice';
 import type {PersistOptions, PersistTarget} from './persistence/persistSlice';
@@ -39,6 +41,7 @@ export function createRootReducer(target: PersistTarget) {
     deviceCalendar: persistSlice(target, deviceCalendarSlice.name, deviceCalendarSlice.reducer, {
       depths: {links: 1},
     }),
+    downloads: resetOnSignOut(downloadsSlice.reducer),
     drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
     emailLink: persistUserSlice(emailLinkSlice, {transientFields: ['step', 'passwordPrompt']}),
     outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
@@ -51,5 +54,6 @@ export function createRootReducer(target: PersistTarget) {
       transientFields: ['token'],
     }),
     songViews: persistUserSlice(songViewsSlice),
+    uploads: persistUserSlice(uploadsSlice, {transientFields: ['items']}),
   });
 }

@@ -1,3 +1,6 @@
+import {deburr} from 'lodash';
+import type {FileItem} from '../services/api/api.generated';
+
 export type FileKind = 'image' | 'audio' | 'video' | 'document' | 'other';
 
 /** The image types that both phone platforms decode. Any other image opens in the system viewer. */
@@ -36,4 +39,27 @@ export function toLocalFileName(name: string): string {
   return characters.length > MAX_LOCAL_NAME_LENGTH
     ? [...characters.slice(0, halfLength), ...characters.slice(-halfLength)].join('')
     : characters.join('');
+}
+
+export interface FileFilter {
+  query: string;
+  kind: FileKind | 'all';
+}
+
+const toSearchText = (text: string) => deburr(text.normalize('NFC')).toLowerCase();
+
+/** Keeps the files of filter.kind whose name or uploader has every word of filter.query, ignoring case and accents. */
+export function filterFiles(
+  files: FileItem[],
+  filter: FileFilter,
+  getUploaderName: (userId: string) => string,
+): FileItem[] {
+  const words = toSearchText(filter.query).split(/\s+/);
+  return files.filter(file => {
+    const searchText = toSearchText(`${file.name} ${getUploaderName(file.uploaderId)}`);
+    return (
+      (filter.kind === 'all' || getFileKind(file.mime) === filter.kind) &&
+      words.every(word => searchText.includes(word))
+    );
+  });
 }

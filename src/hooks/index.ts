@@ -2,6 +2,7 @@ export * from './useAction';
 export * from './useConfirm';
 export * from './useDateFormats';
 export * from './useDevice';
+export * from './useDownload';
 export * from './useDraft';
 export * from './useInviteCode';
 export * from './useLeaveBand';

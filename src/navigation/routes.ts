@@ -63,6 +63,7 @@ export type BandParamList = {
   Announcements: undefined;
 
   Files: undefined;
+  ImagePreview: {fileId: string};
   Profile: {userId: string};
 };
 

@@ -12,6 +12,8 @@ import {FindDateScreen} from '../screens/calendar/availability/FindDateScreen';
 import {EventDetailScreen} from '../screens/calendar/detail/EventDetailScreen';
 import {EventEditorScreen} from '../screens/calendar/editor/EventEditorScreen';
 import {CalendarSyncScreen} from '../screens/calendar/sync/CalendarSyncScreen';
+import {FilesScreen} from '../screens/files/FilesScreen';
+import {ImagePreviewScreen} from '../screens/files/ImagePreviewScreen';
 import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
 import {SongImportScreen} from '../screens/songs/SongImportScreen';
 import {SongScreen} from '../screens/songs/SongScreen';
@@ -37,6 +39,8 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   Tabs: () => TabNavigator,
   EditBand: () => EditBandScreen,
   Members: () => MembersScreen,
+  Files: () => FilesScreen,
+  ImagePreview: () => ImagePreviewScreen,
   AttendanceRecord: () => AttendanceRecordScreen,
   BlockedDatesEditor: () => BlockedDatesEditorScreen,
   BlockedDates: () => BlockedDatesScreen,

@@ -1,9 +1,10 @@
 import {sumBy} from 'lodash';
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
+import {getPhotoSource} from '../../core/files/downloadThunks';
 import {selectRecord} from '../../core/resources/resourceSelectors';
 import {selectUser} from '../../core/session/sessionSlice';
 import {getInitials} from '../../domain/text';
-import {useAppSelector} from '../../hooks';
+import {useAppSelector, useDownload} from '../../hooks';
 import {avatarColors, radii, useTheme} from '../../theme';
 import type {ColorName} from '../../theme';
 import {Text} from './Text';
@@ -16,14 +17,19 @@ export function getAvatarColors(id: string): (typeof avatarColors)[number] {
 interface AvatarProps {
   userId: string;
   size?: number;
+  /** Shows this local image instead of the stored photo, or with null the initials. */
+  photoUri?: string | null;
 }
 
 /** Shows the signed-in user or a member of the active band. */
-export function Avatar({userId, size = 40}: AvatarProps) {
+export function Avatar({userId, size = 40, photoUri}: AvatarProps) {
   const profile = useAppSelector(state => {
     const user = selectUser(state);
     return user?.id === userId ? user : selectRecord(state, 'members', userId);
   });
+  const download = useDownload(profile?.photoUrl ? getPhotoSource(profile.photoUrl) : undefined);
+  const storedUri = download?.status === 'stored' ? download.uri : null;
+  const uri = photoUri === undefined ? storedUri : photoUri;
   const {background, text} = getAvatarColors(userId);
   const initials = getInitials(profile?.displayName ?? '');
   const isSmall = size < 30;
@@ -38,6 +44,7 @@ export function Avatar({userId, size = 40}: AvatarProps) {
         style={{color: text, fontSize, lineHeight: fontSize * 1.5}}>
         {isSmall ? [...initials][0] : initials}
       </Text>
+      {uri && <Image source={{uri}} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {DeviceCalendar} from './calendarTypes';
+import type {FileTransfer, FileViewer, PhotoPicker} from './fileTypes';
 
 export type Unsubscribe = () => void;
 
@@ -89,8 +90,11 @@ export interface Device {
   clipboard: Clipboard;
   datePicker: DatePicker;
   filePicker: FilePicker;
+  fileTransfer: FileTransfer;
+  fileViewer: FileViewer;
   locale: Locale;
   network: Network;
+  photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
   sharing: Sharing;
 }

@@ -1,0 +1,88 @@
+import {createStore, delMany, get, keys, set} from 'idb-keyval';
+import type {
+  FileTransfer,
+  FileViewer,
+  LocalFile,
+  PhotoPicker,
+} from '../../src/services/device/fileTypes';
+import {sendFormData} from '../../src/services/device/sendFormData';
+import type {PickedFile} from '../../src/services/device/types';
+import {browserFilePicker} from './browserFiles';
+
+const downloadStore = createStore('gigbag-downloads', 'blobs');
+const objectUrls = new Map<string, string>();
+
+const readBlob = async (uri: string) => (await fetch(uri)).blob();
+
+/** Downloads are blobs in IndexedDB. */
+export const browserFileTransfer: FileTransfer = {
+  async uploadFile(file, request) {
+    const formData = new FormData();
+    formData.append('file', await readBlob(file.uri));
+    return sendFormData(formData, request);
+  },
+  async downloadFile({id}, {url, token, signal}) {
+    const response = await fetch(url, {headers: {Authorization: `Bearer ${token}`}, signal});
+    if (!response.ok) {
+      return {status: response.status, body: await response.text()};
+    }
+    await set(id, await response.blob(), downloadStore);
+    return {status: response.status, body: ''};
+  },
+  async findDownload({id}) {
+    const blob = await get<Blob>(id, downloadStore);
+    if (blob && !objectUrls.has(id)) {
+      objectUrls.set(id, URL.createObjectURL(blob));
+    }
+    return blob && objectUrls.get(id);
+  },
+  async removeDownloadsExcept(keptIds) {
+    const staleIds = (await keys<string>(downloadStore)).filter(id => !keptIds.has(id));
+    await delMany(staleIds, downloadStore);
+  },
+};
+
+async function downloadInBrowser({uri, name}: LocalFile): Promise<boolean> {
+  Object.assign(document.createElement('a'), {href: uri, download: name}).click();
+  return true;
+}
+
+/** Each action is a browser download, which never renders uploaded HTML on the preview's origin. */
+export const browserFileViewer: FileViewer = {
+  openFile: downloadInBrowser,
+  saveFile: downloadInBrowser,
+  async shareFile(file) {
+    await downloadInBrowser(file);
+  },
+};
+
+async function cropCentre(file: PickedFile, sizePx: number): Promise<PickedFile> {
+  const image = await createImageBitmap(await readBlob(file.uri));
+  const side = Math.min(image.width, image.height);
+  const canvas = new OffscreenCanvas(sizePx, sizePx);
+  canvas
+    .getContext('2d')
+    ?.drawImage(
+      image,
+      (image.width - side) / 2,
+      (image.height - side) / 2,
+      side,
+      side,
+      0,
+      0,
+      sizePx,
+      sizePx,
+    );
+  const blob = await canvas.convertToBlob({type: 'image/jpeg'});
+  return {uri: URL.createObjectURL(blob), name: 'photo.jpg', mime: blob.type, sizeBytes: blob.size};
+}
+
+export const browserPhotoPicker: PhotoPicker = {
+  async pickPhoto({squareSizePx}) {
+    const [file] = await browserFilePicker.pickFiles({allowsMultiple: false});
+    if (!file) {
+      return {status: 'cancelled'};
+    }
+    return {status: 'picked', file: squareSizePx ? await cropCentre(file, squareSizePx) : file};
+  },
+};
