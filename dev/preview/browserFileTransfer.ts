@@ -1,4 +1,3 @@
-import {createStore, delMany, get, keys, set} from 'idb-keyval';
 import type {
   FileTransfer,
   FileViewer,
@@ -9,12 +8,12 @@ import {sendFormData} from '../../src/services/device/sendFormData';
 import type {PickedFile} from '../../src/services/device/types';
 import {browserFilePicker} from './browserFiles';
 
-const downloadStore = createStore('gigbag-downloads', 'blobs');
+const openCache = () => caches.open('gigbag-downloads');
 const objectUrls = new Map<string, string>();
 
 const readBlob = async (uri: string) => (await fetch(uri)).blob();
 
-/** Downloads are blobs in IndexedDB. */
+/** Downloads are entries of the Cache API, under the path /<id>. */
 export const browserFileTransfer: FileTransfer = {
   async uploadFile(file, request) {
     const formData = new FormData();
@@ -26,19 +25,21 @@ export const browserFileTransfer: FileTransfer = {
     if (!response.ok) {
       return {status: response.status, body: await response.text()};
     }
-    await set(id, await response.blob(), downloadStore);
+    await (await openCache()).put(`/${id}`, response);
     return {status: response.status, body: ''};
   },
   async findDownload({id}) {
-    const blob = await get<Blob>(id, downloadStore);
-    if (blob && !objectUrls.has(id)) {
-      objectUrls.set(id, URL.createObjectURL(blob));
+    const response = await (await openCache()).match(`/${id}`);
+    if (response && !objectUrls.has(id)) {
+      objectUrls.set(id, URL.createObjectURL(await response.blob()));
     }
-    return blob && objectUrls.get(id);
+    return response && objectUrls.get(id);
   },
   async removeDownloadsExcept(keptIds) {
-    const staleIds = (await keys<string>(downloadStore)).filter(id => !keptIds.has(id));
-    await delMany(staleIds, downloadStore);
+    const cache = await openCache();
+    const requests = await cache.keys();
+    const staleRequests = requests.filter(({url}) => !keptIds.has(new URL(url).pathname.slice(1)));
+    await Promise.all(staleRequests.map(request => cache.delete(request)));
   },
 };
 
