@@ -57,10 +57,16 @@ export type BandParamList = {
   CalendarSync: undefined;
 
   Kitty: undefined;
+  KittyEntryEditor: {eventId?: string} | undefined;
+  FeeSplit: {eventId?: string} | undefined;
   Practice: undefined;
+  PracticeLogEditor: {logId?: string; songId?: string} | undefined;
   Polls: undefined;
   Poll: {pollId: string};
+  PollEditor: undefined;
+  PollCloseTime: {pollId: string};
   Announcements: undefined;
+  AnnouncementEditor: undefined;
 
   Files: undefined;
   ImagePreview: {fileId: string};

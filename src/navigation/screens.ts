@@ -14,6 +14,17 @@ import {EventEditorScreen} from '../screens/calendar/editor/EventEditorScreen';
 import {CalendarSyncScreen} from '../screens/calendar/sync/CalendarSyncScreen';
 import {FilesScreen} from '../screens/files/FilesScreen';
 import {ImagePreviewScreen} from '../screens/files/ImagePreviewScreen';
+import {AnnouncementEditorScreen} from '../screens/announcements/AnnouncementEditorScreen';
+import {AnnouncementsScreen} from '../screens/announcements/AnnouncementsScreen';
+import {FeeSplitScreen} from '../screens/kitty/FeeSplitScreen';
+import {KittyEntryEditorScreen} from '../screens/kitty/KittyEntryEditorScreen';
+import {KittyScreen} from '../screens/kitty/KittyScreen';
+import {PollCloseTimeScreen} from '../screens/polls/PollCloseTimeScreen';
+import {PollEditorScreen} from '../screens/polls/PollEditorScreen';
+import {PollScreen} from '../screens/polls/PollScreen';
+import {PollsScreen} from '../screens/polls/PollsScreen';
+import {PracticeLogEditorScreen} from '../screens/practice/PracticeLogEditorScreen';
+import {PracticeScreen} from '../screens/practice/PracticeScreen';
 import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
 import {SongImportScreen} from '../screens/songs/SongImportScreen';
 import {SongScreen} from '../screens/songs/SongScreen';
@@ -48,6 +59,17 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   EventDetail: () => EventDetailScreen,
   EventEditor: () => EventEditorScreen,
   CalendarSync: () => CalendarSyncScreen,
+  AnnouncementEditor: () => AnnouncementEditorScreen,
+  Announcements: () => AnnouncementsScreen,
+  FeeSplit: () => FeeSplitScreen,
+  KittyEntryEditor: () => KittyEntryEditorScreen,
+  Kitty: () => KittyScreen,
+  PollCloseTime: () => PollCloseTimeScreen,
+  PollEditor: () => PollEditorScreen,
+  Poll: () => PollScreen,
+  Polls: () => PollsScreen,
+  PracticeLogEditor: () => PracticeLogEditorScreen,
+  Practice: () => PracticeScreen,
   Song: () => SongScreen,
   SongEditor: () => SongEditorScreen,
   SongImport: () => SongImportScreen,

@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconTile, ListRow, OutboxStatus, Text} from '..';
+import type {IconName, Tone} from '..';
+import type {LedgerRow} from '../../core/kitty/kittySelectors';
+import {getSignedAmount} from '../../domain/kitty';
+import {formatSignedAmount} from '../../domain/money';
+import {useDateFormats, useMemberNames, useMoneyFormats} from '../../hooks';
+
+const tiles = {
+  income: {icon: 'arrow-bottom-left', tone: 'success'},
+  expense: {icon: 'arrow-top-right', tone: 'neutral'},
+  pending: {icon: 'clock-outline', tone: 'warning'},
+  rejected: {icon: 'close', tone: 'danger'},
+  failed: {icon: 'alert-circle-outline', tone: 'danger'},
+} satisfies Record<string, {icon: IconName; tone: Tone}>;
+
+function getAppearance({type, status, outboxItem}: LedgerRow): keyof typeof tiles {
+  if (outboxItem?.sendState === 'failed') {
+    return 'failed';
+  }
+  return status === 'confirmed' ? type : status;
+}
+
+export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
+  const {t} = useTranslation();
+  const {currency, locale} = useMoneyFormats();
+  const {formatDate} = useDateFormats();
+  const {getShortName} = useMemberNames();
+  const appearance = getAppearance(row);
+  const isRejected = appearance === 'rejected';
+  const person = row.payeeId
+    ? t('kitty.shareFor', {name: getShortName(row.payeeId)})
+    : getShortName(row.payerId);
+
+  return (
+    <>
+      <ListRow
+        title={row.description}
+        titleColor={isRejected ? 'textMuted' : 'text'}
+        subtitle={`${person} · ${formatDate(row.date)}`}
+        leading={<IconTile {...tiles[appearance]} />}
+        onPress={onPress}
+        trailing={
+          <View style={styles.amount}>
+            <Text
+              variant="subtitle"
+              color={appearance === 'income' ? 'success' : 'text'}
+              align="right"
+              style={isRejected && styles.struck}>
+              {formatSignedAmount(
+                getSignedAmount(row),
+                row.outboxItem?.payload.currency ?? currency,
+                locale,
+              )}
+            </Text>
+            {(appearance === 'pending' || isRejected) && (
+              <Text variant="caption" weight="medium" color={isRejected ? 'danger' : 'warning'}>
+                {row.outboxItem ? t('kitty.pendingUnsent') : t(`kitty.status.${row.status}`)}
+              </Text>
+            )}
+          </View>
+        }
+      />
+      {row.outboxItem?.sendState === 'failed' && <OutboxStatus item={row.outboxItem} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: {maxWidth: '45%', alignItems: 'flex-end'},
+  struck: {textDecorationLine: 'line-through'},
+});

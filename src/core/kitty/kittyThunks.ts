@@ -1,0 +1,43 @@
+import type {
+  CreateKittyEntryRequest,
+  KittyEntry,
+  SplitKittyFeeRequest,
+  UpdateKittyEntryRequest,
+} from '../../services/api';
+import {callApi} from '../callApi';
+import {enqueueItem} from '../outbox/outboxThunks';
+import {selectActiveBandId} from '../resources/resourceSelectors';
+import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
+import type {AppThunk} from '../types';
+
+export const addKittyEntry =
+  (payload: CreateKittyEntryRequest): AppThunk<Promise<void>> =>
+  (dispatch, getState) =>
+    dispatch(enqueueItem({kind: 'kittyEntry', bandId: selectActiveBandId(getState()), payload}));
+
+export const setKittyEntryStatus =
+  (
+    {bandId, id: entryId}: KittyEntry,
+    status: UpdateKittyEntryRequest['status'],
+  ): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const entry = await dispatch(
+      callApi('updateKittyEntry', {bandId, entryId, updateKittyEntryRequest: {status}}),
+    );
+    dispatch(recordsSaved({bandId, resourceType: 'kittyEntries', records: [entry]}));
+  };
+
+export const withdrawKittyEntry =
+  ({bandId, id: entryId}: KittyEntry): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const deletion = await dispatch(callApi('deleteKittyEntry', {bandId, entryId}));
+    dispatch(recordsDeleted({bandId, deletions: [deletion]}));
+  };
+
+export const splitKittyFee =
+  (splitKittyFeeRequest: SplitKittyFeeRequest): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const bandId = selectActiveBandId(getState());
+    const {items} = await dispatch(callApi('splitKittyFee', {bandId, splitKittyFeeRequest}));
+    dispatch(recordsSaved({bandId, resourceType: 'kittyEntries', records: items}));
+  };

@@ -1,0 +1,45 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {orderBy} from 'lodash';
+import {calculateStreaks} from '../../domain/streaks';
+import type {PracticeLog} from '../../services/api';
+import {createOutboxSelector} from '../outbox/outboxSlice';
+import type {OutboxItem} from '../outbox/types';
+import {selectTable} from '../resources/resourceSelectors';
+import type {RootState} from '../types';
+
+/** A stored log, or a queued one with its outboxItem. */
+export type PracticeRow = Omit<PracticeLog, 'userId' | 'version'> & {
+  outboxItem?: OutboxItem<'practiceLog'>;
+};
+
+/** The user's stored and queued logs in the active band, newest first. */
+export const selectPracticeRows = createSelector(
+  [(state: RootState) => selectTable(state, 'practiceLogs'), createOutboxSelector('practiceLog')],
+  (logsById, outboxItems): PracticeRow[] => {
+    const queuedRows = outboxItems
+      .filter(item => !(item.payload.id in logsById))
+      .map(item => ({
+        ...item.payload,
+        bandId: item.bandId,
+        createdAt: item.queuedAt,
+        outboxItem: item,
+      }));
+    const rows: PracticeRow[] = [...queuedRows, ...Object.values(logsById)];
+    return orderBy(rows, [row => row.date, row => Date.parse(row.createdAt)], ['desc', 'desc']);
+  },
+);
+
+/** The logs that count towards streaks: all but those that the server refused. */
+export const selectCountedLogs = createSelector([selectPracticeRows], rows =>
+  rows.filter(row => row.outboxItem?.sendState !== 'failed'),
+);
+
+/** today is the device's date, as YYYY-MM-DD. */
+export const selectStreaks = createSelector(
+  [selectCountedLogs, (_state: RootState, today: string) => today],
+  (logs, today) =>
+    calculateStreaks(
+      logs.map(log => log.date),
+      today,
+    ),
+);

@@ -1,0 +1,129 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ActionSheet, flexStyles, Row, StatusTag, Text} from '../../components';
+import {selectIsAdmin} from '../../core/bands/bandSelectors';
+import {selectIsOffline} from '../../core/connection/connectionSlice';
+import {selectUserId} from '../../core/session/sessionSlice';
+import {getSignedAmount} from '../../domain/kitty';
+import {
+  useAppSelector,
+  useDateFormats,
+  useMemberNames,
+  useMoneyFormats,
+  useRecord,
+} from '../../hooks';
+import type {KittyEntry} from '../../services/api';
+import {DetailLine} from './DetailLine';
+import {useEntryActions} from './useEntryActions';
+
+const statusTones = {pending: 'warning', confirmed: 'success', rejected: 'danger'} as const;
+
+interface EntrySheetProps {
+  entryId: string | undefined;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+/** An entry's full record, with what the user may do to it. */
+export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const entry = useRecord('kittyEntries', entryId);
+  const gig = useRecord('events', entry?.eventId);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const userId = useAppSelector(selectUserId);
+  const isOffline = useAppSelector(selectIsOffline);
+  const {confirmEntry, rejectEntry, withdrawEntry} = useEntryActions();
+  if (!entry) {
+    return null;
+  }
+  const isPending = entry.status === 'pending';
+  const onlineOnly = {
+    isDisabled: isOffline,
+    hint: isOffline ? t('common.needsConnection') : undefined,
+  };
+
+  return (
+    <ActionSheet
+      title={entry.description}
+      isOpen={isOpen}
+      onClose={onClose}
+      actions={[
+        !!gig && {
+          icon: 'calendar-blank-outline',
+          label: t('kitty.openGig', {title: gig.title}),
+          onPress: () => navigation.navigate('EventDetail', {eventId: gig.id}),
+        },
+        isAdmin &&
+          isPending && {
+            ...onlineOnly,
+            icon: 'check',
+            label: t('kitty.confirm'),
+            onPress: () => confirmEntry(entry),
+          },
+        isAdmin &&
+          entry.status !== 'rejected' && {
+            ...onlineOnly,
+            icon: 'close-circle-outline',
+            label: t('kitty.reject'),
+            isDestructive: true,
+            onPress: () => rejectEntry(entry),
+          },
+        isPending &&
+          entry.createdBy === userId && {
+            ...onlineOnly,
+            icon: 'undo',
+            label: t('kitty.withdraw'),
+            isDestructive: true,
+            onPress: () => withdrawEntry(entry),
+          },
+      ]}>
+      <EntryDetails entry={entry} />
+    </ActionSheet>
+  );
+}
+
+function EntryDetails({entry}: {entry: KittyEntry}) {
+  const {t} = useTranslation();
+  const {formatSignedMoney} = useMoneyFormats();
+  const {formatDate, formatDateWithWeekday, formatTime} = useDateFormats();
+  const {getFullName, getShortName} = useMemberNames();
+  const formatAction = (userId: string, instant: string) =>
+    `${getShortName(userId)} · ${formatDate(instant)}, ${formatTime(instant)}`;
+
+  return (
+    <View style={styles.details}>
+      <Row isWrapping>
+        <Text variant="headline" style={flexStyles.grow}>
+          {formatSignedMoney(getSignedAmount(entry))}
+        </Text>
+        <StatusTag tone={statusTones[entry.status]} label={t(`kitty.status.${entry.status}`)} />
+      </Row>
+      <DetailLine label={t('kitty.date')} value={formatDateWithWeekday(entry.date)} />
+      <DetailLine
+        label={t(entry.type === 'income' ? 'kitty.handedInBy' : 'kitty.paidBy')}
+        value={getFullName(entry.payerId)}
+      />
+      {entry.payeeId && <DetailLine label={t('kitty.paidTo')} value={getFullName(entry.payeeId)} />}
+      <DetailLine
+        label={t('kitty.addedBy')}
+        value={formatAction(entry.createdBy, entry.createdAt)}
+      />
+      {entry.confirmedBy && entry.confirmedAt && (
+        <DetailLine
+          label={t('kitty.confirmedBy')}
+          value={formatAction(entry.confirmedBy, entry.confirmedAt)}
+        />
+      )}
+      {entry.rejectedBy && entry.rejectedAt && (
+        <DetailLine
+          label={t('kitty.rejectedBy')}
+          value={formatAction(entry.rejectedBy, entry.rejectedAt)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({details: {gap: 10, paddingHorizontal: 8}});

@@ -1,0 +1,187 @@
+import {useField} from 'formik';
+import {xor} from 'lodash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import * as yup from 'yup';
+import {
+  Avatar,
+  Card,
+  CheckMark,
+  createTextSchema,
+  EditorScreen,
+  Field,
+  FormDateField,
+  FormTextField,
+  ListRow,
+  RowCard,
+  Switch,
+  useForm,
+} from '../../components';
+import {selectActiveMembers} from '../../core/bands/bandSelectors';
+import {selectEventLedgerRows, selectKittyBalance} from '../../core/kitty/kittySelectors';
+import {splitKittyFee} from '../../core/kitty/kittyThunks';
+import {calculateTotals, splitFee} from '../../domain/kitty';
+import {formatAmountInput} from '../../domain/money';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useMemberNames,
+  useMoneyFormats,
+  useRecord,
+  useToday,
+  useUnsavedChangesGuard,
+} from '../../hooks';
+import type {MoneyFormats} from '../../hooks';
+import {i18n} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/routes';
+import {fieldLimits} from '../../services/api';
+import {AmountField, createAmountSchema, readAmount} from './AmountField';
+import {DetailLine} from './DetailLine';
+import {GigField} from './GigField';
+
+const limits = fieldLimits.SplitKittyFeeRequest;
+
+function createSplitSchema(formats: MoneyFormats) {
+  return yup.object({
+    amountText: createAmountSchema(formats, limits.feeMinor).test(
+      'shares',
+      i18n.t('kitty.split.tooSmall'),
+      (amountText = '', {parent}) => {
+        const feeMinor = readAmount(amountText, formats);
+        return feeMinor === 0 || feeMinor >= parent.payeeIds.length;
+      },
+    ),
+    description: createTextSchema(limits.description),
+    payeeIds: yup.array().min(limits.payeeIds.minItems, i18n.t('kitty.split.noPayees')),
+  });
+}
+
+/** For a gig, starts from what is left of its income in the kitty, or else from its agreed fee. */
+function useInitialValues(eventId: string | undefined) {
+  const {currency, locale} = useMoneyFormats();
+  const gig = useRecord('events', eventId);
+  const {incomeMinor, balanceMinor} = calculateTotals(
+    useAppSelector(state => selectEventLedgerRows(state, eventId)),
+  );
+  const agreedMinor = gig?.fee?.currency === currency ? gig.fee.amountMinor : 0;
+  const feeMinor = incomeMinor > 0 ? balanceMinor : agreedMinor;
+  return {
+    amountText: feeMinor > 0 ? formatAmountInput(feeMinor, currency, locale) : '',
+    description: gig?.title ?? '',
+    date: useToday(),
+    eventId: eventId ?? '',
+    payeeIds: useAppSelector(selectActiveMembers).map(member => member.userId),
+    addsIncome: incomeMinor === 0,
+  };
+}
+
+export function FeeSplitScreen({navigation, route}: ScreenProps<'FeeSplit'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const formats = useMoneyFormats();
+  const [id] = useState(() => createUuid());
+  const form = useForm({
+    initialValues: useInitialValues(route.params?.eventId),
+    schema: createSplitSchema(formats),
+    async onSubmit({amountText, eventId, ...fields}) {
+      const feeMinor = readAmount(amountText, formats);
+      await dispatch(
+        splitKittyFee({
+          ...fields,
+          id,
+          feeMinor,
+          currency: formats.currency,
+          eventId: eventId || undefined,
+        }),
+      );
+      markSaved();
+      navigation.goBack();
+    },
+  });
+  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {amountText, payeeIds, addsIncome} = form.values;
+
+  return (
+    <EditorScreen title={t('kitty.split.title')} submitLabel={t('kitty.split.submit')} form={form}>
+      <AmountField label={t('kitty.split.fee')} />
+      <SplitSummary
+        feeMinor={readAmount(amountText, formats)}
+        payeeCount={payeeIds.length}
+        addsIncome={addsIncome}
+      />
+      <RowCard>
+        <ListRow
+          title={t('kitty.split.addsIncome')}
+          subtitle={t('kitty.split.addsIncomeHint')}
+          accessory={
+            <Switch
+              label={t('kitty.split.addsIncome')}
+              value={addsIncome}
+              onChange={value => form.setFieldValue('addsIncome', value)}
+            />
+          }
+        />
+      </RowCard>
+      <FormTextField
+        name="description"
+        label={t('kitty.description')}
+        placeholder={t('kitty.split.placeholder')}
+      />
+      <PayeesField />
+      <FormDateField name="date" mode="date" label={t('kitty.date')} />
+      <GigField />
+    </EditorScreen>
+  );
+}
+
+function SplitSummary({
+  feeMinor,
+  payeeCount,
+  addsIncome,
+}: {
+  feeMinor: number;
+  payeeCount: number;
+  addsIncome: boolean;
+}) {
+  const {t} = useTranslation();
+  const {formatMoney} = useMoneyFormats();
+  const balanceMinor = useAppSelector(selectKittyBalance);
+  const {shareMinor, remainderMinor} =
+    payeeCount > 0 ? splitFee(feeMinor, payeeCount) : {shareMinor: 0, remainderMinor: feeMinor};
+  const changeMinor = (addsIncome ? feeMinor : 0) - shareMinor * payeeCount;
+  return (
+    <Card>
+      <DetailLine label={t('kitty.split.each')} value={formatMoney(shareMinor)} />
+      <DetailLine label={t('kitty.split.remainder')} value={formatMoney(remainderMinor)} />
+      <DetailLine
+        label={t('kitty.split.balanceAfter')}
+        value={formatMoney(balanceMinor + changeMinor)}
+      />
+    </Card>
+  );
+}
+
+function PayeesField() {
+  const {t} = useTranslation();
+  const {getFullName} = useMemberNames();
+  const members = useAppSelector(selectActiveMembers);
+  const [{value: payeeIds}, {error}, {setValue}] = useField<string[]>('payeeIds');
+  return (
+    <Field label={t('kitty.split.payees')} error={error}>
+      <RowCard>
+        {members.map(({userId}) => (
+          <ListRow
+            key={userId}
+            role="checkbox"
+            aria-checked={payeeIds.includes(userId)}
+            title={getFullName(userId)}
+            leading={<Avatar userId={userId} size={32} />}
+            trailing={<CheckMark isChecked={payeeIds.includes(userId)} />}
+            onPress={() => setValue(xor(payeeIds, [userId]))}
+          />
+        ))}
+      </RowCard>
+    </Field>
+  );
+}
