@@ -1,13 +1,4 @@
-import {
-  captureScreen,
-  createUser,
-  getButton,
-  getDemoBand,
-  getField,
-  restartApp,
-  setOffline,
-  test,
-} from '../support/test';
+import {captureScreen, createUser, getButton, getDemoBand, getField, test} from '../support/test';
 
 test('band picker and its forms', async ({openApp}) => {
   const page = await openApp(await createUser('Nia Farrow'));
@@ -30,7 +21,4 @@ test('band switcher', async ({openApp}) => {
   const page = await openApp(users.nia, bandId);
   await getButton(page, /^Switch band/).click();
   await captureScreen(page, 'band-switcher');
-  await setOffline(page, true);
-  await restartApp(page);
-  await captureScreen(page, 'home-offline');
 });

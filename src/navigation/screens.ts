@@ -30,6 +30,7 @@ import {SongImportScreen} from '../screens/songs/SongImportScreen';
 import {SongScreen} from '../screens/songs/SongScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {ThemeScreen} from '../screens/settings/ThemeScreen';
+import {TimelineScreen} from '../screens/timeline/TimelineScreen';
 import type {AccountParamList, BandParamList, RootParamList, ScreenProps} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -52,6 +53,7 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   Members: () => MembersScreen,
   Files: () => FilesScreen,
   ImagePreview: () => ImagePreviewScreen,
+  Timeline: () => TimelineScreen,
   AttendanceRecord: () => AttendanceRecordScreen,
   BlockedDatesEditor: () => BlockedDatesEditorScreen,
   BlockedDates: () => BlockedDatesScreen,

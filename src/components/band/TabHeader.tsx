@@ -39,7 +39,7 @@ export function TabHeader() {
       <Touchable
         aria-label={t('tabs.Home')}
         aria-selected={isHome}
-        onPress={() => navigation.navigate('Tabs', {screen: 'Home'})}
+        onPress={() => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true})}
         style={styles.target}>
         <View style={[styles.homePill, isHome && styles.selectedHomePill]}>
           <Logo size={20} color={color} />

@@ -6,6 +6,7 @@ import chat from './chat.json';
 import common from './common.json';
 import files from './files.json';
 import kitty from './kitty.json';
+import overview from './overview.json';
 import polls from './polls.json';
 import practice from './practice.json';
 import songs from './songs.json';
@@ -20,6 +21,7 @@ export const englishFiles = [
   common,
   files,
   kitty,
+  overview,
   polls,
   practice,
   songs,

@@ -1,17 +1,22 @@
-import {useTranslation} from 'react-i18next';
-import {Hero, HeroTitle, Screen, TabHeader} from '../../components';
+import {Row, Screen, TabHeader} from '../../components';
+import {sizes} from '../../theme';
+import {AnnouncementCard} from './AnnouncementCard';
+import {FirstStepsCard} from './FirstStepsCard';
+import {KittyCard} from './KittyCard';
+import {NextEventHero} from './NextEventHero';
+import {OpenPollsCard} from './OpenPollsCard';
+import {StreakCard} from './StreakCard';
 
 export function HomeScreen() {
-  const {t} = useTranslation();
   return (
-    <Screen
-      header={<TabHeader />}
-      hero={
-        <Hero>
-          <HeroTitle title={t('tabs.Home')} />
-        </Hero>
-      }>
-      {null}
+    <Screen isRefreshable header={<TabHeader />} hero={<NextEventHero />}>
+      <AnnouncementCard />
+      <OpenPollsCard />
+      <FirstStepsCard />
+      <Row gap={sizes.cardGap}>
+        <StreakCard />
+        <KittyCard />
+      </Row>
     </Screen>
   );
 }

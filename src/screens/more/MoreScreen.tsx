@@ -1,17 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Hero, HeroTitle, Screen, TabHeader} from '../../components';
+import {
+  BandTile,
+  Hero,
+  HeroTitle,
+  InviteCodeRow,
+  ListRow,
+  RowCard,
+  Screen,
+  TabHeader,
+} from '../../components';
+import {selectActiveBand, selectIsAdmin} from '../../core/bands/bandSelectors';
+import {useAppSelector, useInviteCode} from '../../hooks';
+import {MenuGrid} from './MenuGrid';
 
 export function MoreScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const band = useAppSelector(selectActiveBand);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const invite = useInviteCode();
   return (
     <Screen
+      isRefreshable
       header={<TabHeader />}
       hero={
-        <Hero>
+        <Hero isFading>
           <HeroTitle title={t('tabs.More')} />
         </Hero>
       }>
-      {null}
+      <MenuGrid />
+      {band && (
+        <RowCard>
+          <ListRow
+            title={band.name}
+            subtitle={[band.genre, t(isAdmin ? 'band.youAreAdmin' : 'band.youAreMember')]
+              .filter(Boolean)
+              .join(' · ')}
+            leading={<BandTile band={band} />}
+            hasChevron
+            onPress={() => navigation.navigate(isAdmin ? 'EditBand' : 'Members')}
+          />
+          {isAdmin && <InviteCodeRow {...invite} />}
+        </RowCard>
+      )}
     </Screen>
   );
 }
