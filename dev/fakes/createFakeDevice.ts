@@ -4,12 +4,14 @@ import {createFakeAppLifecycle} from './fakeAppLifecycle';
 import {FakeCalendar} from './FakeCalendar';
 import {createFakeFileTransfer} from './fakeFileTransfer';
 import {createFakeNetwork} from './fakeNetwork';
+import {createFakeKeepAwake, createFakeKeyEvents} from './fakeStage';
 import {createMemoryCacheStorage, createMemorySecureStorage} from './memoryStorage';
 
 /** A Device for Node. Passing the same one to a second core is an app restart. */
 export function createFakeDevice() {
   return {
     appLifecycle: createFakeAppLifecycle(),
+    assets: {readFont: async (_asset: number) => new Uint8Array()},
     cacheStorage: createMemoryCacheStorage(),
     calendar: new FakeCalendar(),
     clipboard: {copyText: () => {}},
@@ -17,6 +19,8 @@ export function createFakeDevice() {
     filePicker: {pickFiles: async () => [], readBytes: async () => new Uint8Array()},
     fileTransfer: createFakeFileTransfer(),
     fileViewer: {openFile: async () => true, saveFile: async () => true, shareFile: async () => {}},
+    keepAwake: createFakeKeepAwake(),
+    keyEvents: createFakeKeyEvents(),
     locale: {
       getLanguageTag: () => 'en-GB',
       getCurrency: () => 'GBP',

@@ -5,6 +5,7 @@ import {browserCalendar} from './browserCalendar';
 import {browserDatePicker} from './browserDatePicker';
 import {browserFilePicker, browserSharing} from './browserFiles';
 import {browserFileTransfer, browserFileViewer, browserPhotoPicker} from './browserFileTransfer';
+import {browserAssets, browserKeepAwake, browserKeyEvents} from './browserStage';
 
 /** Stand-ins built on browser APIs. The cache is AsyncStorage's own IndexedDB backend. */
 export const browserDevice: Device = {
@@ -13,6 +14,7 @@ export const browserDevice: Device = {
     subscribe: () => () => {},
     openSettings: async () => console.info('A phone opens its settings here.'),
   },
+  assets: browserAssets,
   cacheStorage: createAsyncStorage('gigbag'),
   calendar: browserCalendar,
   clipboard: {copyText: text => navigator.clipboard.writeText(text)},
@@ -20,6 +22,8 @@ export const browserDevice: Device = {
   filePicker: browserFilePicker,
   fileTransfer: browserFileTransfer,
   fileViewer: browserFileViewer,
+  keepAwake: browserKeepAwake,
+  keyEvents: browserKeyEvents,
   locale,
   network: {
     subscribe(listener) {

@@ -3,7 +3,9 @@ import {addDeviceCalendarListeners} from './calendar/deviceCalendarSync';
 import {addChatListeners} from './chat/chatListeners';
 import {addConnectionListeners} from './connection/connectionListeners';
 import {addFileListeners} from './files/fileListeners';
+import {addGigListeners} from './gigMode/gigListeners';
 import {addOutboxListeners} from './outbox/outboxListeners';
+import {addSetlistListeners} from './setlists/setlistListeners';
 import {addSyncListeners} from './sync/syncListeners';
 import type {StartListening} from './types';
 
@@ -14,6 +16,8 @@ export function addListeners(startListening: StartListening): void {
   addConnectionListeners(startListening);
   addDeviceCalendarListeners(startListening);
   addFileListeners(startListening);
+  addGigListeners(startListening);
   addOutboxListeners(startListening);
+  addSetlistListeners(startListening);
   addSyncListeners(startListening);
 }

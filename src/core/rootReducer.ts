@@ -9,6 +9,7 @@ import {connectionSlice} from './connection/connectionSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {downloadsSlice} from './files/downloadsSlice';
 import {uploadsSlice} from './files/uploadsSlice';
+import {gigSlice} from './gigMode/gigSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {persistSlice} from './persistence/persistSlice';
 import type {PersistOptions, PersistTarget} from './persistence/persistSlice';
@@ -16,6 +17,7 @@ import {preferencesSlice} from './preferences/preferencesSlice';
 import {resourcesSlice} from './resources/resourcesSlice';
 import {emailLinkSlice} from './session/emailLinkSlice';
 import {sessionSlice, signedOut} from './session/sessionSlice';
+import {setlistDraftsSlice} from './setlists/setlistDraftsSlice';
 import {songViewsSlice} from './songs/songViewsSlice';
 
 function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
@@ -44,6 +46,7 @@ export function createRootReducer(target: PersistTarget) {
     downloads: resetOnSignOut(downloadsSlice.reducer),
     drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
     emailLink: persistUserSlice(emailLinkSlice, {transientFields: ['step', 'passwordPrompt']}),
+    gig: persistUserSlice(gigSlice, {depths: {songsById: 1}, transientFields: ['live']}),
     outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
     preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),
     resources: persistUserSlice(resourcesSlice, {
@@ -53,6 +56,7 @@ export function createRootReducer(target: PersistTarget) {
     session: persistSlice(target, sessionSlice.name, sessionSlice.reducer, {
       transientFields: ['token'],
     }),
+    setlistDrafts: persistUserSlice(setlistDraftsSlice, {depths: {drafts: 1}}),
     songViews: persistUserSlice(songViewsSlice),
     uploads: persistUserSlice(uploadsSlice, {transientFields: ['items']}),
   });

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {CalendarScreen} from '../screens/calendar/overview/CalendarScreen';
 import {ChatListScreen} from '../screens/chat/ChatListScreen';
+import {useInterruptedGig} from '../screens/gigMode/useInterruptedGig';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {SetlistsScreen} from '../screens/setlists/SetlistsScreen';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useInterruptedGig();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -25,6 +25,8 @@ import {PollScreen} from '../screens/polls/PollScreen';
 import {PollsScreen} from '../screens/polls/PollsScreen';
 import {PracticeLogEditorScreen} from '../screens/practice/PracticeLogEditorScreen';
 import {PracticeScreen} from '../screens/practice/PracticeScreen';
+import {GigModeScreen} from '../screens/gigMode/GigModeScreen';
+import {SetlistScreen} from '../screens/setlists/SetlistScreen';
 import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
 import {SongImportScreen} from '../screens/songs/SongImportScreen';
 import {SongScreen} from '../screens/songs/SongScreen';
@@ -75,6 +77,9 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   Song: () => SongScreen,
   SongEditor: () => SongEditorScreen,
   SongImport: () => SongImportScreen,
+
+  Setlist: () => SetlistScreen,
+  GigMode: () => GigModeScreen,
 };
 
 export const screenOptions: {[Name in keyof RootParamList]?: NativeStackNavigationOptions} = {

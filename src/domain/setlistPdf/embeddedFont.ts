@@ -22,7 +22,7 @@ export class EmbeddedFont {
     this.codePoints = new Set(pdfFont.getCharacterSet());
   }
 
-  static async embedFile(pdf: PDFDocument, file: Uint8Array | string): Promise<EmbeddedFont> {
+  static async embedFile(pdf: PDFDocument, file: Uint8Array): Promise<EmbeddedFont> {
     return new EmbeddedFont(await pdf.embedFont(file, {subset: true}));
   }
 

@@ -25,8 +25,8 @@ export interface SetlistDocument {
 }
 
 export interface SetlistPdfInput extends SetlistDocument {
-  /** TrueType files, as bytes or Base64. */
-  fontFiles: Record<PdfFontName, Uint8Array | string>;
+  /** TrueType files. */
+  fontFiles: Record<PdfFontName, Uint8Array>;
 }
 
 /** Characters that no bundled font covers. The PDF shows a replacement mark for each. */

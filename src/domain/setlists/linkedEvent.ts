@@ -1,12 +1,9 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import type {Event} from '../../services/api/api.generated';
+import {hasEnded} from '../calendar/eventTime';
 
-type LinkableEvent = Pick<Event, 'setlistId' | 'status' | 'start' | 'end'>;
-
-export function hasEventEnded(event: Pick<Event, 'end'>, nowMs: number): boolean {
-  return Date.parse(event.end) <= nowMs;
-}
+type LinkableEvent = Pick<Event, 'setlistId' | 'status' | 'start' | 'end' | 'timeZone'>;
 
 /** Returns the next event of setlistId, one in progress included, else its latest. Cancelled events never count. */
 export function findLinkedEvent<Linked extends LinkableEvent>(
@@ -17,7 +14,7 @@ export function findLinkedEvent<Linked extends LinkableEvent>(
   const linkedEvents = events.filter(
     event => event.setlistId === setlistId && event.status !== 'cancelled',
   );
-  const upcomingEvents = linkedEvents.filter(event => !hasEventEnded(event, nowMs));
+  const upcomingEvents = linkedEvents.filter(event => !hasEnded(event, nowMs));
   const getStartMs = (event: Linked) => Date.parse(event.start);
   return minBy(upcomingEvents, getStartMs) ?? maxBy(linkedEvents, getStartMs);
 }

@@ -2,6 +2,9 @@ import sumBy from 'lodash/sumBy';
 import type {Song} from '../../services/api/api.generated';
 import type {OrderedItem} from './items';
 
+/** Scales drawings and auto-scroll for a song without a duration. It never enters a total. */
+export const TYPICAL_SONG_DURATION_SEC = 210;
+
 export type SongsById = Partial<Record<string, Song>>;
 
 export interface SongRow {

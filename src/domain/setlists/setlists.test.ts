@@ -94,6 +94,7 @@ describe('findLinkedEvent', () => {
   const buildEvent = (day: number) => ({
     setlistId: 'setlist',
     status: 'confirmed' as const,
+    timeZone: 'UTC',
     start: `2027-03-${day}T20:00:00Z`,
     end: `2027-03-${day}T23:00:00Z`,
   });

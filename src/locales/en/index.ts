@@ -9,6 +9,7 @@ import kitty from './kitty.json';
 import overview from './overview.json';
 import polls from './polls.json';
 import practice from './practice.json';
+import setlists from './setlists.json';
 import songs from './songs.json';
 
 /** Each file holds its feature's keys, and may add error codes to "errors". */
@@ -24,5 +25,6 @@ export const englishFiles = [
   overview,
   polls,
   practice,
+  setlists,
   songs,
 ] as const;

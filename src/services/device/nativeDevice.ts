@@ -1,4 +1,5 @@
 import {appLifecycle} from './appLifecycle';
+import {assets} from './assets';
 import {cacheStorage} from './cacheStorage';
 import {calendar} from './calendar';
 import {clipboard} from './clipboard';
@@ -6,6 +7,8 @@ import {datePicker} from './datePicker';
 import {filePicker} from './filePicker';
 import {fileTransfer} from './fileTransfer';
 import {fileViewer} from './fileViewer';
+import {keepAwake} from './keepAwake';
+import {keyEvents} from './keyEvents';
 import {locale} from './locale';
 import {network} from './network';
 import {photoPicker} from './photoPicker';
@@ -15,6 +18,7 @@ import type {Device} from './types';
 
 export const nativeDevice: Device = {
   appLifecycle,
+  assets,
   cacheStorage,
   calendar,
   clipboard,
@@ -22,6 +26,8 @@ export const nativeDevice: Device = {
   filePicker,
   fileTransfer,
   fileViewer,
+  keepAwake,
+  keyEvents,
   locale,
   network,
   photoPicker,

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {ViewProps} from 'react-native';
 import type {DeviceCalendar} from './calendarTypes';
 import type {FileTransfer, FileViewer, PhotoPicker} from './fileTypes';
 
@@ -82,9 +83,35 @@ export interface DatePicker {
   Picker: ComponentType<DatePickerProps>;
 }
 
+export interface Assets {
+  /** Reads a TrueType file that the code imports. In a release build this needs no network. */
+  readFont(asset: FontAsset): Promise<Uint8Array>;
+}
+
+/** What Metro makes of an imported font file. */
+export type FontAsset = number;
+
+export interface KeepAwake {
+  /** Keeps the screen on until the returned function is called. */
+  acquire(): () => void;
+}
+
+export type NavigationKey =
+  'ArrowUp' | 'ArrowDown' | 'ArrowLeft' | 'ArrowRight' | 'PageUp' | 'PageDown';
+
+export interface KeyListenerViewProps extends Pick<ViewProps, 'children' | 'style'> {
+  onKeyPress(key: NavigationKey): void;
+}
+
+export interface KeyEvents {
+  /** A View that takes the keyboard focus, and reports the keys of a hardware keyboard or pedal. */
+  KeyListenerView: ComponentType<KeyListenerViewProps>;
+}
+
 /** The only way to native-only libraries. An entry point builds it and passes it in. */
 export interface Device {
   appLifecycle: AppLifecycle;
+  assets: Assets;
   cacheStorage: CacheStorage;
   calendar: DeviceCalendar;
   clipboard: Clipboard;
@@ -92,6 +119,8 @@ export interface Device {
   filePicker: FilePicker;
   fileTransfer: FileTransfer;
   fileViewer: FileViewer;
+  keepAwake: KeepAwake;
+  keyEvents: KeyEvents;
   locale: Locale;
   network: Network;
   photoPicker: PhotoPicker;

@@ -1,0 +1,2 @@
+export * from './DurationBar';
+export * from './rowTexts';

@@ -1,0 +1,32 @@
+import {View} from 'react-native';
+import type {SetlistRow} from '../../domain/setlists';
+import {createStyles, radii} from '../../theme';
+
+const MAX_SPACED_ROW_COUNT = 30;
+
+/** One segment per song, filled up to currentIndex. A break is a gap. */
+export function ProgressBar({rows, currentIndex}: {rows: SetlistRow[]; currentIndex: number}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.bar, rows.length <= MAX_SPACED_ROW_COUNT && styles.spaced]}>
+      {rows.map((row, index) => (
+        <View
+          key={row.item.id}
+          style={
+            row.type === 'break'
+              ? styles.gap
+              : [styles.segment, index <= currentIndex && styles.played]
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  bar: {flexDirection: 'row', height: 4},
+  spaced: {gap: 4},
+  gap: {width: 6},
+  segment: {flex: 1, borderRadius: radii.pill, backgroundColor: colors.outline},
+  played: {backgroundColor: colors.primary},
+}));

@@ -1,0 +1,146 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as yup from 'yup';
+import {
+  ActionSheet,
+  createIntegerTextSchema,
+  createTextSchema,
+  FormTextField,
+} from '../../components';
+import type {SheetAction} from '../../components';
+import {KeyPickerSheet} from '../../components/music';
+import {getRowTitle} from '../../components/setlists';
+import type {SetlistRow} from '../../domain/setlists';
+import {fieldLimits} from '../../services/api';
+import {FormSheet} from './FormSheet';
+import type {SetlistEditor} from './useSetlistEditor';
+
+const limits = fieldLimits.SetlistItemInput;
+const detailSchema = yup.object({
+  label: createTextSchema(limits.label),
+  minutes: createIntegerTextSchema({minimum: 0, maximum: limits.durationSec.maximum / 60}),
+  note: createTextSchema(limits.note),
+});
+
+interface RowSheetsProps {
+  row: SetlistRow;
+  isFirst: boolean;
+  isLast: boolean;
+  editor: SetlistEditor;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+/** The menu of one row, and the sheets that it opens. */
+export function RowSheets({row, isFirst, isLast, editor, isOpen, onClose}: RowSheetsProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'key' | 'details'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const {item} = row;
+  const isBreak = row.type === 'break';
+  const song = isBreak ? undefined : row.song;
+  const noteLabel = t(item.note ? 'setlists.editNote' : 'setlists.addNote');
+  const detailsLabel = isBreak ? t('setlists.editBreak') : noteLabel;
+
+  const actions: (SheetAction | false)[] = [
+    !!song && {
+      icon: 'music-accidental-sharp',
+      label: t('setlists.changeKey'),
+      hint: t('setlists.changeKeyHint'),
+      onPress: () => setOpenSheet('key'),
+    },
+    {
+      icon: isBreak ? 'pencil-outline' : 'note-text-outline',
+      label: detailsLabel,
+      onPress: () => setOpenSheet('details'),
+    },
+    !isFirst && {
+      icon: 'arrow-up',
+      label: t('setlists.moveUp'),
+      onPress: () => editor.moveItemBy(item.id, -1),
+    },
+    !isLast && {
+      icon: 'arrow-down',
+      label: t('setlists.moveDown'),
+      onPress: () => editor.moveItemBy(item.id, 1),
+    },
+    !isBreak && {
+      icon: 'coffee-outline',
+      label: t('setlists.addBreakBelow'),
+      onPress: () => editor.addBreak(item.id),
+    },
+    !!song && {
+      icon: 'music-note',
+      label: t('setlists.openSong'),
+      onPress: () => navigation.navigate('Song', {songId: song.id}),
+    },
+    {
+      icon: 'playlist-remove',
+      label: t('setlists.removeRow'),
+      isDestructive: true,
+      onPress: () => editor.removeItem(item.id),
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet title={getRowTitle(row)} actions={actions} isOpen={isOpen} onClose={onClose} />
+      <KeyPickerSheet
+        isOpen={openSheet === 'key'}
+        onClose={closeSheet}
+        value={item.key}
+        songKey={song?.key}
+        onSelect={key => editor.updateItem(item.id, {key})}
+        onReset={item.key ? () => editor.updateItem(item.id, {key: undefined}) : undefined}
+      />
+      <FormSheet
+        submitsOnClose
+        title={detailsLabel}
+        submitLabel={t('common.done')}
+        isOpen={openSheet === 'details'}
+        onClose={closeSheet}
+        schema={detailSchema}
+        initialValues={{
+          label: item.label ?? '',
+          minutes: item.durationSec === undefined ? '' : String(Math.round(item.durationSec / 60)),
+          note: item.note ?? '',
+        }}
+        onSubmit={({label, minutes, note}) =>
+          editor.updateItem(item.id, {
+            label: label.trim(),
+            durationSec: minutes ? Number(minutes) * 60 : undefined,
+            note: note.trim(),
+          })
+        }
+        renderFields={submitForm => (
+          <>
+            {isBreak && (
+              <FormTextField
+                name="label"
+                label={t('setlists.name')}
+                placeholder={t('setlists.break')}
+              />
+            )}
+            {isBreak && (
+              <FormTextField
+                name="minutes"
+                label={t('setlists.breakMinutes')}
+                inputMode="numeric"
+              />
+            )}
+            <FormTextField
+              name="note"
+              label={t('setlists.note')}
+              placeholder={isBreak ? undefined : t('setlists.notePlaceholder')}
+              autoFocus={!isBreak}
+              returnKeyType="done"
+              onSubmitEditing={submitForm}
+            />
+          </>
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState, Screen, ScreenHeader} from '../../components';
+import {selectSetlistContent} from '../../core/setlists/setlistSelectors';
+import {useAppSelector} from '../../hooks';
+import type {ScreenProps} from '../../navigation/routes';
+import {SetlistBuilder} from './SetlistBuilder';
+
+export function SetlistScreen({route, navigation}: ScreenProps<'Setlist'>) {
+  const {t} = useTranslation();
+  const {setlistId} = route.params;
+  const content = useAppSelector(state => selectSetlistContent(state, setlistId));
+  if (!content) {
+    return (
+      <Screen header={<ScreenHeader title={t('setlists.title')} />}>
+        <EmptyState
+          icon="playlist-remove"
+          title={t('setlists.missingTitle')}
+          text={t('setlists.missingText')}
+          action={{label: t('common.back'), variant: 'tonal', onPress: navigation.goBack}}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <SetlistBuilder
+      key={setlistId}
+      setlistId={setlistId}
+      content={content}
+      onCopyCreated={copyId => navigation.setParams({setlistId: copyId})}
+    />
+  );
+}
