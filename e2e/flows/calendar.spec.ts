@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import {
   buildPeriod,
@@ -173,7 +174,7 @@ test('finding a free date from the editor keeps what was typed', async ({openApp
   const {admin, member, bandId} = await createTestBand();
   await member.call('createUnavailability', {
     bandId,
-    createUnavailabilityRequest: {id: crypto.randomUUID(), from: getDate(-1), to: getDate(4)},
+    createUnavailabilityRequest: {id: randomUUID(), from: getDate(-1), to: getDate(4)},
   });
   const page = await openApp(admin, bandId);
   await openNewEvent(page);
@@ -203,4 +204,29 @@ test('closed attendance shows in the attendance record', async ({openApp}) => {
   await getButton(page, 'Show month').click();
   await getButton(page, /^My attendance/).click();
   await expect(getText(page, '100%')).toBeVisible();
+});
+
+test('the editor refuses an end before the start', async ({openApp}) => {
+  const {admin, bandId} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openNewEvent(page);
+
+  await pickDateOrTime(page, 'Ends', getDate(-1));
+
+  await expect(getText(page, 'The end must be after the start.')).toBeVisible();
+});
+
+test('deleting this and later events leaves the earlier ones', async ({openApp}) => {
+  const {admin, bandId} = await createTestBand();
+  await createGig(admin, bandId, {repeat: {intervalWeeks: 1, until: getDate(24)}});
+  const page = await openApp(admin, bandId);
+  const rows = getButton(page, /\d Spring Fair /);
+  await openTab(page, 'Calendar');
+  await rows.nth(1).click();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Delete this and later events').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(rows).toHaveCount(1);
 });

@@ -25,4 +25,6 @@ export function EventFacts({timeText, venue}: {timeText: string; venue: string |
   );
 }
 
-const styles = StyleSheet.create({facts: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 4, columnGap: 16, paddingHorizontal: 4}});
+const styles = StyleSheet.create({
+  facts: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 4, columnGap: 16, paddingHorizontal: 4},
+});

@@ -139,7 +139,7 @@ it('deletes nothing while a lost cache is not yet refetched', async () => {
   phone.stop();
   const {cacheStorage} = phone.device;
   await cacheStorage.removeMany(
-    (await cacheStorage.getAllKeys()).filter(key => key.startsWith('resources')),
+    (await cacheStorage.getAllKeys()).filter(key => key.includes('resources')),
   );
 
   const {store} = await startCore(phone.device);

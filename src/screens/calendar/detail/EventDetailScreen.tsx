@@ -66,9 +66,9 @@ function EventDetail({event}: {event: Event}) {
       hero={
         <Hero>
           <View>
-<HeroTitle title={event.title} />
-          <EventFacts timeText={formatPeriod(event)} venue={event.venue} />
-</View>
+            <HeroTitle title={event.title} />
+            <EventFacts timeText={formatPeriod(event)} venue={event.venue} />
+          </View>
         </Hero>
       }
       footer={

@@ -62,6 +62,8 @@ export function useEventEditor(eventId: string | undefined, date: string | undef
   const [isDraftRestored, setIsDraftRestored] = useState(draft !== undefined);
   const [question, setQuestion] = useState<'scope' | 'conflict'>();
   const chosenScope = useRef<SeriesScope>(undefined);
+  // Formik submits the values of the last render, so a version chosen just before cannot be one of them.
+  const overwrittenVersion = useRef<number>(undefined);
   const [initialValues] = useState(() =>
     draft && date
       ? moveStart(draft.values, date, draft.values.startTime)
@@ -98,8 +100,9 @@ export function useEventEditor(eventId: string | undefined, date: string | undef
       return false;
     }
     chosenScope.current = undefined;
+    const version = overwrittenVersion.current ?? values.version;
     try {
-      await dispatch(updateEvent(event, {...toFields(values), version: values.version}, scope));
+      await dispatch(updateEvent(event, {...toFields(values), version}, scope));
       return true;
     } catch (error) {
       if (!hasErrorCode(error, 'version_conflict')) {
@@ -145,14 +148,15 @@ export function useEventEditor(eventId: string | undefined, date: string | undef
       chosenScope.current = scope;
       return form.submitForm();
     },
-    async saveOverVersion(version: number) {
-      await form.setFieldValue('version', version);
-      await form.submitForm();
+    saveOverVersion(version: number) {
+      overwrittenVersion.current = version;
+      return form.submitForm();
     },
     discardChanges() {
       const values = getSavedValues();
       setSavedValues(values);
       setNewId(createUuid());
+      overwrittenVersion.current = undefined;
       setIsDraftRestored(false);
       form.resetForm({values});
     },

@@ -89,8 +89,17 @@ function FindDateButton() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
-  const props = {variant: 'translucent', icon: 'calendar-search', label: t('calendar.findDate.title'), onPress: () => navigation.navigate('FindDate')} as const;
-  return width / fontScale < LABELLED_BUTTON_MIN_WIDTH ? <IconButton {...props} /> : <Button {...props} size="small" />;
+  const props = {
+    variant: 'translucent',
+    icon: 'calendar-search',
+    label: t('calendar.findDate.title'),
+    onPress: () => navigation.navigate('FindDate'),
+  } as const;
+  return width / fontScale < LABELLED_BUTTON_MIN_WIDTH ? (
+    <IconButton {...props} />
+  ) : (
+    <Button {...props} size="small" />
+  );
 }
 
 function AgendaControls({
