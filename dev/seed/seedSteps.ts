@@ -1,8 +1,15 @@
 import {seedCalendar} from './seedCalendar';
+import {seedChat} from './seedChat';
 import {seedOtherBands} from './seedOtherBands';
 import {seedSetlists} from './seedSetlists';
 import {seedSongs} from './seedSongs';
 import type {SeedStep} from './types';
 
 /** In dependency order: songs, setlists, events, then what refers to them. */
-export const seedSteps: SeedStep[] = [seedSongs, seedSetlists, seedCalendar, seedOtherBands];
+export const seedSteps: SeedStep[] = [
+  seedSongs,
+  seedSetlists,
+  seedCalendar,
+  seedOtherBands,
+  seedChat,
+];

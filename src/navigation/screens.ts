@@ -33,6 +33,11 @@ import {SongScreen} from '../screens/songs/SongScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {ThemeScreen} from '../screens/settings/ThemeScreen';
 import {TimelineScreen} from '../screens/timeline/TimelineScreen';
+import {ChannelEditorScreen} from '../screens/chat/ChannelEditorScreen';
+import {ConversationScreen} from '../screens/chat/ConversationScreen';
+import {MessageSearchScreen} from '../screens/chat/MessageSearchScreen';
+import {NewDirectMessageScreen} from '../screens/chat/NewDirectMessageScreen';
+import {ThreadScreen} from '../screens/chat/ThreadScreen';
 import type {AccountParamList, BandParamList, RootParamList, ScreenProps} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -56,6 +61,11 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   Files: () => FilesScreen,
   ImagePreview: () => ImagePreviewScreen,
   Timeline: () => TimelineScreen,
+  Conversation: () => ConversationScreen,
+  Thread: () => ThreadScreen,
+  ChannelEditor: () => ChannelEditorScreen,
+  NewDirectMessage: () => NewDirectMessageScreen,
+  MessageSearch: () => MessageSearchScreen,
   AttendanceRecord: () => AttendanceRecordScreen,
   BlockedDatesEditor: () => BlockedDatesEditorScreen,
   BlockedDates: () => BlockedDatesScreen,

@@ -24,6 +24,8 @@ export interface RowContext {
   readMarks: ReadMark[];
   /** The messages of others after this sequence are shown as new. */
   unreadAfterSequence: number;
+  /** The parent message of a thread, whose day needs no divider. */
+  parent?: Message;
 }
 
 function isSameLocalDay(left: Date, right: Date): boolean {
@@ -54,7 +56,8 @@ export function buildMessageRows(messages: DisplayedMessage[], context: RowConte
     }
     const previousRow = rows[rows.length - 1] as MessageRow | undefined;
     const date = getCreationDate(message);
-    const previousDate = previousRow ? getCreationDate(previousRow.message) : new Date(0);
+    const previousMessage = previousRow?.message ?? context.parent;
+    const previousDate = previousMessage ? getCreationDate(previousMessage) : new Date(0);
     const isOwn = message.authorId === context.userId;
     const startsDay = !isSameLocalDay(previousDate, date) && date > previousDate;
     const startsUnread: boolean =

@@ -1,17 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Hero, HeroTitle, Screen, TabHeader} from '../../components';
+import {
+  ActionSheet,
+  Button,
+  Hero,
+  HeroTitle,
+  IconButton,
+  ListScreen,
+  TabHeader,
+  Text,
+} from '../../components';
+import {selectIsAdmin} from '../../core/bands/bandSelectors';
+import {selectChannels, selectUnreadCount} from '../../core/chat/chatSelectors';
+import {useAppSelector} from '../../hooks';
+import {ChannelRow} from './channels/ChannelRow';
 
 export function ChatListScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const channels = useAppSelector(selectChannels);
+  const unreadCount = useAppSelector(selectUnreadCount);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const sections = useMemo(
+    () => [
+      {title: t('chat.channels'), items: channels.filter(channel => channel.kind === 'channel')},
+      {title: t('chat.directMessages'), items: channels.filter(channel => channel.kind === 'dm')},
+    ],
+    [channels, t],
+  );
+  const startDirectMessage = () => navigation.navigate('NewDirectMessage');
+
   return (
-    <Screen
-      header={<TabHeader />}
-      hero={
-        <Hero>
-          <HeroTitle title={t('tabs.Chat')} />
-        </Hero>
-      }>
-      {null}
-    </Screen>
+    <>
+      <ListScreen
+        isRefreshable
+        header={<TabHeader />}
+        offlineText={t('chat.offlineText')}
+        hero={
+          <Hero>
+            <HeroTitle
+              title={t('chat.title')}
+              detail={unreadCount > 0 ? t('chat.unreadCount', {count: unreadCount}) : undefined}>
+              <IconButton
+                icon="magnify"
+                variant="translucent"
+                label={t('chat.search')}
+                onPress={() => navigation.navigate('MessageSearch', {})}
+              />
+              <IconButton
+                icon="plus"
+                variant="inverse"
+                label={t('chat.new')}
+                onPress={isAdmin ? () => setIsMenuOpen(true) : startDirectMessage}
+              />
+            </HeroTitle>
+          </Hero>
+        }
+        sections={sections}
+        renderItem={channel => <ChannelRow channel={channel} />}
+        listFooter={
+          <>
+            {!channels.some(channel => channel.kind === 'dm') && (
+              <Button
+                variant="tonal"
+                icon="message-plus-outline"
+                label={t('chat.newDirectMessage')}
+                onPress={startDirectMessage}
+              />
+            )}
+            <Text variant="caption" color="textMuted" align="center">
+              {t('chat.muteTip')}
+            </Text>
+          </>
+        }
+      />
+      <ActionSheet
+        title={t('chat.new')}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          {
+            label: t('chat.newChannel'),
+            hint: t('chat.newChannelHint'),
+            icon: 'pound',
+            onPress: () => navigation.navigate('ChannelEditor', {}),
+          },
+          {
+            label: t('chat.newDirectMessage'),
+            hint: t('chat.newDirectMessageHint'),
+            icon: 'message-outline',
+            onPress: startDirectMessage,
+          },
+        ]}
+      />
+    </>
   );
 }

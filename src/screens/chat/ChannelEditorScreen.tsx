@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import * as yup from 'yup';
+import {createTextSchema, EditorScreen, FormTextField, useForm} from '../../components';
+import {createChannel, renameChannel} from '../../core/chat/channelThunks';
+import {selectChannel} from '../../core/chat/chatSelectors';
+import {useAppDispatch, useAppSelector} from '../../hooks';
+import type {ScreenProps} from '../../navigation/routes';
+import {fieldLimits} from '../../services/api';
+
+const schema = yup.object({name: createTextSchema(fieldLimits.RenameChannelRequest.name)});
+
+export function ChannelEditorScreen({navigation, route}: ScreenProps<'ChannelEditor'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const channel = useAppSelector(state => selectChannel(state, route.params.channelId ?? ''));
+  const [newChannelId] = useState(() => createUuid());
+  const form = useForm({
+    initialValues: {name: channel?.name ?? ''},
+    schema,
+    async onSubmit({name}) {
+      if (channel) {
+        await dispatch(renameChannel(channel, name));
+        navigation.goBack();
+      } else {
+        await dispatch(createChannel({id: newChannelId, kind: 'channel', name}));
+        navigation.replace('Conversation', {channelId: newChannelId});
+      }
+    },
+  });
+
+  return (
+    <EditorScreen
+      title={t(channel ? 'chat.renameChannel' : 'chat.newChannel')}
+      submitLabel={t(channel ? 'common.save' : 'chat.create')}
+      form={form}>
+      <FormTextField
+        name="name"
+        label={t('chat.channelName')}
+        hint={t('chat.newChannelHint')}
+        placeholder={t('chat.channelNamePlaceholder')}
+        icon="pound"
+        autoFocus
+        autoCapitalize="none"
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </EditorScreen>
+  );
+}

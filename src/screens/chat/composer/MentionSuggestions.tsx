@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Avatar, ListRow} from '../../../components';
+import type {Member} from '../../../services/api';
+
+export function MentionSuggestions({
+  members,
+  onPick,
+}: {
+  members: Member[];
+  onPick(member: Member): void;
+}) {
+  const {t} = useTranslation();
+  return (
+    <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
+      {members.map(member => (
+        <ListRow
+          key={member.id}
+          aria-label={t('chat.mention', {name: member.displayName})}
+          title={member.displayName}
+          leading={<Avatar userId={member.id} size={30} />}
+          onPress={() => onPick(member)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({list: {maxHeight: 136, paddingHorizontal: 6}});

@@ -1,0 +1,125 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {BareTextInput, IconButton, Row, Text} from '../../../components';
+import type {IconButtonProps} from '../../../components';
+import {
+  completeMention,
+  filterMentionables,
+  findMentionQuery,
+} from '../../../domain/chat/messageText';
+import type {Member} from '../../../services/api';
+import {createStyles, sizes, typography} from '../../../theme';
+import {MentionSuggestions} from './MentionSuggestions';
+
+const MAX_VISIBLE_LINES = 5;
+
+interface MessageInputProps {
+  label: string;
+  placeholder?: string;
+  text: string;
+  /** pickedUserId is set when the change inserts a suggested mention. */
+  onChangeText(text: string, pickedUserId?: string): void;
+  /** Positive when the stored form of text is over the limit. */
+  excessLength: number;
+  mentionables: Member[];
+  autoFocus?: boolean;
+  leading: ReactNode;
+  submitButton: IconButtonProps;
+}
+
+/** The text field between two buttons, with mention suggestions and the length error above it. */
+export function MessageInput({
+  label,
+  placeholder = '',
+  text,
+  onChangeText,
+  excessLength,
+  mentionables,
+  autoFocus,
+  leading,
+  submitButton,
+}: MessageInputProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  // Counted from the end, the cursor's position stays right while text is typed or replaced before it.
+  const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
+  const cursorIndex = Math.max(text.length - lengthAfterCursor, 0);
+  const mentionQuery = findMentionQuery(text, cursorIndex);
+  const suggestions =
+    mentionQuery === undefined ? [] : filterMentionables(mentionables, mentionQuery);
+  const isDisabled = submitButton.isDisabled || excessLength > 0;
+
+  function insertMention(member: Member) {
+    onChangeText(completeMention(text, cursorIndex, member.displayName), member.id);
+  }
+
+  return (
+    <>
+      {suggestions.length > 0 && (
+        <MentionSuggestions members={suggestions} onPick={insertMention} />
+      )}
+      {excessLength > 0 && (
+        <Text variant="caption" color="danger" role="alert" align="center">
+          {t('chat.tooLong', {count: excessLength})}
+        </Text>
+      )}
+      <Row style={styles.row}>
+        {leading}
+        <View style={[styles.box, isFocused && styles.focused, excessLength > 0 && styles.invalid]}>
+          <BareTextInput
+            multiline
+            aria-label={label}
+            placeholder={placeholder}
+            autoFocus={autoFocus}
+            value={text}
+            onChangeText={onChangeText}
+            onSelectionChange={({nativeEvent}) =>
+              setLengthAfterCursor(Math.max(text.length - nativeEvent.selection.end, 0))
+            }
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+          />
+          <Text
+            aria-hidden
+            variant="message"
+            numberOfLines={MAX_VISIBLE_LINES}
+            style={styles.sizer}>{`${text || placeholder}\u200b`}</Text>
+        </View>
+        <IconButton
+          {...submitButton}
+          variant={isDisabled ? 'neutral' : 'filled'}
+          isDisabled={isDisabled}
+        />
+      </Row>
+    </>
+  );
+}
+
+const textPadding = {paddingHorizontal: 16, paddingVertical: 10};
+
+const useStyles = createStyles(({colors}) => ({
+  row: {alignItems: 'flex-end'},
+  box: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    borderRadius: sizes.touchTarget / 2,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+  },
+  focused: {borderColor: colors.primary},
+  invalid: {borderColor: colors.danger},
+  // An invisible copy of the text gives the box its height, which so follows the user's text size.
+  sizer: {...textPadding, opacity: 0, pointerEvents: 'none'},
+  input: {
+    ...textPadding,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    lineHeight: typography.message.lineHeight,
+    textAlignVertical: 'top',
+  },
+}));

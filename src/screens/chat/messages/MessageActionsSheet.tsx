@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ActionSheet} from '../../../components';
+import {selectIsAdmin} from '../../../core/bands/bandSelectors';
+import {deleteMessage} from '../../../core/chat/messageThunks';
+import {selectIsOffline} from '../../../core/connection/connectionSlice';
+import {selectUserId} from '../../../core/session/sessionSlice';
+import type {DisplayedMessage} from '../../../domain/chat/messageRows';
+import {decodeMentions} from '../../../domain/chat/messageText';
+import {
+  showErrorToast,
+  showToast,
+  useAppDispatch,
+  useAppSelector,
+  useConfirm,
+  useDateFormats,
+  useDevice,
+  useMemberNames,
+} from '../../../hooks';
+import type {Channel, Message} from '../../../services/api';
+import {ReactionPicker} from './Reactions';
+
+interface MessageActionsSheetProps {
+  message: DisplayedMessage;
+  channel: Channel;
+  isInThread: boolean;
+  isOpen: boolean;
+  onClose(): void;
+  onEdit(message: Message): void;
+}
+
+export function MessageActionsSheet({
+  message,
+  channel,
+  isInThread,
+  isOpen,
+  onClose,
+  onEdit,
+}: MessageActionsSheetProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const {clipboard} = useDevice();
+  const {formatTime} = useDateFormats();
+  const {getFullName, getShortNameOrYou} = useMemberNames();
+  const isOwn = useAppSelector(selectUserId) === message.authorId;
+  const isModerator = useAppSelector(selectIsAdmin) && channel.kind === 'channel';
+  const isOffline = useAppSelector(selectIsOffline);
+  const offlineProps = isOffline && {isDisabled: true, hint: t('common.needsConnection')};
+  const isStored = !message.sendState;
+
+  function copyText() {
+    clipboard.copyText(decodeMentions(message.text, getFullName));
+    showToast(t('common.copied'));
+  }
+
+  async function confirmAndDelete() {
+    if (
+      await confirm({
+        title: t('chat.deleteMessageTitle'),
+        text: t('chat.deleteMessageText'),
+        confirmLabel: t('common.delete'),
+      })
+    ) {
+      await dispatch(deleteMessage(message)).catch(showErrorToast);
+    }
+  }
+
+  return (
+    <ActionSheet
+      title={`${getShortNameOrYou(message.authorId)} · ${formatTime(message.createdAt)}`}
+      isOpen={isOpen}
+      onClose={onClose}
+      actions={[
+        isStored &&
+          !isInThread && {
+            label: t('chat.replyInThread'),
+            icon: 'reply-outline',
+            onPress: () =>
+              navigation.navigate('Thread', {channelId: channel.id, parentId: message.id}),
+          },
+        message.text !== '' && {label: t('chat.copyText'), icon: 'content-copy', onPress: copyText},
+        isStored &&
+          isOwn && {
+            label: t('chat.editMessage'),
+            icon: 'pencil-outline',
+            onPress: () => onEdit(message),
+            ...offlineProps,
+          },
+        isStored &&
+          (isOwn || isModerator) && {
+            label: t('chat.deleteMessage'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: confirmAndDelete,
+            ...offlineProps,
+          },
+      ]}>
+      {isStored && <ReactionPicker message={message} isDisabled={isOffline} onPick={onClose} />}
+    </ActionSheet>
+  );
+}
