@@ -11,6 +11,7 @@ export function createFakeFileTransfer(): FileTransfer & {storedIds: Set<string>
       return {status: 200, body: ''};
     },
     findDownload: async ({id}) => (storedIds.has(id) ? `file:///downloads/${id}` : undefined),
+    removeTemporaryFiles: async () => {},
     async removeDownloadsExcept(keptIds) {
       [...storedIds].filter(id => !keptIds.has(id)).forEach(id => storedIds.delete(id));
     },

@@ -35,6 +35,8 @@ export const browserFileTransfer: FileTransfer = {
     }
     return response && objectUrls.get(id);
   },
+  // A browser keeps no copies of shared files.
+  removeTemporaryFiles: async () => {},
   async removeDownloadsExcept(keptIds) {
     const cache = await openCache();
     const requests = await cache.keys();

@@ -1,5 +1,6 @@
 import {seedCalendar} from './seedCalendar';
 import {seedChat} from './seedChat';
+import {seedFiles} from './seedFiles';
 import {seedOtherBands} from './seedOtherBands';
 import {seedSetlists} from './seedSetlists';
 import {seedSongs} from './seedSongs';
@@ -8,6 +9,7 @@ import type {SeedStep} from './types';
 /** In dependency order: songs, setlists, events, then what refers to them. */
 export const seedSteps: SeedStep[] = [
   seedSongs,
+  seedFiles,
   seedSetlists,
   seedCalendar,
   seedOtherBands,

@@ -1,4 +1,5 @@
-import {formatFileSize, getFileKind, isInlineImage, toLocalFileName} from './files';
+import {buildFile} from '../../dev/fakes/fileRecords';
+import {filterFiles, formatFileSize, getFileKind, isInlineImage, toLocalFileName} from './files';
 
 describe('formatFileSize', () => {
   it.each([
@@ -40,5 +41,23 @@ describe('toLocalFileName', () => {
 
   it('shortens a long name and keeps its extension', () => {
     expect(toLocalFileName(`${'🎸'.repeat(251)}.pdf`)).toBe(`${'🎸'.repeat(56)}.pdf`);
+  });
+});
+
+describe('filterFiles', () => {
+  const files = [
+    buildFile('demo', {name: 'Café demo.mp3', mime: 'audio/mpeg', uploaderId: 'Theo'}),
+    buildFile('chart', {name: 'Cafe chart.pdf', uploaderId: 'Nia'}),
+  ];
+
+  it.each([
+    [' CAFE ', 'all', ['demo', 'chart']],
+    ['cafe\u0301', 'audio', ['demo']],
+    ['nia cafe', 'all', ['chart']],
+    ['.*', 'all', []],
+  ] as const)('for query %j and kind %s returns %j', (query, kind, expectedIds) => {
+    expect(filterFiles(files, {query, kind}, userId => userId).map(file => file.id)).toEqual(
+      expectedIds,
+    );
   });
 });

@@ -26,6 +26,8 @@ import {PollsScreen} from '../screens/polls/PollsScreen';
 import {PracticeLogEditorScreen} from '../screens/practice/PracticeLogEditorScreen';
 import {PracticeScreen} from '../screens/practice/PracticeScreen';
 import {GigModeScreen} from '../screens/gigMode/GigModeScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {SetlistScreen} from '../screens/setlists/SetlistScreen';
 import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
 import {SongImportScreen} from '../screens/songs/SongImportScreen';
@@ -49,6 +51,7 @@ type ScreenGetters<Name extends keyof RootParamList> = {
 export const accountScreens: ScreenGetters<keyof AccountParamList> = {
   CreateBand: () => CreateBandScreen,
   JoinBand: () => JoinBandScreen,
+  EditProfile: () => EditProfileScreen,
   Settings: () => SettingsScreen,
   Theme: () => ThemeScreen,
   ChangePassword: () => ChangePasswordScreen,
@@ -60,6 +63,7 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
   Members: () => MembersScreen,
   Files: () => FilesScreen,
   ImagePreview: () => ImagePreviewScreen,
+  Profile: () => ProfileScreen,
   Timeline: () => TimelineScreen,
   Conversation: () => ConversationScreen,
   Thread: () => ThreadScreen,

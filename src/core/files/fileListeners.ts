@@ -30,6 +30,11 @@ export function addFileListeners(startListening: StartListening): void {
   });
 
   startListening({
+    actionCreator: signedOut,
+    effect: (_action, {extra}) => extra.device.fileTransfer.removeTemporaryFiles(),
+  });
+
+  startListening({
     actionCreator: bandSynced,
     async effect({payload: {pages, isReplacement}}, {dispatch}) {
       if (

@@ -11,6 +11,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   stopDownload: jest.fn(),
   unlink: jest.fn(),
 }));
+jest.mock('react-native-share', () => ({open: jest.fn()}));
 
 const fileSystem = jest.mocked(FileSystem);
 const key = {id: 'file-1', name: 'Take #2 é.wav'};

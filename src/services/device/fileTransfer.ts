@@ -2,6 +2,7 @@ import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {toLocalFileName} from '../../domain/files';
 import type {CacheKey, FileTransfer, TransferRequest, TransferResponse} from './fileTypes';
 import {sendFormData} from './sendFormData';
+import {SHARED_FILE_DIRECTORY} from './sharing';
 
 const PROGRESS_INTERVAL_MS = 200;
 const CONNECTION_TIMEOUT_MS = 30_000;
@@ -73,4 +74,6 @@ export const fileTransfer: FileTransfer = {
       ids.filter(id => !keptIds.has(id)).map(id => removePath(`${downloadDirectory}/${id}`)),
     );
   },
+
+  removeTemporaryFiles: () => removePath(SHARED_FILE_DIRECTORY),
 };

@@ -32,6 +32,8 @@ export interface FileTransfer {
   /** Returns the local URI of a stored download. */
   findDownload(key: CacheKey): Promise<string | undefined>;
   removeDownloadsExcept(keptIds: Set<string>): Promise<void>;
+  /** Removes the exports that Sharing.shareBytes has written. */
+  removeTemporaryFiles(): Promise<void>;
 }
 
 export interface LocalFile {

@@ -1,0 +1,110 @@
+import fs from 'node:fs/promises';
+import {chooseFiles, posterFile, uploadFromFilesScreen} from '../support/files';
+import {
+  captureScreen,
+  createTestBand,
+  expect,
+  getButton,
+  getDemoBand,
+  getField,
+  getText,
+  openMoreItem,
+  setOffline,
+  test,
+} from '../support/test';
+
+test('files', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId);
+  await openMoreItem(page, 'Files');
+  await captureScreen(page, 'files');
+  await getButton(page, 'Options for Tech rider.pdf').click();
+  await captureScreen(page, 'files-menu');
+  await getButton(page, 'Close').click();
+
+  await setOffline(page, true);
+  await captureScreen(page, 'files-offline');
+  await getButton(page, /^Copper Room poster/).click();
+  await captureScreen(page, 'files-preview-error');
+  await setOffline(page, false);
+  await expect(page.getByRole('img', {name: 'Copper Room poster.png'})).toBeVisible();
+  await captureScreen(page, 'files-preview');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Search files').click();
+  await page.getByRole('searchbox').fill('pdf');
+  await captureScreen(page, 'files-search');
+  await page.getByRole('searchbox').fill('banjo');
+  await captureScreen(page, 'files-search-empty');
+});
+
+test('uploads', async ({openApp}, testInfo) => {
+  const {bandId, admin} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Files');
+  await captureScreen(page, 'files-empty');
+  await getButton(page, 'Upload a file').click();
+  await captureScreen(page, 'files-source');
+  await chooseFiles(page, /^Choose a photo/, posterFile);
+  await expect(getText(page, '1 file')).toBeVisible();
+
+  const videoPath = testInfo.outputPath('Full gig.mov');
+  await fs.writeFile(videoPath, Buffer.alloc(62_000_000));
+  await uploadFromFilesScreen(page, videoPath);
+  await page.route(/Set%20times/, route => route.abort());
+  await uploadFromFilesScreen(page, {...posterFile, name: 'Set times.png'});
+  await expect(getButton(page, 'Retry upload of Set times.png')).toBeVisible();
+  await page.unrouteAll();
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 300_000,
+  });
+  await uploadFromFilesScreen(page, {
+    name: 'Bridge idea.m4a',
+    mimeType: 'audio/mp4',
+    buffer: Buffer.alloc(5_000_000),
+  });
+  await expect(getText(page, /^Uploading · [\d.]+ MB/)).toBeVisible();
+  await captureScreen(page, 'files-uploading');
+});
+
+test('profiles', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId);
+  await openMoreItem(page, 'Members');
+  await getButton(page, /^Jonas Weil/).click();
+  await captureScreen(page, 'profile-as-admin');
+  await getButton(page, 'Remove from band').click();
+  await captureScreen(page, 'profile-remove');
+  await getButton(page, 'Cancel').click();
+  await setOffline(page, true);
+  await captureScreen(page, 'profile-offline');
+  await setOffline(page, false);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Nia Farrow/).click();
+  await captureScreen(page, 'profile-own');
+  await getButton(page, 'Edit profile').click();
+  await chooseFiles(page, 'Add a photo', posterFile);
+  await captureScreen(page, 'profile-edit');
+  await getField(page, 'Name').fill('');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'profile-edit-invalid');
+});
+
+test('a long profile on a small phone, as a member', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  await admin.call('updateMe', {
+    updateMeRequest: {
+      displayName: 'Maximiliana Featherstonehaugh-Winterbury',
+      instruments: ['Electric twelve-string baritone mandolin', 'Keys'],
+    },
+  });
+  const page = await openApp(member, bandId, {viewport: {width: 320, height: 568}});
+  await openMoreItem(page, 'Members');
+  await getButton(page, /^Maximiliana/).click();
+  await captureScreen(page, 'profile-as-member-small');
+});

@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Icon, ListRow, RowCard} from '../../components';
+import {selectActiveMembers, selectIsAdmin} from '../../core/bands/bandSelectors';
+import {removeMember, setMemberRole} from '../../core/bands/bandThunks';
+import {selectIsOffline} from '../../core/connection/connectionSlice';
+import {
+  showToast,
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  useConfirm,
+  useMemberNames,
+} from '../../hooks';
+import type {Member} from '../../services/api';
+
+/** Promote, demote and remove. Renders nothing for a plain member, or on the only admin's own profile. */
+export function AdminActions({member, isOwn}: {member: Member; isOwn: boolean}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const {runAction, isRunning} = useAction();
+  const name = useMemberNames().getShortName(member.userId);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const isOffline = useAppSelector(selectIsOffline);
+  const adminCount = useAppSelector(selectActiveMembers).filter(
+    ({role}) => role === 'admin',
+  ).length;
+  if (!isAdmin || (isOwn && adminCount === 1)) {
+    return null;
+  }
+
+  const isPromotion = member.role !== 'admin';
+  const demotionKey = isOwn ? 'stepDown' : 'makeMember';
+  const roleKey = isPromotion ? 'makeAdmin' : demotionKey;
+
+  async function confirmAndSetRole() {
+    const isConfirmed = await confirm({
+      title: t(`profile.${roleKey}Title`, {name}),
+      text: t(`profile.${roleKey}Text`),
+      confirmLabel: t(`profile.${roleKey}`),
+      isDestructive: !isPromotion,
+    });
+    if (isConfirmed) {
+      await runAction(() =>
+        dispatch(setMemberRole(member.userId, isPromotion ? 'admin' : 'member')),
+      );
+    }
+  }
+
+  async function confirmAndRemove() {
+    const isConfirmed = await confirm({
+      title: t('profile.removeTitle', {name}),
+      text: t('profile.removeText'),
+      confirmLabel: t('profile.remove'),
+    });
+    if (isConfirmed && (await runAction(() => dispatch(removeMember(member.userId))))) {
+      showToast(t('profile.removed', {name}));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  }
+
+  const rowProps = {
+    disabled: isOffline || isRunning,
+    subtitle: isOffline ? t('common.needsConnection') : undefined,
+  };
+  return (
+    <RowCard>
+      <ListRow
+        {...rowProps}
+        title={t(`profile.${roleKey}`)}
+        leading={
+          <Icon
+            name={isPromotion ? 'shield-account-outline' : 'shield-off-outline'}
+            color="textMuted"
+          />
+        }
+        onPress={confirmAndSetRole}
+      />
+      {!isOwn && (
+        <ListRow
+          {...rowProps}
+          title={t('profile.remove')}
+          titleColor="danger"
+          leading={<Icon name="account-remove-outline" color="danger" />}
+          onPress={confirmAndRemove}
+        />
+      )}
+    </RowCard>
+  );
+}
