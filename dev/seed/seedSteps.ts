@@ -1,7 +1,11 @@
+import {seedAnnouncements} from './seedAnnouncements';
 import {seedCalendar} from './seedCalendar';
 import {seedChat} from './seedChat';
 import {seedFiles} from './seedFiles';
+import {seedKitty} from './seedKitty';
 import {seedOtherBands} from './seedOtherBands';
+import {seedPolls} from './seedPolls';
+import {seedPractice} from './seedPractice';
 import {seedSetlists} from './seedSetlists';
 import {seedSongs} from './seedSongs';
 import type {SeedStep} from './types';
@@ -12,6 +16,10 @@ export const seedSteps: SeedStep[] = [
   seedFiles,
   seedSetlists,
   seedCalendar,
+  seedKitty,
+  seedPractice,
+  seedPolls,
+  seedAnnouncements,
   seedOtherBands,
   seedChat,
 ];
