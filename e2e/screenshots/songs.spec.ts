@@ -13,7 +13,6 @@ import {
   getDemoBand,
   getField,
   openTab,
-  restartApp,
   setOffline,
   test,
 } from '../support/test';
@@ -62,8 +61,8 @@ test('song view on a small phone', async ({openApp}) => {
   await captureScreen(page, 'song-large-text');
 });
 
-test('song editor', async ({openApp}) => {
-  const {bandId, admin, member} = await createTestBand();
+test('new song', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
   const page = await openApp(admin, bandId);
   await openTab(page, 'Songs');
   await captureScreen(page, 'songs-empty');
@@ -72,10 +71,13 @@ test('song editor', async ({openApp}) => {
   await captureScreen(page, 'song-editor-invalid');
   await getButton(page, /^Key/).click();
   await captureScreen(page, 'song-key-picker');
-  await restartApp(page);
+});
 
+test('song editor', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
   const fields = {title: 'Low Tide Radio', key: 'G', tempo: 112};
   const song = await addSong(admin, bandId, fields);
+  const page = await openApp(admin, bandId);
   await openSong(page, fields.title);
   await captureScreen(page, 'song-no-lyrics');
   await getButton(page, 'Add lyrics').click();

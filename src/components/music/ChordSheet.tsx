@@ -103,8 +103,9 @@ function LyricsLine({segments, sheetStyles}: {segments: ChartSegment[]; sheetSty
   }
   if (isRhythmOnly(text)) {
     const symbolText = segments
-      .map(segment => `${getSymbol(segment) ?? ''} ${segment.text}`)
-      .join('');
+      .flatMap(segment => [getSymbol(segment), segment.text.trim()])
+      .filter(Boolean)
+      .join('  ');
     return (
       <Text color="chord" weight="semiBold" style={sheetStyles.comment}>
         {symbolText}

@@ -6,6 +6,8 @@ import {formatDuration} from '../../domain/duration';
 import type {SongFields} from '../../services/api';
 import {KeyBadge} from './KeyBadge';
 
+const MAX_DETAIL_COUNT = 2;
+
 interface SongRowProps extends Omit<ComponentProps<typeof ListRow>, 'title'> {
   song: SongFields;
 }
@@ -16,7 +18,10 @@ export function SongRow({song, ...props}: SongRowProps) {
   return (
     <ListRow
       title={song.title}
-      subtitle={[song.artist, ...(song.tags ?? [])].filter(Boolean).join(' · ')}
+      subtitle={[song.artist, ...(song.tags ?? [])]
+        .filter(Boolean)
+        .slice(0, MAX_DETAIL_COUNT)
+        .join(' · ')}
       leading={<KeyBadge songKey={song.key} />}
       trailing={
         <View>

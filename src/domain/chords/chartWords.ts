@@ -3,6 +3,9 @@ import type {ChartSegment} from './chart';
 /** Segments that stay on one row when a line wraps. */
 export type ChartWord = ChartSegment[];
 
+/** The width of a chord's character in characters of lyrics: chords are bold and mostly capitals. */
+const SYMBOL_WIDTH_RATIO = 1.25;
+
 /** Chinese and Japanese have no spaces, and wrap after any character. */
 const BREAK_CHARACTERS = '\\s\\u3040-\\u30ff\\u3400-\\u9fff';
 const PIECE_PATTERN = new RegExp(`[^${BREAK_CHARACTERS}]*(?:[${BREAK_CHARACTERS}]\\s*|$)`, 'g');
@@ -27,7 +30,7 @@ export function splitIntoWords(segments: ChartSegment[]): ChartWord[] {
 }
 
 function splitSegment(segment: ChartSegment): ChartSegment[] {
-  const symbolLength = (segment.chord ?? segment.annotation ?? '').length;
+  const symbolLength = (segment.chord ?? segment.annotation ?? '').length * SYMBOL_WIDTH_RATIO;
   const firstPiece = {...segment, text: ''};
   const pieces: ChartSegment[] = [firstPiece];
   for (const text of segment.text.match(PIECE_PATTERN) ?? []) {

@@ -39,7 +39,7 @@ function splitSongs(lines: string[]): SongSource[] {
   };
   let source = startSong();
   for (const line of lines) {
-    const directive = parseDirective(line);
+    const directive = parseDirective(line) ?? parseTitleLine(line);
     if (directive?.name === 'new_song') {
       source = startSong();
     } else if (source.isVerbatim) {
@@ -59,6 +59,12 @@ function splitSongs(lines: string[]): SongSource[] {
     }
   }
   return sources;
+}
+
+/** In plain text, "Title: X" does the work of the title directive. */
+function parseTitleLine(line: string): SongProperty | null {
+  const match = /^title:(.+)$/i.exec(line);
+  return match && {name: 'title', value: match[1]};
 }
 
 function decodeNotes(value: string): string {

@@ -53,16 +53,26 @@ describe('a chart', () => {
       {artist: 'B', notes: 'Subtitle: Live'},
     ],
     ['a space before the colon', '{title : Tide}', {title: 'Tide'}],
+    ['a capo beside the key', 'Tide\nKey: A (capo 2)', {key: 'A', notes: 'Capo 2'}],
+    ['a spaced heading', 'Tide\n\nGulls\n\nKey: G\n\nla\nla', {artist: 'Gulls', key: 'G'}],
+    [
+      'a labelled title and artist',
+      'Title: Tide\nArtist: Gulls\nla',
+      {artist: 'Gulls', lyrics: 'la'},
+    ],
     ['keywords', 'Tide\nKeywords: Slow, Cover\n\nla', {tags: ['Slow', 'Cover']}],
   ])('with %s', (_, text, expectedSong) => {
     expect(readText('My_Song.txt', text).songs).toMatchObject([expectedSong]);
   });
 
-  it('starts a new song at a second title', () => {
-    const {songs} = readText('book.cho', '{t:One}\n[G]la\n{t:Two}\n[C]la');
+  it.each(['{t:One}\n[G]la\n{t:Two}\n[C]la', 'Title: One\n\nla\n\nTitle: Two\n\nla'])(
+    'starts a new song at the second title of %j',
+    text => {
+      const {songs} = readText('book.txt', text);
 
-    expect(songs.map(song => song.title)).toEqual(['One', 'Two']);
-  });
+      expect(songs.map(song => song.title)).toEqual(['One', 'Two']);
+    },
+  );
 
   it('leaves out only the song whose lyrics pass the limit', () => {
     const contents = readText('book.cho', `{t:Long}\n${'la '.repeat(17000)}\n{ns}\n{t:Short}`);

@@ -111,7 +111,11 @@ class SongBuilder {
   private setMusicalValue(field: 'key' | 'tempo' | 'durationSec', property: SongProperty): void {
     const {song} = this;
     if (field === 'key') {
-      song.key = parseKey(property.value.replace(/^\[(.*)\]$/, '$1'));
+      const [keyText, capoText] = property.value.split(/[\s,(]+(?=capo)/i);
+      song.key = parseKey(keyText.replace(/^\[(.*)\]$/, '$1'));
+      if (song.key && capoText) {
+        this.addNote(upperFirst(capoText.replace(/\)$/, '')));
+      }
     } else if (field === 'tempo') {
       song.tempo = filterByRange(parseTempo(property.value), SONG_LIMITS.tempo);
     } else if (TIME_SIGNATURE_PATTERN.test(property.value)) {

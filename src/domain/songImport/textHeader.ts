@@ -57,7 +57,7 @@ function isBlankOrRule(line = ''): boolean {
   return line.trim() === '' || isRuleLine(line);
 }
 
-/** Returns how many lines of the first paragraph name the song instead of being part of it. */
+/** Returns how many of the leading lines name the song instead of being part of it. */
 function countNameLines(lines: string[]): number {
   const contentLines = lines.filter(line => !isRuleLine(line) && !/^#(?!\d)/.test(line));
   const paragraph = takeWhile(
@@ -69,6 +69,14 @@ function countNameLines(lines: string[]): number {
   // Above a property, even "Breakdown" or "A" is a title.
   if (lastPropertyIndex >= 0 && leadingLines.length <= 2) {
     return paragraph.slice(0, lastPropertyIndex).filter(line => !parsePropertyLine(line)).length;
+  }
+  // A blank line may part the title from the artist.
+  const [title, artist, property = ''] = contentLines.filter(line => line.trim() !== '');
+  if (
+    parsePropertyLine(property) &&
+    [title, artist].every(line => isPlainLine(line) && !parsePropertyLine(line))
+  ) {
+    return 2;
   }
   const plainLineCount = takeWhile(leadingLines, isPlainLine).length;
   const isAboveProperty = lastPropertyIndex >= 0 && plainLineCount === leadingLines.length;

@@ -16,6 +16,7 @@ import {
   StatusTag,
   Text,
 } from '../../components';
+import {SongFilesSection} from '../../components/files';
 import {ChordSheet} from '../../components/music';
 import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {formatDuration} from '../../domain/duration';
@@ -49,6 +50,7 @@ function SongDetails({song}: {song: Song}) {
   const [openSheet, setOpenSheet] = useState<'actions' | 'readingOptions'>();
 
   const openEditor = () => navigation.navigate('SongEditor', {songId: song.id});
+  const openReadingOptions = () => setOpenSheet('readingOptions');
   const closeSheet = () => setOpenSheet(undefined);
 
   const header = (
@@ -87,7 +89,9 @@ function SongDetails({song}: {song: Song}) {
     <Screen
       header={header}
       hero={hero}
-      footer={personalKey && <TransposeBar personalKey={personalKey} />}>
+      footer={
+        personalKey && <TransposeBar personalKey={personalKey} onOpenOptions={openReadingOptions} />
+      }>
       <Card style={styles.chartCard}>
         {song.notes !== '' && (
           <Row gap={10} style={styles.notes}>
@@ -130,6 +134,7 @@ function SongDetails({song}: {song: Song}) {
           </Row>
         )}
       </Card>
+      <SongFilesSection songId={song.id} />
       <Text variant="caption" color="textMuted" align="center">
         {t('songs.view.updated', {
           name: getShortName(song.updatedBy),
@@ -145,7 +150,7 @@ function SongDetails({song}: {song: Song}) {
             icon: 'tune-variant',
             label: t('songs.view.options'),
             hint: t('songs.view.optionsHint'),
-            onPress: () => setOpenSheet('readingOptions'),
+            onPress: openReadingOptions,
           },
           ...songActions,
         ]}

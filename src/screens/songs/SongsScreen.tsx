@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionSheet,
@@ -14,6 +14,7 @@ import {
   SearchField,
   TabHeader,
 } from '../../components';
+import type {IconName} from '../../components';
 import {SongRow, useSongSearch} from '../../components/music';
 import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {selectSongKeys, selectSortedSongs} from '../../core/songs/songSelectors';
@@ -22,7 +23,7 @@ import {songViewOptionsChanged} from '../../core/songs/songViewsSlice';
 import {filterSongsByKey, SONG_SORT_ORDERS} from '../../domain/songSearch';
 import type {SongSortOrder} from '../../domain/songSearch';
 import {useAction, useAppDispatch, useAppSelector} from '../../hooks';
-import type {IconName} from '../../components';
+import type {Song} from '../../services/api';
 
 const SORT_ICONS: Record<SongSortOrder, IconName> = {
   title: 'sort-alphabetical-variant',
@@ -31,6 +32,12 @@ const SORT_ICONS: Record<SongSortOrder, IconName> = {
   tempo: 'metronome',
   updatedAt: 'history',
 };
+
+/** Memoized, so that a keystroke renders only the rows that it changes. */
+const SongLink = memo(function SongLinkRow({song}: {song: Song}) {
+  const navigation = useNavigation();
+  return <SongRow song={song} onPress={() => navigation.navigate('Song', {songId: song.id})} />;
+});
 
 export function SongsScreen() {
   const {t} = useTranslation();
@@ -136,9 +143,7 @@ export function SongsScreen() {
         listHeader={keyFilter}
         sections={sections}
         emptyState={emptyState}
-        renderItem={song => (
-          <SongRow song={song} onPress={() => navigation.navigate('Song', {songId: song.id})} />
-        )}
+        renderItem={song => <SongLink song={song} />}
       />
       <ActionSheet
         title={t('songs.title')}

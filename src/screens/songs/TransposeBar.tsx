@@ -1,12 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {ActionBar, Button, Row, Stepper, Text} from '../../components';
+import {StyleSheet} from 'react-native';
+import {ActionBar, Button, Icon, Row, Stepper, Text, Touchable} from '../../components';
 import {songViewOptionsChanged} from '../../core/songs/songViewsSlice';
 import {SEMITONE_COUNT} from '../../domain/chords';
 import {useAppDispatch, useAppSelector} from '../../hooks';
+import {sizes} from '../../theme';
 import type {PersonalKey} from './usePersonalKey';
 
-export function TransposeBar({personalKey}: {personalKey: PersonalKey}) {
+interface TransposeBarProps {
+  personalKey: PersonalKey;
+  onOpenOptions(): void;
+}
+
+export function TransposeBar({personalKey, onOpenOptions}: TransposeBarProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const areChordsHidden = useAppSelector(state => state.songViews.areChordsHidden);
@@ -28,10 +34,16 @@ export function TransposeBar({personalKey}: {personalKey: PersonalKey}) {
   return (
     <ActionBar>
       <Row isWrapping>
-        <View style={styles.texts}>
-          <Text variant="subtitle" maxFontSizeMultiplier={1.4}>
-            {t('songs.view.transpose')}
-          </Text>
+        <Touchable
+          accessibilityHint={t('songs.view.optionsHint')}
+          onPress={onOpenOptions}
+          style={styles.texts}>
+          <Row gap={6}>
+            <Text variant="subtitle" maxFontSizeMultiplier={1.4}>
+              {t('songs.view.transpose')}
+            </Text>
+            <Icon name="tune-variant" size={16} color="primary" />
+          </Row>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
             {semitoneCount === 0
               ? t('songs.view.transposeHint')
@@ -42,7 +54,7 @@ export function TransposeBar({personalKey}: {personalKey: PersonalKey}) {
               {t('songs.view.capoShapes', {fret: capoFret, key: shapeKey})}
             </Text>
           )}
-        </View>
+        </Touchable>
         <Stepper
           label={t('songs.fields.key')}
           valueText={soundingKey}
@@ -55,4 +67,12 @@ export function TransposeBar({personalKey}: {personalKey: PersonalKey}) {
   );
 }
 
-const styles = StyleSheet.create({texts: {flex: 1, minWidth: 110, paddingLeft: 8}});
+const styles = StyleSheet.create({
+  texts: {
+    flex: 1,
+    minWidth: 110,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: 8,
+  },
+});
