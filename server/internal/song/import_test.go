@@ -36,7 +36,7 @@ func TestImportOf300SongsIsOneTimelineItem(t *testing.T) {
 
 	items := listSongTimelineItems(band)
 	require.Len(t, items, 1)
-	assert.EqualValues(t, 300, items[0].ItemCount)
+	assert.Equal(t, 300, items[0].ItemCount)
 }
 
 func TestImportLeavesKeyAndTempoAbsent(t *testing.T) {
@@ -52,7 +52,7 @@ func TestRepeatedBatchReturnsTheStoredSongsAndCountsThemOnce(t *testing.T) {
 	stored := importSongs(band, importID, songs)
 
 	assert.ElementsMatch(t, stored, importSongs(band, importID, songs))
-	assert.EqualValues(t, 2, listSongTimelineItems(band)[0].ItemCount)
+	assert.Equal(t, 2, listSongTimelineItems(band)[0].ItemCount)
 }
 
 func TestImportSkipsTheSameTitleAndArtistInAnotherCase(t *testing.T) {
