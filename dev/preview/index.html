@@ -31,6 +31,8 @@
       }
       #root {
         display: flex;
+        /* Unlike hidden, clip keeps focus from scrolling the app towards the off-screen toast. */
+        overflow: clip;
       }
       * {
         scrollbar-width: none;

@@ -48,6 +48,8 @@ export async function restartApp(page: Page): Promise<void> {
 
 /** Makes the bundle, the fonts and other assets available without a network. */
 export async function serveAppFilesOffline(page: Page): Promise<void> {
+  // Chromium treats a fulfilled page as public, and such a page needs this to reach the test server.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${getServices().previewUrl}/**`, async route => {
     const response = await fetch(route.request().url());
     await route.fulfill({
