@@ -57,6 +57,6 @@ export const shareBandArchive =
     await device.sharing.shareBytes({
       name: `${name}.zip`,
       mime: 'application/zip',
-      bytes: buildBandArchive({resources, histories}),
+      bytes: await buildBandArchive({resources, histories}),
     });
   };

@@ -17,9 +17,9 @@ function listSongPaths(titles: string[]): string[] {
 }
 
 describe('buildBandArchive', () => {
-  it('stores each song as a ChordPro file that imports again', () => {
+  it('stores each song as a ChordPro file that imports again', async () => {
     const files = unzipSync(
-      buildBandArchive({resources: {songs: [createSong('Café')]}, histories: []}),
+      await buildBandArchive({resources: {songs: [createSong('Café')]}, histories: []}),
     );
 
     expect(parseSongFile('Café.cho', files['songs/Café.cho'])).toMatchObject([

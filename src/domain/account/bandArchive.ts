@@ -1,11 +1,12 @@
-import {strToU8, zipSync} from 'fflate';
 import {mapValues} from 'lodash';
 import type {Channel, ChangedResources, Message} from '../../services/api/api.generated';
 import {formatChordPro} from '../songImport';
+import {buildZip} from './zip';
 
 // A name of 60 code points stays under the 255-byte limit of common file systems.
 const MAX_FILE_NAME_LENGTH = 60;
-const RESERVED_CHARACTER_PATTERN = /[\p{Cc}\\/:*?"<>|]/gu;
+// The first class matches the control characters.
+const RESERVED_CHARACTER_PATTERN = /[^ -\uffff]|[\\/:*?"<>|]/g;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 export interface ChannelHistory {
@@ -57,12 +58,8 @@ export function listArchiveFiles({
   return files;
 }
 
-export function buildBandArchive(source: BandArchiveSource): Uint8Array {
-  // Compression runs on the JavaScript thread, so the fastest level is used.
-  return zipSync(
-    mapValues(listArchiveFiles(source), text => strToU8(text)),
-    {level: 1},
-  );
+export function buildBandArchive(source: BandArchiveSource): Promise<Uint8Array> {
+  return buildZip(listArchiveFiles(source));
 }
 
 export function formatJson(value: unknown): string {

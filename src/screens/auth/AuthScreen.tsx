@@ -86,7 +86,7 @@ export function AuthScreen({headline, tagline, title, children, links}: AuthScre
         <LinkBanner />
         {children}
       </Card>
-      <View>{links}</View>
+      <View style={styles.links}>{links}</View>
     </Screen>
   );
 }
@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
   heroTexts: {gap: 6, paddingHorizontal: 8, paddingTop: 18, paddingBottom: 22},
   card: {gap: 14, paddingHorizontal: 20, paddingTop: 22, paddingBottom: 18},
   inset: {marginHorizontal: 4},
-  link: {justifyContent: 'center'},
+  links: {gap: 4, paddingTop: 8},
+  link: {justifyContent: 'center', marginVertical: -4},
 });
