@@ -22,6 +22,7 @@ export * from './feedback/Banner';
 export * from './feedback/CrashScreen';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorState';
+export * from './feedback/FailedItemFrame';
 export * from './feedback/Illustration';
 export * from './feedback/OutboxStatus';
 export * from './feedback/Skeleton';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconTile, ListRow, OutboxStatus, Text} from '..';
+import {FailedItemFrame, IconTile, ListRow, Text} from '..';
 import type {IconName, Tone} from '..';
 import type {LedgerRow} from '../../core/kitty/kittySelectors';
 import {getSignedAmount} from '../../domain/kitty';
@@ -34,7 +34,7 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
     : getShortName(row.payerId);
 
   return (
-    <>
+    <FailedItemFrame item={row.outboxItem}>
       <ListRow
         title={row.description}
         titleColor={isRejected ? 'textMuted' : 'text'}
@@ -62,8 +62,7 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
           </View>
         }
       />
-      {row.outboxItem?.sendState === 'failed' && <OutboxStatus item={row.outboxItem} />}
-    </>
+    </FailedItemFrame>
   );
 }
 

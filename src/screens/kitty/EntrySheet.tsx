@@ -46,7 +46,7 @@ export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
 
   return (
     <ActionSheet
-      title={entry.description}
+      title={t(`kitty.${entry.type}`)}
       isOpen={isOpen}
       onClose={onClose}
       actions={[
@@ -100,6 +100,7 @@ function EntryDetails({entry}: {entry: KittyEntry}) {
         </Text>
         <StatusTag tone={statusTones[entry.status]} label={t(`kitty.status.${entry.status}`)} />
       </Row>
+      <Text variant="item">{entry.description}</Text>
       <DetailLine label={t('kitty.date')} value={formatDateWithWeekday(entry.date)} />
       <DetailLine
         label={t(entry.type === 'income' ? 'kitty.handedInBy' : 'kitty.paidBy')}

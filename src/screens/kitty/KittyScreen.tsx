@@ -88,9 +88,6 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
                   {t('kitty.balance')}
                 </Text>
                 <BalanceText isOnHero />
-                <Text variant="caption" color="onGradient">
-                  {t('kitty.balanceHint')}
-                </Text>
               </View>
               <Button
                 variant="inverse"
@@ -100,6 +97,9 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
                 onPress={openEditor}
               />
             </Row>
+            <Text variant="caption" color="onGradient" style={styles.hint}>
+              {t('kitty.balanceHint')}
+            </Text>
           </Hero>
         }
         listHeader={rows.some(isConfirmed) && <MonthlyChart />}
@@ -155,5 +155,6 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
 }
 
 const styles = StyleSheet.create({
-  balance: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, paddingVertical: 4},
+  balance: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, paddingTop: 4},
+  hint: {marginTop: -10, paddingHorizontal: 4, paddingBottom: 4},
 });

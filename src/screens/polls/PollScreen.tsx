@@ -1,15 +1,11 @@
-import {xor} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionBar,
   Button,
-  CheckMark,
   EmptyState,
   flexStyles,
-  ListRow,
   Row,
-  RowCard,
   Screen,
   ScreenHeader,
   Text,
@@ -29,6 +25,7 @@ import {
 } from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
 import type {Poll} from '../../services/api';
+import {Ballot} from './Ballot';
 import {PollHero} from './PollHero';
 import {PollMenu} from './PollMenu';
 import {PollResults} from './PollResults';
@@ -140,19 +137,12 @@ function PollDetail({poll}: {poll: Poll}) {
           <PollResults poll={poll} chosenIds={chosenIds} isOpen={isOpen} />
         ) : (
           <>
-            <RowCard>
-              {poll.options.map(({id, text}) => (
-                <ListRow
-                  key={id}
-                  role={poll.multi ? 'checkbox' : 'radio'}
-                  aria-checked={selectedIds.includes(id)}
-                  title={text}
-                  leading={<CheckMark isChecked={selectedIds.includes(id)} isRound={!poll.multi} />}
-                  disabled={!isOpen}
-                  onPress={() => setDraftIds(poll.multi ? xor(selectedIds, [id]) : [id])}
-                />
-              ))}
-            </RowCard>
+            <Ballot
+              poll={poll}
+              selectedIds={selectedIds}
+              isDisabled={!isOpen}
+              onChange={setDraftIds}
+            />
             {!hasVoted && (
               <Text variant="caption" color="textMuted" align="center">
                 {t(isOpen ? 'polls.resultsHint' : 'polls.counting')}

@@ -29,7 +29,7 @@ export function PollsScreen({navigation}: ScreenProps<'Polls'>) {
       header={<ScreenHeader title={t('polls.title')} subtitle={bandName} />}
       hero={
         <Hero>
-          <HeroTitle title={t('polls.openTotal', {count: openPolls.length})}>
+          <HeroTitle title={t('polls.openCount', {count: openPolls.length})}>
             <Button
               variant="inverse"
               size="small"

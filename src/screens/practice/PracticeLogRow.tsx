@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {DateTile, ListRow, OutboxStatus, Text} from '../../components';
+import {DateTile, FailedItemFrame, ListRow, OutboxStatus, Text} from '../../components';
 import type {PracticeRow} from '../../core/practice/practiceSelectors';
 import {useRecord} from '../../hooks';
 
@@ -13,7 +13,7 @@ export function PracticeLogRow({row, isToday}: {row: PracticeRow; isToday: boole
   const {outboxItem} = row;
   const date = moment(row.date);
   return (
-    <>
+    <FailedItemFrame item={outboxItem}>
       <ListRow
         title={song?.title ?? t(row.songId ? 'practice.removedSong' : 'practice.generalPractice')}
         subtitle={row.note}
@@ -39,8 +39,7 @@ export function PracticeLogRow({row, isToday}: {row: PracticeRow; isToday: boole
           </View>
         }
       />
-      {outboxItem?.sendState === 'failed' && <OutboxStatus item={outboxItem} />}
-    </>
+    </FailedItemFrame>
   );
 }
 
