@@ -113,7 +113,7 @@ func (r callbackReader) Read(buffer []byte) (int, error) {
 func TestShutdownCompletesARequestInProgress(t *testing.T) {
 	process := startProcess(t)
 	body := callbackReader{Reader: strings.NewReader(`{"name": "Test Band"}`), beforeRead: sync.OnceFunc(func() {
-		assert.NoError(t, process.command.Process.Signal(syscall.SIGTERM))
+		require.NoError(t, process.command.Process.Signal(syscall.SIGTERM))
 		process.waitForLog("shutting down")
 	})}
 	request := process.newRequest(http.MethodPost, "/bands", process.server.SignUp("A").Token, body)
