@@ -67,8 +67,16 @@ export const resourcesSlice = createSlice({
         isReplacement ? {} : original(state).records[bandId],
       ) as BandTables;
       const {cursor, version} = pages[pages.length - 1];
-      if (state.cursors[bandId]?.cursor !== cursor) {
+      if (isReplacement || state.cursors[bandId]?.cursor !== cursor) {
         state.cursors[bandId] = {cursor, version};
+      }
+    },
+    cursorReplaced(
+      state,
+      {payload}: PayloadAction<{bandId: string; expiredCursor: string; cursor: string}>,
+    ) {
+      if (state.cursors[payload.bandId]?.cursor === payload.expiredCursor) {
+        state.cursors[payload.bandId].cursor = payload.cursor;
       }
     },
     /** Stores the response to a write, unless a pull has already covered it or the band is dropped. */
@@ -98,5 +106,5 @@ export const resourcesSlice = createSlice({
   },
 });
 
-export const {bandAdded, bandDropped, bandSynced, recordsSaved, recordsDeleted} =
+export const {bandAdded, bandDropped, bandSynced, cursorReplaced, recordsSaved, recordsDeleted} =
   resourcesSlice.actions;

@@ -2,7 +2,7 @@ import {ApiError, hasErrorCode} from '../../services/api';
 import type {Changes} from '../../services/api';
 import {BAND_LIST_KEY, bandListLoaded, syncFailed} from '../bands/bandsSlice';
 import {callApi, dropBand} from '../callApi';
-import {bandAdded, bandSynced} from '../resources/resourcesSlice';
+import {bandAdded, bandSynced, cursorReplaced} from '../resources/resourcesSlice';
 import {selectIsSignedIn} from '../session/sessionSlice';
 import type {AppThunk, RootState} from '../types';
 
@@ -45,6 +45,19 @@ const fetchPages =
     return pages;
   };
 
+/**
+ * Keeps expiredCursor until every slice has stored its replacement. Slices are stored separately,
+ * and one that a crash left with the old data would never learn of it from a valid cursor.
+ */
+const replaceExpiredCache =
+  (bandId: string, expiredCursor: string, pages: Changes[]): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {flushStorage}) => {
+    const expiredPages = pages.map(page => ({...page, cursor: expiredCursor}));
+    dispatch(bandSynced({bandId, pages: expiredPages, isReplacement: true}));
+    await flushStorage();
+    dispatch(cursorReplaced({bandId, expiredCursor, cursor: pages[pages.length - 1].cursor}));
+  };
+
 /** Applies all pages at once, so that after an expired cursor the old cache stays until it is replaced. */
 const pullChanges =
   (bandId: string): AppThunk<Promise<void>> =>
@@ -64,7 +77,12 @@ const pullChanges =
       return dispatch(fetchPages(bandId, undefined));
     });
     // The band may have been dropped, or dropped and joined again, during the pull.
-    if (isCached() && selectCursor() === cursor) {
+    if (!isCached() || selectCursor() !== cursor) {
+      return;
+    }
+    if (isReplacement && cursor !== undefined) {
+      await dispatch(replaceExpiredCache(bandId, cursor, pages));
+    } else {
       dispatch(bandSynced({bandId, pages, isReplacement}));
     }
   };
