@@ -52,6 +52,7 @@ func RegisterWorker[Args river.JobArgs](queue *Queue, work func(context.Context,
 		err := work(ctx, job.Args)
 		if err != nil {
 			telemetry.JobFailures.WithLabelValues(job.Kind).Inc()
+			slog.WarnContext(ctx, "job failed", "kind", job.Kind, "attempt", job.Attempt, "error", err)
 		}
 		return err
 	}))
