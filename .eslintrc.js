@@ -60,6 +60,6 @@ module.exports = {
       }),
     })),
     {files: ['dev/**', 'e2e/**', '*.js'], env: {node: true}},
-    {files: ['dev/testing/**'], env: {jest: true}},
+    {files: ['dev/testing/**', 'e2e/reliability/**'], env: {jest: true}},
   ],
 };
