@@ -7,6 +7,7 @@ import type {
 } from '../../src/services/api';
 import type {ApiClient} from './ApiClient';
 import type {SeedStep} from './types';
+import {posterBytes, uploadFile} from './uploadFile';
 
 export const seedChat: SeedStep = async ({bandId, users: {nia, theo, priya, marta, jonas}}) => {
   const createChannel = async (request: Omit<CreateChannelRequest, 'id'>) =>
@@ -62,6 +63,12 @@ export const seedChat: SeedStep = async ({bandId, users: {nia, theo, priya, mart
     bookings,
     'The Copper Room needs our rider by Friday. Load-in map: https://example.com/copper-room',
   );
+  const poster = await uploadFile(
+    priya,
+    {bandId, channelId: bookings},
+    new File([posterBytes], 'Poster draft.png'),
+  );
+  await sendMessage(priya, bookings, '', {attachmentIds: [poster.id]});
   await markRead(await sendMessage(nia, bookings, 'Sent them our rider'), nia, theo);
 
   const newSongs = await createChannel({name: 'new-songs'});

@@ -49,6 +49,11 @@ test('chat screens', async ({openApp}) => {
   await captureScreen(page, 'chat-search-empty');
   await getButton(page, 'Back').click();
 
+  await openConversation(page, 'bookings');
+  await expect(getButton(page, /Poster draft/).locator('img')).toBeAttached();
+  await captureScreen(page, 'chat-image');
+  await getButton(page, 'Back').click();
+
   await openConversation(page, 'general');
   await getField(
     await openConversation(await openApp(users.priya, bandId), 'general'),

@@ -116,6 +116,9 @@ export const openView =
       await dispatch(loadRange({table: 'views', key}, scope, messageId));
       return;
     }
+    if (!getState().connection.hasNetwork) {
+      return;
+    }
     dispatch(syncChannel(scope.channelId));
     if (scope.parentId) {
       // Only a page of the thread carries its read marks.

@@ -11,6 +11,9 @@ import {messageRead, readSent} from './chatSlice';
 /** Sends the marks set on this device, also those set while offline. It never rejects. */
 export const sendReadMarks = () =>
   runPull('readMarks', async (dispatch, getState) => {
+    if (!getState().connection.hasNetwork) {
+      return;
+    }
     for (const [scopeId, {bandId, channelId, messageId}] of Object.entries(
       getState().chat.unsentReads,
     )) {

@@ -1,7 +1,6 @@
 import {xor} from 'lodash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as createUuid} from 'uuid';
 import {
   ActionBar,
   Avatar,
@@ -13,8 +12,7 @@ import {
   ScreenHeader,
 } from '../../components';
 import {selectActiveMembers} from '../../core/bands/bandSelectors';
-import {createChannel} from '../../core/chat/channelThunks';
-import {selectChannels} from '../../core/chat/chatSelectors';
+import {findOrCreateDirectMessage} from '../../core/chat/directMessageThunks';
 import {selectUserId} from '../../core/session/sessionSlice';
 import {useAction, useAppDispatch, useAppSelector} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
@@ -25,7 +23,6 @@ export function NewDirectMessageScreen({navigation}: ScreenProps<'NewDirectMessa
   const {runAction, isRunning} = useAction();
   const userId = useAppSelector(selectUserId);
   const members = useAppSelector(selectActiveMembers);
-  const channels = useAppSelector(selectChannels);
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const sections = useMemo(
     () => [{title: t('chat.chooseMembers'), items: members.filter(member => member.id !== userId)}],
@@ -33,12 +30,8 @@ export function NewDirectMessageScreen({navigation}: ScreenProps<'NewDirectMessa
   );
 
   async function openDirectMessage() {
-    const cached = channels.find(
-      channel => xor(channel.memberIds, [userId, ...memberIds]).length === 0,
-    );
-    const channel =
-      cached ?? (await dispatch(createChannel({id: createUuid(), kind: 'dm', memberIds})));
-    navigation.replace('Conversation', {channelId: channel.id});
+    const channelId = await dispatch(findOrCreateDirectMessage(memberIds));
+    navigation.replace('Conversation', {channelId});
   }
 
   return (

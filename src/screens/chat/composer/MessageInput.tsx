@@ -44,16 +44,16 @@ export function MessageInput({
   const {t} = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  // Counted from the end, the cursor's position stays right while text is typed or replaced before it.
-  const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
-  const cursorIndex = Math.max(text.length - lengthAfterCursor, 0);
+  const [cursorIndex, setCursorIndex] = useState(text.length);
   const mentionQuery = findMentionQuery(text, cursorIndex);
   const suggestions =
     mentionQuery === undefined ? [] : filterMentionables(mentionables, mentionQuery);
   const isDisabled = submitButton.isDisabled || excessLength > 0;
 
   function insertMention(member: Member) {
-    onChangeText(completeMention(text, cursorIndex, member.displayName), member.id);
+    const completedText = completeMention(text, cursorIndex, member.displayName);
+    setCursorIndex(cursorIndex + completedText.length - text.length);
+    onChangeText(completedText, member.id);
   }
 
   return (
@@ -76,9 +76,7 @@ export function MessageInput({
             autoFocus={autoFocus}
             value={text}
             onChangeText={onChangeText}
-            onSelectionChange={({nativeEvent}) =>
-              setLengthAfterCursor(Math.max(text.length - nativeEvent.selection.end, 0))
-            }
+            onSelectionChange={({nativeEvent}) => setCursorIndex(nativeEvent.selection.end)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             style={styles.input}

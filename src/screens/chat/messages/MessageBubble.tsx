@@ -36,6 +36,7 @@ export function MessageBubble({message, isOwn, onOpenActions}: MessageBubbleProp
   const labels = useChatLabels();
   const {getShortNameOrYou} = useMemberNames();
   const palette = bubbleColors[message.sendState ?? (isOwn && !message.deleted ? 'own' : 'other')];
+  const hasText = message.deleted || message.text.trim() !== '';
   const hasAttachments = !!message.card || message.attachmentIds.length > 0;
 
   const openActions = () => !message.deleted && onOpenActions(message);
@@ -57,17 +58,19 @@ export function MessageBubble({message, isOwn, onOpenActions}: MessageBubbleProp
         message.sendState === 'failed' && styles.failed,
         {backgroundColor: colors[palette.background]},
       ]}>
-      <View
-        accessible
-        aria-label={t('chat.preview', {
-          name: getShortNameOrYou(message.authorId),
-          text: labels.getPreviewText(message),
-        })}
-        accessibilityActions={[{name: 'longpress', label: t('chat.messageOptions')}]}
-        onAccessibilityAction={openActions}
-        style={styles.text}>
-        <MessageText message={message} {...palette} />
-      </View>
+      {hasText && (
+        <View
+          accessible
+          aria-label={t('chat.preview', {
+            name: getShortNameOrYou(message.authorId),
+            text: labels.getPreviewText(message),
+          })}
+          accessibilityActions={[{name: 'longpress', label: t('chat.messageOptions')}]}
+          onAccessibilityAction={openActions}
+          style={styles.text}>
+          <MessageText message={message} {...palette} />
+        </View>
+      )}
       <MessageAttachments message={message} onLongPress={openActions} />
       {message.lastReplyAt && (
         <Touchable

@@ -1,4 +1,12 @@
-import {useCallback, useId, useLayoutEffect, useMemo, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {selectChannel, selectReadMarks} from '../../../core/chat/chatSelectors';
 import {viewClosed} from '../../../core/chat/chatSlice';
 import {openView} from '../../../core/chat/historyThunks';
@@ -52,6 +60,14 @@ export function useMessageView(scope: RangeScope, messageId: string | undefined)
       dispatch(viewClosed(key));
     };
   }, [dispatch, key, loadView]);
+
+  const isSocketOpen = useAppSelector(state => state.connection.isSocketOpen);
+  const retryFailedLoad = useEffectEvent(() => error && loadView());
+  useEffect(() => {
+    if (isSocketOpen) {
+      retryFailedLoad();
+    }
+  }, [isSocketOpen]);
 
   const rows = useMemo(() => {
     const stored = range?.messages.filter(message => message.parentId === scope.parentId) ?? [];
