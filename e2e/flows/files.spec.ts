@@ -1,13 +1,16 @@
+import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {posterBytes, uploadFile} from '../../dev/seed/uploadFile';
-import {posterFile, uploadFromFilesScreen} from '../support/files';
+import {chooseFiles, posterFile, uploadFromFilesScreen} from '../support/files';
 import {
   createTestBand,
   expect,
   getButton,
+  getDemoBand,
   getText,
   openMoreItem,
+  openTab,
   restartApp,
   setOffline,
   test,
@@ -96,4 +99,33 @@ test('a cancelled upload stores no file', async ({openApp}) => {
 
   await expect(getText(page, 'No files yet')).toBeVisible();
   expect((await admin.call('listFiles', {bandId})).items).toEqual([]);
+});
+
+test('a double tap enlarges a previewed image', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId);
+  await openMoreItem(page, 'Files');
+  await getButton(page, /^Copper Room poster/).click();
+  const image = page.getByRole('img', {name: 'Copper Room poster.png'});
+  await expect(image).toBeVisible();
+
+  await page.mouse.dblclick(195, 450);
+
+  await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(900);
+});
+
+test('a file added on a song is listed with that song', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  await admin.call('createSong', {
+    bandId,
+    createSongRequest: {id: randomUUID(), title: 'Slow Tide', key: 'A', tempo: 90},
+  });
+  const page = await openApp(admin, bandId);
+  await openTab(page, 'Songs');
+  await getButton(page, /Slow Tide/).click();
+
+  await getButton(page, /^Add a file/).click();
+  await chooseFiles(page, /^Choose files/, posterFile);
+
+  await expect(getButton(page, 'Options for Poster.png')).toBeVisible();
 });

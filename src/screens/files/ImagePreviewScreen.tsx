@@ -9,7 +9,7 @@ import {useAppDispatch, useDownload, useRecord} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
 import type {FileItem} from '../../services/api';
-import {createStyles, sizes, useTheme} from '../../theme';
+import {sizes, useTheme} from '../../theme';
 import {ZoomableImage} from './ZoomableImage';
 
 function ImageContent({file}: {file: FileItem}) {
@@ -30,7 +30,7 @@ function ImageContent({file}: {file: FileItem}) {
   }
   if (download?.status !== 'stored') {
     return (
-      <ActivityIndicator size="large" color={colors.onHeader} aria-label={t('common.loading')} />
+      <ActivityIndicator size="large" color={colors.textMuted} aria-label={t('common.loading')} />
     );
   }
   if (isUnreadable) {
@@ -52,7 +52,6 @@ function ImageContent({file}: {file: FileItem}) {
 
 function ImagePreview({file}: {file: FileItem}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const {shareFile} = useFileActions();
   const summary = useFileSummary(file);
@@ -78,7 +77,7 @@ function ImagePreview({file}: {file: FileItem}) {
           ]}
         />
       }>
-      <View style={styles.backdrop}>
+      <View style={styles.frame}>
         <ImageContent file={file} />
       </View>
       <FileMenuSheet
@@ -107,12 +106,6 @@ export function ImagePreviewScreen({route}: ScreenProps<'ImagePreview'>) {
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
-  backdrop: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: sizes.screenMargin,
-    overflow: 'hidden',
-    backgroundColor: colors.header,
-  },
-}));
+const styles = StyleSheet.create({
+  frame: {flex: 1, justifyContent: 'center', padding: sizes.screenMargin, overflow: 'hidden'},
+});

@@ -119,7 +119,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
         label={t('profile.instruments')}
         hint={t('profile.instrumentsHint')}
       />
-      <Row isWrapping gap={0} style={styles.suggestions}>
+      <View style={styles.suggestions}>
         {parseInstruments(t('profile.suggestedInstruments')).map(instrument => (
           <FilterChip
             key={instrument}
@@ -130,7 +130,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
             }
           />
         ))}
-      </Row>
+      </View>
       <FormTextField
         name="bio"
         multiline
@@ -148,5 +148,5 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
 const styles = StyleSheet.create({
   photo: {alignItems: 'center', gap: 12, paddingTop: 8},
   photoButtons: {justifyContent: 'center'},
-  suggestions: {columnGap: 8, marginTop: -8},
+  suggestions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: -8},
 });

@@ -40,12 +40,12 @@ function ProfileCard({member}: {member: Member}) {
       <View style={styles.ring}>
         <Avatar userId={member.userId} size={AVATAR_SIZE} />
       </View>
-      <View>
+      <View style={styles.names}>
         <Text variant="headline" align="center" role="heading" maxFontSizeMultiplier={1.5}>
           {displayName}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          {t('band.memberSince', {date: moment(member.joinedAt).format('MMMM YYYY')})}
+          {t('profile.memberSince', {date: moment(member.joinedAt).format('MMMM YYYY')})}
         </Text>
       </View>
       {(member.role === 'admin' || instruments.length > 0) && (
@@ -145,5 +145,6 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  names: {alignSelf: 'stretch'},
   tags: {maxWidth: '100%', justifyContent: 'center'},
 }));
