@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import type {OrderedItem, SongsById} from '../../src/domain/setlists';
-import type {Song} from '../../src/services/api/api.generated';
+import type {Setlist, Song} from '../../src/services/api/api.generated';
 
 /** Returns a song whose id is its title. */
 export function buildSong(title: string, overrides: Partial<Song> = {}): Song {
@@ -32,4 +32,19 @@ export function buildSongItem(songId: string, overrides: Partial<OrderedItem> = 
 
 export function buildBreakItem(id: string, durationSec?: number): OrderedItem {
   return {id, type: 'break', durationSec};
+}
+
+export function buildSetlist(items: OrderedItem[], overrides: Partial<Setlist> = {}): Setlist {
+  return {
+    id: 'setlist',
+    bandId: 'band',
+    name: 'Friday',
+    items: items.map((item, position) => ({...item, position})),
+    createdBy: 'user',
+    createdAt: '2027-03-01T12:00:00Z',
+    updatedBy: 'user',
+    updatedAt: '2027-03-01T12:00:00Z',
+    version: 1,
+    ...overrides,
+  };
 }

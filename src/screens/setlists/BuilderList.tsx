@@ -87,7 +87,7 @@ export function BuilderList({outline, header, emptyState, onRowPress, onMove}: B
       data={entries}
       keyExtractor={entry => entry.row.item.id}
       renderItem={renderEntry}
-      renderPlaceholder={() => <View style={styles.placeholder} />}
+      renderPlaceholder={() => <View testID="drop-placeholder" style={styles.placeholder} />}
       onDragEnd={({from, to}) => from !== to && onMove(entries[from].row.item.id, to - from)}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       initialNumToRender={14}
