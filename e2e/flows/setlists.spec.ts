@@ -37,6 +37,12 @@ async function openBuilder(openApp: OpenApp, band: SetlistBand): Promise<Page> {
   return page;
 }
 
+async function moveOpenerDownOffline(page: Page): Promise<void> {
+  await setOffline(page, true);
+  await chooseRowAction(page, '1. Opener', 'Move down');
+  await getButton(page, /^2. Opener/).waitFor();
+}
+
 test('acceptance 5: Reorder and export a setlist', async ({openApp}) => {
   const band = await createSetlistBand();
   const page = await openBuilder(openApp, band);
@@ -67,6 +73,14 @@ test('builds a setlist from several songs and a break', async ({openApp}) => {
 
   await expect(getText(page, '17:20')).toBeVisible();
   await expect(getText(page, 'Saved')).toBeVisible();
+});
+
+test('scrolls to a break that is added below the screen', async ({openApp}) => {
+  const page = await openBuilder(openApp, await createSetlistBand(Array(14).fill(testSongs[0])));
+
+  await getButton(page, 'Add break').click();
+
+  await expect(getButton(page, 'Break · 10:00')).toBeInViewport();
 });
 
 test('exports a chord book in the key of the row while offline', async ({openApp}) => {
@@ -120,14 +134,22 @@ test('names unsupported characters before sharing', async ({openApp}) => {
   expect(await readSharedPdf(page, 'Share anyway')).toContain('1 Night');
 });
 
-test('saves an offline edit after a restart and a reconnect', async ({openApp}) => {
-  const band = await createSetlistBand();
-  const page = await openBuilder(openApp, band);
-  await setOffline(page, true);
-  await chooseRowAction(page, '1. Opener', 'Move down');
-  await expect(getText(page, 'Not saved yet').last()).toBeVisible();
+test('keeps an offline edit through a restart', async ({openApp}) => {
+  const page = await openBuilder(openApp, await createSetlistBand());
+  await moveOpenerDownOffline(page);
 
   await restartApp(page);
+  await openSetlist(page);
+
+  await expect(getButton(page, /^2. Opener/)).toBeVisible();
+  await expect(getText(page, 'Not saved yet')).toBeVisible();
+});
+
+test('saves an offline edit after reconnecting', async ({openApp}) => {
+  const band = await createSetlistBand();
+  const page = await openBuilder(openApp, band);
+  await moveOpenerDownOffline(page);
+
   await setOffline(page, false);
 
   await expect.poll(() => listStoredOrders(band)).toEqual([[1, 0, 2]]);
@@ -147,9 +169,7 @@ for (const {buttonLabels, expectedOrders} of [
   test(`resolves a version conflict with "${buttonLabels[0]}"`, async ({openApp}) => {
     const band = await createSetlistBand();
     const page = await openBuilder(openApp, band);
-    await setOffline(page, true);
-    await chooseRowAction(page, '1. Opener', 'Move down');
-    await getButton(page, /^2. Opener/).waitFor();
+    await moveOpenerDownOffline(page);
     await reverseSetlist(band);
     await setOffline(page, false);
 

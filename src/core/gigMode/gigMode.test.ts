@@ -91,6 +91,17 @@ describe('following', () => {
   });
 });
 
+it('ignores the leader for an interrupted show that has not been reopened', async () => {
+  const {flushStorage, device} = await startGig();
+  await flushStorage();
+  const {store} = await startCore(device);
+  const payload = {bandId: testBand.id, setlistId: 'setlist', version: 5, leader: buildLeader('c')};
+
+  store.dispatch(frameReceived({type: 'gig.state', payload}));
+
+  expect(store.getState().gig.session?.position).toEqual({itemId: 'a'});
+});
+
 describe('leading', () => {
   it('follows the member who takes over', async () => {
     const {dispatch, receiveState, getSession} = await startGig();

@@ -30,7 +30,7 @@ interface GigState {
   session: GigSession | null;
   /** The songs of session.content. They are a field of their own so that each is stored as one row. */
   songsById: SongsById;
-  /** The newest gig.state of the session. */
+  /** The newest gig.state of the session. It is null unless gig mode is on screen. */
   live: Pick<GigStateEvent, 'version' | 'leader'> | null;
   display: GigDisplay;
 }
@@ -60,7 +60,7 @@ export const gigSlice = createSlice({
     gigOpened(state, {payload}: PayloadAction<{session: GigSession; songsById: SongsById}>) {
       state.session = payload.session;
       state.songsById = payload.songsById;
-      state.live = null;
+      state.live = {version: 0};
     },
     gigClosed(state) {
       if (state.session) {
@@ -101,7 +101,7 @@ export const gigSlice = createSlice({
     },
     gigStateReceived(state, {payload: {setlistId, version, leader}}: PayloadAction<GigStateEvent>) {
       const {session, live} = state;
-      if (!session?.isOpen || session.setlistId !== setlistId || version < (live?.version ?? 0)) {
+      if (!live || session?.setlistId !== setlistId || version < live.version) {
         return;
       }
       state.live = {version, leader};

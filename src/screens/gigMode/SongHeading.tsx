@@ -54,11 +54,14 @@ export function SongHeading({
                 {t('gig.key')}
               </Text>
             )}
-            <StageFigure color="chord">{row.key ?? '–'}</StageFigure>
+            <StageFigure isCompact={isCompact} color="chord">
+              {row.key ?? '–'}
+            </StageFigure>
           </View>
           <TempoPulse
             key={`${row.item.id}/${row.song.tempo}`}
             songTempo={row.song.tempo}
+            isCompact={isCompact}
             style={[styles.tile, styles.tempoTile]}
           />
           <Touchable

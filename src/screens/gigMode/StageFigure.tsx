@@ -3,8 +3,15 @@ import {Text} from '../../components';
 import type {TextProps} from '../../components';
 
 /** The key or the tempo, readable from a step away. */
-export function StageFigure(props: TextProps) {
-  return <Text variant="display" maxFontSizeMultiplier={1} style={styles.figure} {...props} />;
+export function StageFigure({isCompact, ...props}: TextProps & {isCompact: boolean}) {
+  return (
+    <Text
+      variant="headline"
+      maxFontSizeMultiplier={1}
+      style={!isCompact && styles.large}
+      {...props}
+    />
+  );
 }
 
-const styles = StyleSheet.create({figure: {fontSize: 32, lineHeight: 42}});
+const styles = StyleSheet.create({large: {fontSize: 32, lineHeight: 40}});

@@ -8,7 +8,7 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
-import {flexStyles, Row, Text, Touchable} from '../../components';
+import {Row, Text, Touchable} from '../../components';
 import {getFlashIntensity} from '../../domain/gigMode';
 import {addTap, calculateTempo} from '../../domain/tapTempo';
 import {createStyles, radii} from '../../theme';
@@ -20,14 +20,14 @@ interface Beat {
   anchorMs: number | undefined;
 }
 
-/** Shows the tempo and flashes on each beat. Tapping sets the flash's tempo and phase, never the song's. */
-export function TempoPulse({
-  songTempo,
-  style,
-}: {
+interface TempoPulseProps {
   songTempo: number | undefined;
+  isCompact: boolean;
   style: StyleProp<ViewStyle>;
-}) {
+}
+
+/** Shows the tempo and flashes on each beat. Tapping sets the flash's tempo and phase, never the song's. */
+export function TempoPulse({songTempo, isCompact, style}: TempoPulseProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -48,14 +48,12 @@ export function TempoPulse({
       aria-label={tempo ? t('gig.tapTempo', {tempo}) : t('gig.tapTempoUnset')}
       onPressIn={recordTap}
       style={style}>
-      <Row gap={6} style={flexStyles.fill}>
-        <StageFigure>{tempo ?? '–'}</StageFigure>
+      <Row isWrapping style={styles.figures}>
+        <StageFigure isCompact={isCompact}>{tempo ?? '–'}</StageFigure>
         <Text
           variant="overline"
           color={tempo === songTempo ? 'textMuted' : 'primary'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={flexStyles.shrink}>
+          maxFontSizeMultiplier={1.2}>
           {t(tempo ? 'gig.bpm' : 'gig.tap')}
         </Text>
       </Row>
@@ -75,6 +73,7 @@ function FlashDot({tempo, anchorMs}: {tempo: number; anchorMs: number}) {
 }
 
 const useStyles = createStyles(({colors}) => ({
+  figures: {flex: 1, columnGap: 6, rowGap: 0},
   ring: {
     width: 40,
     height: 40,

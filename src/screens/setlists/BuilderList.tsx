@@ -1,5 +1,5 @@
-import {useCallback, useMemo} from 'react';
-import type {ReactElement, ReactNode} from 'react';
+import {useCallback, useImperativeHandle, useMemo, useRef} from 'react';
+import type {ComponentRef, ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -22,7 +22,13 @@ interface Entry {
   followingSet?: SongSet;
 }
 
+export interface BuilderListHandle {
+  /** Scrolls to the end once the rows that are being appended have been laid out. */
+  revealAppendedRows(): void;
+}
+
 interface BuilderListProps {
+  ref: Ref<BuilderListHandle>;
   outline: SetlistOutline;
   header: ReactNode;
   emptyState: ReactElement;
@@ -30,8 +36,30 @@ interface BuilderListProps {
   onMove(itemId: string, offset: number): void;
 }
 
-export function BuilderList({outline, header, emptyState, onRowPress, onMove}: BuilderListProps) {
+export function BuilderList({
+  ref,
+  outline,
+  header,
+  emptyState,
+  onRowPress,
+  onMove,
+}: BuilderListProps) {
   const styles = useStyles();
+  const list = useRef<ComponentRef<typeof DraggableFlatList<Entry>>>(null);
+  const shouldRevealEnd = useRef(false);
+  useImperativeHandle(ref, () => ({
+    revealAppendedRows() {
+      shouldRevealEnd.current = true;
+    },
+  }));
+
+  function handleContentSizeChange(_width: number, height: number) {
+    if (shouldRevealEnd.current) {
+      shouldRevealEnd.current = false;
+      list.current?.scrollToOffset({offset: height});
+    }
+  }
+
   const entries = useMemo(
     () =>
       outline.rows.map((row, index, rows): Entry => ({
@@ -84,7 +112,9 @@ export function BuilderList({outline, header, emptyState, onRowPress, onMove}: B
 
   return (
     <DraggableFlatList
+      ref={list}
       data={entries}
+      onContentSizeChange={handleContentSizeChange}
       keyExtractor={entry => entry.row.item.id}
       renderItem={renderEntry}
       renderPlaceholder={() => <View testID="drop-placeholder" style={styles.placeholder} />}

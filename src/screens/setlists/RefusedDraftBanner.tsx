@@ -52,7 +52,7 @@ export function RefusedDraftBanner({draft, onCopy}: RefusedDraftBannerProps) {
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <Banner
         {...getBannerTexts()}
         tone="danger"
@@ -94,7 +94,7 @@ export function RefusedDraftBanner({draft, onCopy}: RefusedDraftBannerProps) {
           onPress={() => closeSheet('copy')}
         />
       </BottomSheet>
-    </>
+    </View>
   );
 }
 
@@ -122,7 +122,10 @@ function VersionColumn({title, content}: {title: string; content: SetlistContent
   );
 }
 
-const styles = StyleSheet.create({versions: {alignItems: 'stretch'}});
+const styles = StyleSheet.create({
+  container: {paddingBottom: 10},
+  versions: {alignItems: 'stretch'},
+});
 
 const useStyles = createStyles(({colors}) => ({
   column: {

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionBar,
@@ -20,6 +20,7 @@ import type {SetlistContent} from '../../domain/setlists';
 import {useAppDispatch, useAppSelector, useDateFormats} from '../../hooks';
 import {BuilderHero} from './BuilderHero';
 import {BuilderList} from './BuilderList';
+import type {BuilderListHandle} from './BuilderList';
 import {CreateSetlistSheet} from './CreateSetlistSheet';
 import {ExportSheet} from './ExportSheet';
 import {RefusedDraftBanner} from './RefusedDraftBanner';
@@ -47,6 +48,7 @@ export function SetlistBuilder({setlistId, content, onCopyCreated}: SetlistBuild
   const isOffline = useAppSelector(selectIsOffline);
   const songsById = useAppSelector(selectSongsById);
   const outline = useMemo(() => buildOutline(content.items, songsById), [content.items, songsById]);
+  const list = useRef<BuilderListHandle>(null);
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const [selectedItemId, setSelectedItemId] = useState<string>();
 
@@ -117,7 +119,10 @@ export function SetlistBuilder({setlistId, content, onCopyCreated}: SetlistBuild
               icon="plus"
               label={t('setlists.break')}
               accessibilityLabel={t('setlists.addBreak')}
-              onPress={editor.addBreak}
+              onPress={() => {
+                list.current?.revealAppendedRows();
+                editor.addBreak();
+              }}
             />
             <Button
               size="small"
@@ -131,6 +136,7 @@ export function SetlistBuilder({setlistId, content, onCopyCreated}: SetlistBuild
         </ActionBar>
       }>
       <BuilderList
+        ref={list}
         outline={outline}
         header={<BuilderHero outline={outline} />}
         emptyState={
@@ -162,7 +168,10 @@ export function SetlistBuilder({setlistId, content, onCopyCreated}: SetlistBuild
         allowsMultiple
         title={t('setlists.addSongs')}
         addedSongIds={content.items.flatMap(item => item.songId ?? [])}
-        onSelect={editor.addSongs}
+        onSelect={songs => {
+          list.current?.revealAppendedRows();
+          editor.addSongs(songs);
+        }}
       />
       <SetlistMenu
         {...getSheetProps('menu')}
