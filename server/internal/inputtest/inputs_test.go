@@ -38,7 +38,9 @@ type harness struct {
 }
 
 func newHarness(t *testing.T) *harness {
-	started := &harness{server: apptest.NewServer(t, apptest.WithSetting("ATTEMPTS_PER_ADDRESS", "1000000")), endpoints: loadEndpoints(t)}
+	// A socket that is read only at the end of a test answers no pings.
+	server := apptest.NewServer(t, apptest.WithSetting("ATTEMPTS_PER_ADDRESS", "1000000"), apptest.WithSetting("SOCKET_PING_INTERVAL", "1h"))
+	started := &harness{server: server, endpoints: loadEndpoints(t)}
 	t.Cleanup(func() { t.Logf("sent %d inputs to %d endpoints", started.inputCount, len(started.endpoints)) })
 	return started
 }
