@@ -5,6 +5,7 @@ import {FakeCalendar} from './FakeCalendar';
 import {createFakeFileTransfer} from './fakeFileTransfer';
 import {createFakeNetwork} from './fakeNetwork';
 import {createFakeKeepAwake, createFakeKeyEvents} from './fakeStage';
+import {createFakeBackgroundSync, createFakeNotifications} from './fakeNotifications';
 import {createMemoryCacheStorage, createMemorySecureStorage} from './memoryStorage';
 
 /** A Device for Node. Passing the same one to a second core is an app restart. */
@@ -12,6 +13,7 @@ export function createFakeDevice() {
   return {
     appLifecycle: createFakeAppLifecycle(),
     assets: {readFont: async (_asset: number) => new Uint8Array()},
+    backgroundSync: createFakeBackgroundSync(),
     cacheStorage: createMemoryCacheStorage(),
     calendar: new FakeCalendar(),
     clipboard: {copyText: () => {}},
@@ -29,6 +31,7 @@ export function createFakeDevice() {
     },
     network: createFakeNetwork(),
     photoPicker: {pickPhoto: async (): Promise<PhotoPickResult> => ({status: 'cancelled'})},
+    notifications: createFakeNotifications(),
     secureStorage: createMemorySecureStorage(),
     sharing: {shareText: async () => {}, shareBytes: async () => {}},
   } satisfies Device;

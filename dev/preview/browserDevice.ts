@@ -2,6 +2,9 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {locale} from '../../src/services/device/locale';
 import type {Device} from '../../src/services/device/types';
 import {browserCalendar} from './browserCalendar';
+import {createFakeBackgroundSync} from '../fakes/fakeNotifications';
+import {createFakePushService} from '../fakes/fakePushService';
+import {browserNotifications} from './browserNotifications';
 import {browserDatePicker} from './browserDatePicker';
 import {browserFilePicker, browserSharing} from './browserFiles';
 import {browserFileTransfer, browserFileViewer, browserPhotoPicker} from './browserFileTransfer';
@@ -15,6 +18,7 @@ export const browserDevice: Device = {
     openSettings: async () => console.info('A phone opens its settings here.'),
   },
   assets: browserAssets,
+  backgroundSync: createFakeBackgroundSync(),
   cacheStorage: createAsyncStorage('gigbag'),
   calendar: browserCalendar,
   clipboard: {copyText: text => navigator.clipboard.writeText(text)},
@@ -37,6 +41,8 @@ export const browserDevice: Device = {
     openWebSocket: (url, token) => new WebSocket(url, ['bearer', token]),
   },
   photoPicker: browserPhotoPicker,
+  notifications: browserNotifications,
+  pushService: createFakePushService(),
   secureStorage: {
     getSecret: async key => localStorage.getItem(key),
     setSecret: async (key, value) => localStorage.setItem(key, value),

@@ -5,12 +5,18 @@ import type {Core} from '../../src/core/createCore';
 import {startSession} from '../../src/core/session/sessionThunks';
 import {registerApp} from '../../src/registerApp';
 import type {AuthResult} from '../../src/services/api';
+import type {FakeNotifications} from '../fakes/fakeNotifications';
 import {browserDevice} from './browserDevice';
+import {browserNotifications} from './browserNotifications';
 
 declare global {
   interface Window {
-    /** Lets browser tests skip the sign-in screen and wait for storage. */
-    gigbag: {core: Core; signIn(auth: AuthResult, bandId?: string): Promise<void>};
+    /** Lets browser tests skip the sign-in screen, wait for storage and read notifications. */
+    gigbag: {
+      core: Core;
+      notifications: FakeNotifications;
+      signIn(auth: AuthResult, bandId?: string): Promise<void>;
+    };
   }
 }
 
@@ -23,6 +29,7 @@ const core = registerApp({
 
 window.gigbag = {
   core,
+  notifications: browserNotifications,
   async signIn(auth, bandId = '') {
     await core.ready;
     await core.store.dispatch(startSession(auth));

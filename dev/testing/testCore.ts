@@ -56,6 +56,7 @@ export function buildChanges(overrides: Partial<Changes> = {}): Changes {
     resources: {},
     deletions: [],
     channels: [],
+    lastNotificationVersion: 0,
     ...overrides,
   };
 }

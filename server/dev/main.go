@@ -43,7 +43,7 @@ func runServer() error {
 	corsConfig := cors.DefaultConfig()
 	corsConfig.AllowAllOrigins = true
 	corsConfig.AddAllowHeaders("Authorization")
-	options := app.Options{Middleware: []gin.HandlerFunc{cors.New(corsConfig)}}
+	options := app.Options{Middleware: []gin.HandlerFunc{cors.New(corsConfig)}, PushSender: consolePushSender{}}
 	if previewURL := environment["PREVIEW_URL"]; previewURL != "" {
 		options.ExtraLinkTargets = []account.LinkTarget{{Label: "Open the browser preview", URL: previewURL + "/sign-in"}}
 	}

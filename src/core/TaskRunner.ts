@@ -2,6 +2,7 @@ import {calculateBackoffMs} from '../domain/backoff';
 
 interface TaskState {
   running?: Promise<void>;
+  latestTask: Task;
   needsRerun: boolean;
   failureCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
@@ -20,11 +21,20 @@ export class TaskRunner {
    * a run that started after this call.
    */
   run(key: string, task: Task): Promise<void> {
-    const state = this.states.get(key) ?? {needsRerun: false, failureCount: 0};
+    const state = this.states.get(key) ?? {latestTask: task, needsRerun: false, failureCount: 0};
     this.states.set(key, state);
     state.needsRerun = true;
-    state.running ??= this.runUntilCurrent(key, state, task);
+    state.latestTask = task;
+    state.running ??= this.runUntilCurrent(key, state);
     return state.running;
+  }
+
+  /** Resolves when no task is running. It does not wait for retries. */
+  async waitUntilIdle(): Promise<void> {
+    const listRunning = () => [...this.states.values()].flatMap(state => state.running ?? []);
+    while (listRunning().length > 0) {
+      await Promise.allSettled(listRunning());
+    }
   }
 
   /** Cancels the retries, and ignores later calls of run. */
@@ -33,18 +43,18 @@ export class TaskRunner {
     this.states.forEach(state => clearTimeout(state.retryTimer));
   }
 
-  private async runUntilCurrent(key: string, state: TaskState, task: Task): Promise<void> {
+  private async runUntilCurrent(key: string, state: TaskState): Promise<void> {
     // Yielding first lets run store this promise, and merges the calls of one tick.
     await Promise.resolve();
     try {
       while (state.needsRerun && !this.isStopped) {
         state.needsRerun = false;
         clearTimeout(state.retryTimer);
-        if ((await task()) !== 'retry') {
+        if ((await state.latestTask()) !== 'retry') {
           state.failureCount = 0;
         } else if (!this.isStopped) {
           state.retryTimer = setTimeout(
-            () => this.run(key, task),
+            () => this.run(key, state.latestTask),
             calculateBackoffMs(state.failureCount++),
           );
         }

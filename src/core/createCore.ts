@@ -13,9 +13,11 @@ import {
   storageErrorChanged,
 } from './connection/connectionSlice';
 import {addListeners} from './listeners';
+import {connectNotifications} from './notifications/connectNotifications';
 import {createRootReducer} from './rootReducer';
 import {serverUrlChanged} from './session/sessionSlice';
 import {restoreSession} from './session/sessionThunks';
+import {syncInBackground} from './sync/backgroundSyncThunk';
 import {syncAllBands} from './sync/syncThunks';
 import {TaskRunner} from './TaskRunner';
 import type {AppDispatch, AppOptions, RootState, ThunkExtra} from './types';
@@ -83,19 +85,24 @@ export function createCore(options: AppOptions): Core {
   );
   const syncTimer = setInterval(() => store.dispatch(syncAllBands()), SYNC_INTERVAL_MS);
 
+  const ready = rehydrated.then(() => {
+    store.dispatch(
+      serverUrlChanged(store.getState().session.serverUrl || options.defaultServerUrl),
+    );
+    return store.dispatch(restoreSession());
+  });
+  const disconnectNotifications = connectNotifications(device, store.dispatch, ready);
+  device.backgroundSync.register(() => ready.then(() => store.dispatch(syncInBackground())));
+
   return {
     store,
-    ready: rehydrated.then(() => {
-      store.dispatch(
-        serverUrlChanged(store.getState().session.serverUrl || options.defaultServerUrl),
-      );
-      return store.dispatch(restoreSession());
-    }),
+    ready,
     flushStorage: extra.flushStorage,
     stop() {
       clearInterval(syncTimer);
       unsubscribeFromNetwork();
       unsubscribeFromLifecycle();
+      disconnectNotifications();
       listenerMiddleware.clearListeners();
       extra.tasks.stop();
       extra.socket.stop();

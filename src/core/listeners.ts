@@ -4,6 +4,7 @@ import {addChatListeners} from './chat/chatListeners';
 import {addConnectionListeners} from './connection/connectionListeners';
 import {addFileListeners} from './files/fileListeners';
 import {addGigListeners} from './gigMode/gigListeners';
+import {addNotificationListeners} from './notifications/notificationListeners';
 import {addOutboxListeners} from './outbox/outboxListeners';
 import {addSetlistListeners} from './setlists/setlistListeners';
 import {addSyncListeners} from './sync/syncListeners';
@@ -17,6 +18,7 @@ export function addListeners(startListening: StartListening): void {
   addDeviceCalendarListeners(startListening);
   addFileListeners(startListening);
   addGigListeners(startListening);
+  addNotificationListeners(startListening);
   addOutboxListeners(startListening);
   addSetlistListeners(startListening);
   addSyncListeners(startListening);

@@ -10,6 +10,7 @@ import {draftsSlice} from './drafts/draftsSlice';
 import {downloadsSlice} from './files/downloadsSlice';
 import {uploadsSlice} from './files/uploadsSlice';
 import {gigSlice} from './gigMode/gigSlice';
+import {notificationsSlice} from './notifications/notificationsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {persistSlice} from './persistence/persistSlice';
 import type {PersistOptions, PersistTarget} from './persistence/persistSlice';
@@ -47,6 +48,7 @@ export function createRootReducer(target: PersistTarget) {
     drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
     emailLink: persistUserSlice(emailLinkSlice, {transientFields: ['step', 'passwordPrompt']}),
     gig: persistUserSlice(gigSlice, {depths: {songsById: 1}, transientFields: ['live']}),
+    notifications: persistUserSlice(notificationsSlice, {transientFields: ['pressedTarget']}),
     outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
     preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),
     resources: persistUserSlice(resourcesSlice, {

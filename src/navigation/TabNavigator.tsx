@@ -9,12 +9,14 @@ import {SetlistsScreen} from '../screens/setlists/SetlistsScreen';
 import {SongsScreen} from '../screens/songs/SongsScreen';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
+import {useNotificationPress} from './useNotificationPress';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useNotificationPress();
   useInterruptedGig();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>

@@ -21,6 +21,7 @@ export type AccountParamList = {
   JoinBand: undefined;
 
   Settings: undefined;
+  NotificationSettings: undefined;
   Theme: undefined;
   ChangePassword: undefined;
 

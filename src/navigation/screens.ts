@@ -32,6 +32,7 @@ import {SetlistScreen} from '../screens/setlists/SetlistScreen';
 import {SongEditorScreen} from '../screens/songs/SongEditorScreen';
 import {SongImportScreen} from '../screens/songs/SongImportScreen';
 import {SongScreen} from '../screens/songs/SongScreen';
+import {NotificationSettingsScreen} from '../screens/settings/NotificationSettingsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {ThemeScreen} from '../screens/settings/ThemeScreen';
 import {TimelineScreen} from '../screens/timeline/TimelineScreen';
@@ -53,6 +54,7 @@ export const accountScreens: ScreenGetters<keyof AccountParamList> = {
   JoinBand: () => JoinBandScreen,
   EditProfile: () => EditProfileScreen,
   Settings: () => SettingsScreen,
+  NotificationSettings: () => NotificationSettingsScreen,
   Theme: () => ThemeScreen,
   ChangePassword: () => ChangePasswordScreen,
 };

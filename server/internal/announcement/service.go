@@ -34,6 +34,10 @@ func (s *service) createAnnouncement(ctx context.Context, member changefeed.Memb
 		if isReplay {
 			return tx.Queries.GetAnnouncement(ctx, db.GetAnnouncementParams{BandID: member.BandID, ID: request.ID})
 		}
+		notice := changefeed.Notice{Kind: api.NotificationKindAnnouncement, UserIDs: tx.ListMemberIDs(), SubjectID: request.ID}
+		if err := tx.Notify(ctx, notice); err != nil {
+			return row, err
+		}
 		tx.MarkChanged(changefeed.Announcements, request.ID)
 		return tx.Queries.CreateAnnouncement(ctx, db.CreateAnnouncementParams{
 			ID:       request.ID,

@@ -5,6 +5,7 @@ import (
 	"gigbag/server/internal/calendar"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/file"
+	"gigbag/server/internal/notification"
 	"gigbag/server/internal/practice"
 )
 
@@ -17,7 +18,7 @@ func (a *App) newAccountHandler(files *file.FileHandler) *account.AccountHandler
 		Mail:             a.mail,
 		PublicURL:        a.config.PublicURL,
 		ExtraLinkTargets: a.options.ExtraLinkTargets,
-		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData, files.EraseDirectUploads},
+		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData, notification.EraseMemberData, files.EraseDirectUploads},
 		ErasePhoto:       files.ErasePhoto,
 	})
 }

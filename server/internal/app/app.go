@@ -18,6 +18,7 @@ import (
 	"gigbag/server/internal/database"
 	"gigbag/server/internal/jobs"
 	"gigbag/server/internal/mail"
+	"gigbag/server/internal/notification"
 	"gigbag/server/internal/realtime"
 	"gigbag/server/internal/session"
 )
@@ -28,6 +29,8 @@ type Options struct {
 	Middleware []gin.HandlerFunc
 	// ExtraLinkTargets are offered beside the app on the page of an email link.
 	ExtraLinkTargets []account.LinkTarget
+	// PushSender is nil without a push provider.
+	PushSender notification.PushSender
 	// RequestLogger, when set, receives one record per request.
 	RequestLogger *slog.Logger
 }

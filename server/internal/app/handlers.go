@@ -12,6 +12,7 @@ import (
 	"gigbag/server/internal/chat"
 	"gigbag/server/internal/file"
 	"gigbag/server/internal/kitty"
+	"gigbag/server/internal/notification"
 	"gigbag/server/internal/poll"
 	"gigbag/server/internal/practice"
 	"gigbag/server/internal/setlist"
@@ -31,6 +32,7 @@ type handlers struct {
 	*setlist.SetlistHandler
 	*announcement.AnnouncementHandler
 	*kitty.KittyHandler
+	*notification.NotificationHandler
 	*poll.PollHandler
 	*practice.PracticeHandler
 	*timeline.TimelineHandler
@@ -55,6 +57,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 		SetlistHandler:      setlist.NewHandler(a.feed, a.hub),
 		AnnouncementHandler: announcement.NewHandler(a.feed),
 		KittyHandler:        kitty.NewHandler(a.feed),
+		NotificationHandler: notification.NewHandler(a.feed, a.Jobs, a.mail, a.options.PushSender),
 		PollHandler:         poll.NewHandler(a.feed, a.Jobs),
 		PracticeHandler:     practice.NewHandler(a.feed),
 		TimelineHandler:     timeline.NewHandler(a.feed),

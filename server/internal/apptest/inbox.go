@@ -105,3 +105,13 @@ func (s *inboxSession) Data(reader io.Reader) error {
 	s.inbox.unread = append(s.inbox.unread, mail)
 	return nil
 }
+
+// ListUnreadSubjects returns the subjects of the mail that has arrived and that ReadMail has not returned.
+func (i *Inbox) ListUnreadSubjects() (subjects []string) {
+	i.mutex.Lock()
+	defer i.mutex.Unlock()
+	for _, mail := range i.unread {
+		subjects = append(subjects, mail.Subject)
+	}
+	return subjects
+}

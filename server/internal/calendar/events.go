@@ -28,6 +28,9 @@ func (s *service) createEvent(ctx context.Context, member changefeed.Member, req
 		if err != nil {
 			return db.Event{}, err
 		}
+		if err := notifyOfEvent(ctx, tx, api.NotificationKindEventAdded, first); err != nil {
+			return db.Event{}, err
+		}
 		if request.Repeat == nil {
 			return saveEvents(ctx, tx, first)
 		}
@@ -55,6 +58,9 @@ func (s *service) updateEvent(ctx context.Context, member changefeed.Member, eve
 		}
 		laterEvents, err := listLaterEvents(ctx, tx, stored, scope)
 		if err != nil {
+			return db.Event{}, err
+		}
+		if err := notifyOfEdit(ctx, tx, stored, edited); err != nil {
 			return db.Event{}, err
 		}
 		events := []db.Event{edited}
@@ -89,6 +95,11 @@ func (s *service) deleteEvent(ctx context.Context, member changefeed.Member, eve
 		}
 		if err := tx.Queries.DeleteEvents(ctx, db.DeleteEventsParams{BandID: member.BandID, Ids: eventIDs}); err != nil {
 			return api.DeletedJSONResponse{}, fmt.Errorf("delete event %s: %w", eventID, err)
+		}
+		if stored.Status != string(api.EventStatusCancelled) {
+			if err := notifyOfEvent(ctx, tx, api.NotificationKindEventCancelled, stored); err != nil {
+				return api.DeletedJSONResponse{}, err
+			}
 		}
 		tx.MarkDeleted(changefeed.Rsvps, rsvpIDs...)
 		tx.MarkDeleted(changefeed.Events, laterIDs...)

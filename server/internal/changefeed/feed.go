@@ -32,6 +32,7 @@ type Feed struct {
 	summaryLoaders    []SummaryLoader
 	bandCreationHooks []Hook
 	bandDeletionHooks []Hook
+	notifier          Notifier
 }
 
 // NewFeed returns a Feed that publishes through hub.

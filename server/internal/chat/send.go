@@ -46,6 +46,9 @@ func (s *service) sendMessage(ctx context.Context, member changefeed.Member, cha
 		}
 		sent := toAPIMessage(row)
 		tx.Publish(listRecipients(tx, channel), realtime.Event{Type: "message.new", Payload: sent})
+		if err := notifyOfMessage(ctx, tx, channel, row); err != nil {
+			return api.Message{}, err
+		}
 		return sent, updateReplySummary(ctx, tx, channel, row.ParentID)
 	})
 	return message, isReplay, err

@@ -6,6 +6,7 @@ import chat from './chat.json';
 import common from './common.json';
 import files from './files.json';
 import kitty from './kitty.json';
+import notifications from './notifications.json';
 import overview from './overview.json';
 import polls from './polls.json';
 import practice from './practice.json';
@@ -22,6 +23,7 @@ export const englishFiles = [
   common,
   files,
   kitty,
+  notifications,
   overview,
   polls,
   practice,

@@ -52,6 +52,13 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           leading={<IconTile icon="palette-outline" />}
           onPress={() => navigation.navigate('Theme')}
         />
+        <ListRow
+          hasChevron
+          title={t('notifications.title')}
+          subtitle={t('notifications.summary')}
+          leading={<IconTile icon="bell-outline" />}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       </RowCard>
 
       <SectionHeader title={t('settings.account')} />

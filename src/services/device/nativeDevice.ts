@@ -1,5 +1,6 @@
 import {appLifecycle} from './appLifecycle';
 import {assets} from './assets';
+import {backgroundSync} from './backgroundSync';
 import {cacheStorage} from './cacheStorage';
 import {calendar} from './calendar';
 import {clipboard} from './clipboard';
@@ -11,6 +12,7 @@ import {keepAwake} from './keepAwake';
 import {keyEvents} from './keyEvents';
 import {locale} from './locale';
 import {network} from './network';
+import {notifications} from './notifications';
 import {photoPicker} from './photoPicker';
 import {secureStorage} from './secureStorage';
 import {sharing} from './sharing';
@@ -19,6 +21,7 @@ import type {Device} from './types';
 export const nativeDevice: Device = {
   appLifecycle,
   assets,
+  backgroundSync,
   cacheStorage,
   calendar,
   clipboard,
@@ -30,6 +33,7 @@ export const nativeDevice: Device = {
   keyEvents,
   locale,
   network,
+  notifications,
   photoPicker,
   secureStorage,
   sharing,

@@ -1,3 +1,4 @@
+import type {BackgroundSync, Notifications, PushService} from './notificationTypes';
 import type {ComponentType} from 'react';
 import type {ViewProps} from 'react-native';
 import type {DeviceCalendar} from './calendarTypes';
@@ -112,6 +113,7 @@ export interface KeyEvents {
 export interface Device {
   appLifecycle: AppLifecycle;
   assets: Assets;
+  backgroundSync: BackgroundSync;
   cacheStorage: CacheStorage;
   calendar: DeviceCalendar;
   clipboard: Clipboard;
@@ -123,7 +125,10 @@ export interface Device {
   keyEvents: KeyEvents;
   locale: Locale;
   network: Network;
+  notifications: Notifications;
   photoPicker: PhotoPicker;
+  /** Absent in a build without a push provider. */
+  pushService?: PushService;
   secureStorage: SecureStorage;
   sharing: Sharing;
 }

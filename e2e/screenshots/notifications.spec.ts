@@ -1,0 +1,16 @@
+import {captureScreen, getButton, getDemoBand, setOffline, test} from '../support/test';
+
+test('notification settings', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId);
+  await getButton(page, 'Your account').click();
+  await getButton(page, /^Notifications/).click();
+  await captureScreen(page, 'notifications');
+  await getButton(page, 'Back').click();
+  await page.evaluate(() => (window.gigbag.notifications.isPermitted = false));
+  await setOffline(page, true);
+  await getButton(page, /^Notifications/).click();
+  await captureScreen(page, 'notifications-denied-offline');
+  await getButton(page, /^Gig and rehearsal reminders/).click();
+  await captureScreen(page, 'notifications-reminders');
+});
