@@ -4,7 +4,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|@exodus/bytes|@reduxjs/toolkit|react-redux|react-error-boundary|immer|uuid|fontkit|restructure|unicode-|dfa))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|@notifee|@exodus/bytes|@reduxjs/toolkit|react-redux|react-error-boundary|immer|uuid|fontkit|restructure|unicode-|dfa))',
   ],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -125,6 +125,7 @@ export class StandInChatServer {
       hasMore: false,
       resources: {bands: [this.band]},
       deletions: [],
+      lastNotificationVersion: 0,
       channels: [channel],
     };
   }

@@ -124,7 +124,7 @@ func TestDMEventsReachParticipantsOnly(t *testing.T) {
 	beaSocket.Send("typing", dm.buildFrame(""))
 	beaSocket.DrainFrames()
 
-	assert.Equal(t, []string{"channel.created", "message.new", "message.read", "typing"}, drainFrameTypes(carlSocket))
+	assert.Equal(t, []string{"channel.created", "message.new", "notification.new", "message.read", "typing"}, drainFrameTypes(carlSocket))
 	assert.Empty(t, drainFrameTypes(adminSocket))
 }
 
