@@ -9,6 +9,7 @@ export * from './useLeaveBand';
 export * from './useMemberNames';
 export * from './useMoneyFormats';
 export * from './useNow';
+export * from './useOnlineOnlyAction';
 export * from './usePollTexts';
 export * from './useRecord';
 export * from './useSignOut';

@@ -4,8 +4,7 @@ import {
   deleteAnnouncement,
   setAnnouncementPinned,
 } from '../../core/announcements/announcementThunks';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
-import {useAction, useAppDispatch, useAppSelector, useConfirm} from '../../hooks';
+import {useAction, useAppDispatch, useConfirm, useOnlineOnlyAction} from '../../hooks';
 import type {Announcement} from '../../services/api';
 
 interface AnnouncementMenuProps {
@@ -19,11 +18,7 @@ export function AnnouncementMenu({announcement, ...sheetProps}: AnnouncementMenu
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {runAction} = useAction();
-  const isOffline = useAppSelector(selectIsOffline);
-  const onlineOnly = {
-    isDisabled: isOffline,
-    hint: isOffline ? t('common.needsConnection') : undefined,
-  };
+  const onlineOnly = useOnlineOnlyAction();
   const {pinned} = announcement;
 
   async function confirmAndDelete() {

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, flexStyles, Row, StatusTag, Text} from '../../components';
 import {selectIsAdmin} from '../../core/bands/bandSelectors';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {selectUserId} from '../../core/session/sessionSlice';
 import {getSignedAmount} from '../../domain/kitty';
 import {
@@ -11,6 +10,7 @@ import {
   useDateFormats,
   useMemberNames,
   useMoneyFormats,
+  useOnlineOnlyAction,
   useRecord,
 } from '../../hooks';
 import type {KittyEntry} from '../../services/api';
@@ -33,16 +33,12 @@ export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
   const gig = useRecord('events', entry?.eventId);
   const isAdmin = useAppSelector(selectIsAdmin);
   const userId = useAppSelector(selectUserId);
-  const isOffline = useAppSelector(selectIsOffline);
+  const onlineOnly = useOnlineOnlyAction();
   const {confirmEntry, rejectEntry, withdrawEntry} = useEntryActions();
   if (!entry) {
     return null;
   }
   const isPending = entry.status === 'pending';
-  const onlineOnly = {
-    isDisabled: isOffline,
-    hint: isOffline ? t('common.needsConnection') : undefined,
-  };
 
   return (
     <ActionSheet

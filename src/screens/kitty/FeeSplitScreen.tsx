@@ -61,9 +61,8 @@ function createSplitSchema(formats: MoneyFormats) {
 function useInitialValues(eventId: string | undefined) {
   const {currency, locale} = useMoneyFormats();
   const gig = useRecord('events', eventId);
-  const {incomeMinor, balanceMinor} = calculateTotals(
-    useAppSelector(state => selectEventLedgerRows(state, eventId)),
-  );
+  const gigRows = useAppSelector(state => selectEventLedgerRows(state, eventId));
+  const {incomeMinor, balanceMinor} = calculateTotals(gigRows);
   const agreedMinor = gig?.fee?.currency === currency ? gig.fee.amountMinor : 0;
   const feeMinor = incomeMinor > 0 ? balanceMinor : agreedMinor;
   return {
@@ -72,7 +71,7 @@ function useInitialValues(eventId: string | undefined) {
     date: useToday(),
     eventId: eventId ?? '',
     payeeIds: useAppSelector(selectActiveMembers).map(member => member.userId),
-    addsIncome: incomeMinor === 0,
+    addsIncome: !gigRows.some(row => row.type === 'income'),
   };
 }
 

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {closePoll, deletePoll} from '../../core/polls/pollThunks';
-import {useAction, useAppDispatch, useAppSelector, useConfirm} from '../../hooks';
+import {useAction, useAppDispatch, useConfirm, useOnlineOnlyAction} from '../../hooks';
 import type {Poll} from '../../services/api';
 
 interface PollMenuProps {
@@ -20,11 +19,7 @@ export function PollMenu({poll, isPollOpen, ...sheetProps}: PollMenuProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {runAction} = useAction();
-  const isOffline = useAppSelector(selectIsOffline);
-  const onlineOnly = {
-    isDisabled: isOffline,
-    hint: isOffline ? t('common.needsConnection') : undefined,
-  };
+  const onlineOnly = useOnlineOnlyAction();
 
   async function confirmAndClose() {
     if (
