@@ -34,6 +34,11 @@
         /* Unlike hidden, clip keeps focus from scrolling the app towards the off-screen toast. */
         overflow: clip;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its lists lose their position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: none;
       }
