@@ -20,6 +20,7 @@ import type {IconButtonProps} from '../../../components';
 import {EventFacts} from '../../../components/calendar/EventFacts';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {useLinkedSetlist} from '../../../components/calendar/useLinkedSetlist';
+import {GigFinanceCard} from '../../../components/kitty/GigFinanceCard';
 import {selectCanManageEvent} from '../../../core/calendar/calendarSelectors';
 import {hasEnded, hasStarted, toWallClock} from '../../../domain/calendar/eventTime';
 import {useAppSelector, useDateFormats, useNow, useRecord} from '../../../hooks';
@@ -127,6 +128,7 @@ function EventDetail({event}: {event: Event}) {
       {!isCancelled && <OwnReply event={event} />}
       <RepliesSection event={event} hasChecklist={!isCancelled && hasStarted(event, nowMs)} />
       <EventInfo event={event} />
+      {event.type === 'gig' && <GigFinanceCard eventId={event.id} />}
     </Screen>
   );
 }
