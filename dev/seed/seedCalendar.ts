@@ -46,7 +46,7 @@ const demoEvents: DemoEvent[] = [
     dayOffset: -8,
     times: ['18:00', '22:30'],
     schedule,
-    setlistName: 'Copper Room set',
+    setlistName: 'Old Tram Shed',
     fee: {amountMinor: 35000, currency: 'GBP'},
     answers: mostlyGoing,
     attendees: everyone,
@@ -72,7 +72,13 @@ const demoEvents: DemoEvent[] = [
     fee: {amountMinor: 45000, currency: 'GBP'},
     answers: mostlyGoing,
   },
-  {...rehearsal, title: 'New songs night', dayOffset: 8, answers: {theo: 'going', priya: 'going'}},
+  {
+    ...rehearsal,
+    title: 'New songs night',
+    setlistName: 'New songs',
+    dayOffset: 8,
+    answers: {theo: 'going', priya: 'going'},
+  },
   {
     ...rehearsal,
     title: 'Band practice',

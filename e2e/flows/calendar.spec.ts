@@ -10,6 +10,7 @@ import {
   openNewEvent,
   pickDateOrTime,
 } from '../support/calendar';
+import {createSetlistBand, swipeStage} from '../support/setlists';
 import {
   createTestBand,
   expect,
@@ -41,6 +42,31 @@ test('acceptance 6: Calendar permission denied', async ({openApp}) => {
 
   await expect(getText(page, 'Calendar access is off')).toBeVisible();
   await expect(getSyncSwitch(page)).not.toBeChecked();
+});
+
+test('acceptance 10: Live gig mode offline, from an event', async ({openApp}) => {
+  const {admin, member, bandId, setlist} = await createSetlistBand();
+  await createGig(admin, bandId, {setlistId: setlist.id});
+  const page = await openApp(member, bandId);
+  await setOffline(page, true);
+  await restartApp(page);
+  await openEvent(page, 'Spring Fair');
+
+  await getButton(page, 'Start live gig mode').click();
+
+  await expect(getText(page, 'Words of the opener')).toBeVisible();
+  await swipeStage(page, 'left');
+  await expect(getText(page, 'Words of the ballad')).toBeVisible();
+});
+
+test('one tap on Home answers the next event', async ({openApp}) => {
+  const {admin, member, bandId} = await createTestBand();
+  await createGig(admin, bandId);
+  const [adminPage, memberPage] = [await openApp(admin, bandId), await openApp(member, bandId)];
+
+  await getButton(memberPage, 'I’m going').click();
+
+  await expect(getText(adminPage, '1 going')).toBeVisible();
 });
 
 test('a blocked date warns the editor and shows as no until the member answers', async ({

@@ -45,6 +45,7 @@ test('calendar views', async ({openApp}) => {
 test('event detail', async ({openApp}) => {
   const {users, bandId} = getDemoBand();
   const page = await openApp(users.nia, bandId);
+  await captureScreen(page, 'home-next-event');
   await openEvent(page, 'Live at the Copper Room');
   await captureScreen(page, 'event-detail');
   await getButton(page, 'Edit event').click();
@@ -92,6 +93,7 @@ test('event editor', async ({openApp}) => {
 test('empty calendar, subscription and conflict', async ({openApp}) => {
   const {admin, member, bandId} = await createTestBand();
   const page = await openApp(admin, bandId);
+  await captureScreen(page, 'home-no-event');
   await openTab(page, 'Calendar');
   await captureScreen(page, 'calendar-empty');
   await getButton(page, /^Sync and subscribe/).click();
