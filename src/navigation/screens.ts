@@ -46,7 +46,7 @@ import {TabNavigator} from './TabNavigator';
 
 /** With Metro's inline requires, a screen's module loads when the screen first opens. */
 type ScreenGetters<Name extends keyof RootParamList> = {
-  [Each in Name]?: () => ComponentType<ScreenProps<Each>>;
+  [Each in Name]: () => ComponentType<ScreenProps<Each>>;
 };
 
 export const accountScreens: ScreenGetters<keyof AccountParamList> = {

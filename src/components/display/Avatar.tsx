@@ -1,5 +1,6 @@
 import {sumBy} from 'lodash';
 import {Image, StyleSheet, View} from 'react-native';
+import {selectActiveMembers} from '../../core/bands/bandSelectors';
 import {getPhotoSource} from '../../core/files/downloadThunks';
 import {selectRecord} from '../../core/resources/resourceSelectors';
 import {selectUser} from '../../core/session/sessionSlice';
@@ -30,7 +31,12 @@ export function Avatar({userId, size = 40, photoUri}: AvatarProps) {
   const download = useDownload(profile?.photoUrl ? getPhotoSource(profile.photoUrl) : undefined);
   const storedUri = download?.status === 'stored' ? download.uri : null;
   const uri = photoUri === undefined ? storedUri : photoUri;
-  const {background, text} = getAvatarColors(userId);
+  // Colours go round in the order of joining, so that the members of a small band all differ.
+  const joinIndex = useAppSelector(state =>
+    selectActiveMembers(state).findIndex(member => member.userId === userId),
+  );
+  const {background, text} =
+    joinIndex < 0 ? getAvatarColors(userId) : avatarColors[joinIndex % avatarColors.length];
   const initials = getInitials(profile?.displayName ?? '');
   const isSmall = size < 30;
   const fontSize = Math.round(size * (isSmall ? 0.42 : 0.36));
