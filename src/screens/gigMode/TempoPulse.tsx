@@ -8,7 +8,7 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
-import {Row, Text, Touchable} from '../../components';
+import {Text, Touchable} from '../../components';
 import {getFlashIntensity} from '../../domain/gigMode';
 import {addTap, calculateTempo} from '../../domain/tapTempo';
 import {createStyles, radii} from '../../theme';
@@ -48,7 +48,7 @@ export function TempoPulse({songTempo, isCompact, style}: TempoPulseProps) {
       aria-label={tempo ? t('gig.tapTempo', {tempo}) : t('gig.tapTempoUnset')}
       onPressIn={recordTap}
       style={style}>
-      <Row isWrapping style={styles.figures}>
+      <View style={styles.figures}>
         <StageFigure isCompact={isCompact}>{tempo ?? '–'}</StageFigure>
         <Text
           variant="overline"
@@ -56,7 +56,7 @@ export function TempoPulse({songTempo, isCompact, style}: TempoPulseProps) {
           maxFontSizeMultiplier={1.2}>
           {t(tempo ? 'gig.bpm' : 'gig.tap')}
         </Text>
-      </Row>
+      </View>
       <View style={styles.ring}>
         {!!tempo && !!anchorMs && <FlashDot tempo={tempo} anchorMs={anchorMs} />}
       </View>
@@ -73,7 +73,7 @@ function FlashDot({tempo, anchorMs}: {tempo: number; anchorMs: number}) {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  figures: {flex: 1, columnGap: 6, rowGap: 0},
+  figures: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6},
   ring: {
     width: 40,
     height: 40,
