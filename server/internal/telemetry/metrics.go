@@ -27,6 +27,9 @@ var (
 	DroppedRelayMessages = promauto.NewCounter(prometheus.CounterOpts{
 		Name: "gigbag_relay_dropped_total", Help: "Events that could not be relayed to other nodes.",
 	})
+	DatabaseQueries = promauto.NewCounter(prometheus.CounterOpts{
+		Name: "gigbag_database_queries_total", Help: "SQL statements sent through the pool.",
+	})
 	JobFailures = promauto.NewCounterVec(prometheus.CounterOpts{
 		Name: "gigbag_job_failures_total", Help: "Job attempts that returned an error.",
 	}, []string{"kind"})
