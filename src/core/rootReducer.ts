@@ -53,6 +53,7 @@ export function createRootReducer(target: PersistTarget) {
     preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),
     resources: persistUserSlice(resourcesSlice, {
       depths: {records: 3, cursors: 1},
+      bucketedField: 'records',
       checkpointField: 'cursors',
     }),
     session: persistSlice(target, sessionSlice.name, sessionSlice.reducer, {

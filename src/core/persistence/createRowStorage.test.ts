@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {createMemoryCacheStorage} from '../../../dev/fakes/memoryStorage';
 import {createRowStorage} from './createRowStorage';
 
@@ -80,4 +81,59 @@ it('keeps the readable rows and discards the checkpoint when a row is unreadable
   cache.rows.set('["slice","records","band","a"]', '{"tit');
 
   expect(await readAfterRestart()).toEqual({records: {band: {b: {title: 'B'}}}});
+});
+
+describe('a bucketed field', () => {
+  const bucketedLayout = {...layout, bucketedField: 'records'};
+  const table = Object.fromEntries(Array.from({length: 2000}, (_, index) => [`r${index}`, index]));
+
+  async function createStoredTable() {
+    const cache = createMemoryCacheStorage();
+    const storage = createRowStorage(cache, bucketedLayout);
+    await storage.setItem('slice', {records: {band: table}, cursors: {band: 1}});
+    return {cache, storage};
+  }
+
+  it('takes 128 rows for 2,000 records', async () => {
+    const {cache} = await createStoredTable();
+
+    expect([...cache.rows.keys()].filter(key => key.includes('records'))).toHaveLength(128);
+  });
+
+  it('writes one row when one record changes', async () => {
+    const {cache, storage} = await createStoredTable();
+    const setMany = jest.spyOn(cache, 'setMany');
+
+    await storage.setItem('slice', {records: {band: {...table, r7: -1}}, cursors: {band: 1}});
+
+    expect(setMany.mock.calls.flatMap(([rows]) => Object.keys(rows))).toHaveLength(1);
+  });
+
+  it('removes the rows of a removed table', async () => {
+    const {cache, storage} = await createStoredTable();
+
+    await storage.setItem('slice', {records: {}, cursors: {}});
+
+    expect(cache.rows.size).toBe(0);
+  });
+
+  it('reads back the last of any sequence of tables, with a restart after each', async () => {
+    const names = fc.nat(300).map(index => `r${index}`);
+    const tables = fc.dictionary(names, fc.nat(2), {minKeys: 1, maxKeys: 200, size: 'max'});
+    await fc.assert(
+      fc.asyncProperty(fc.array(tables, {minLength: 1, maxLength: 4}), async sequence => {
+        const cache = createMemoryCacheStorage();
+        for (const band of sequence) {
+          const storage = createRowStorage(cache, bucketedLayout);
+          await storage.getItem('slice');
+          await storage.setItem('slice', {records: {band}});
+        }
+
+        expect(await createRowStorage(cache, bucketedLayout).getItem('slice')).toEqual({
+          records: {band: sequence[sequence.length - 1]},
+        });
+      }),
+      {seed: 1, numRuns: 30},
+    );
+  });
 });

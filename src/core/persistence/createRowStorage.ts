@@ -1,9 +1,11 @@
-import {chunk, fromPairs, setWith, union} from 'lodash';
+import {chunk, fromPairs, groupBy, setWith, union, updateWith} from 'lodash';
 import type {Storage} from 'redux-persist';
 import type {CacheStorage} from '../../services/device/types';
 
 /** Stays below SQLite's limit on bound parameters. */
 const BATCH_SIZE = 500;
+/** A bucket reaches Android's limit of 2 MB for a value only in a table of more than about 100 MB. */
+const BUCKET_COUNT = 128;
 
 export interface RowLayout {
   /**
@@ -11,6 +13,11 @@ export interface RowLayout {
    * Any other field is one row.
    */
   depths?: Record<string, number>;
+  /**
+   * The field whose last level is hashed into BUCKET_COUNT rows, because reading one row for each of
+   * thousands of records delays the start.
+   */
+  bucketedField?: string;
   /**
    * The field that states what the other fields cover, such as sync cursors. Its rows are written last
    * and removed first, so a crash between writes skips nothing. It is discarded when any row is
@@ -26,10 +33,40 @@ interface RowChanges {
   removedKeys: string[];
 }
 
+/** The slice key, the field and the names below it. A bucket's path ends in its index. */
+type RowPath = (string | number)[];
+
+/** This function is part of the stored format. */
+function getBucketIndex(name: string): number {
+  let hash = 0;
+  for (let index = 0; index < name.length; index++) {
+    hash = (hash * 65_599 + name.charCodeAt(index)) % 1_000_003;
+  }
+  return hash % BUCKET_COUNT;
+}
+
+/** An undefined value removes the row. */
+function addRowChange(path: RowPath, value: unknown, changes: RowChanges) {
+  if (value === undefined) {
+    changes.removedKeys.push(JSON.stringify(path));
+  } else {
+    changes.writtenRows.push([JSON.stringify(path), JSON.stringify(value)]);
+  }
+}
+
+/** Adds each bucket of table that holds, or held, one of changedNames. */
+function addBucketChanges(path: RowPath, table: Tree, changedNames: string[], changes: RowChanges) {
+  const entriesByBucket = groupBy(Object.entries(table), ([name]) => getBucketIndex(name));
+  for (const bucketIndex of new Set(changedNames.map(getBucketIndex))) {
+    const entries = entriesByBucket[bucketIndex];
+    addRowChange([...path, bucketIndex], entries && fromPairs(entries), changes);
+  }
+}
+
 /** Adds the rows that differ between previous and next. Reducers keep unchanged objects, so identity decides. */
 function collectChanges(
-  path: string[],
-  depth: number,
+  path: RowPath,
+  {depth, isBucketed}: {depth: number; isBucketed: boolean},
   previous: unknown,
   next: unknown,
   changes: RowChanges,
@@ -37,18 +74,30 @@ function collectChanges(
   if (previous === next) {
     return;
   }
-  if (depth > 0) {
-    const previousTree = (previous ?? {}) as Tree;
-    const nextTree = (next ?? {}) as Tree;
-    for (const name of union(Object.keys(previousTree), Object.keys(nextTree))) {
-      if (previousTree[name] !== nextTree[name]) {
-        collectChanges([...path, name], depth - 1, previousTree[name], nextTree[name], changes);
-      }
-    }
-  } else if (next === undefined) {
-    changes.removedKeys.push(JSON.stringify(path));
+  if (depth === 0) {
+    addRowChange(path, next, changes);
+    return;
+  }
+  const previousTree = (previous ?? {}) as Tree;
+  const nextTree = (next ?? {}) as Tree;
+  const changedNames = union(Object.keys(previousTree), Object.keys(nextTree)).filter(
+    name => previousTree[name] !== nextTree[name],
+  );
+  if (depth === 1 && isBucketed) {
+    addBucketChanges(path, nextTree, changedNames, changes);
+    return;
+  }
+  const childLayout = {depth: depth - 1, isBucketed};
+  for (const name of changedNames) {
+    collectChanges([...path, name], childLayout, previousTree[name], nextTree[name], changes);
+  }
+}
+
+function insertRow(state: Tree, [, ...path]: RowPath, value: unknown) {
+  if (typeof path[path.length - 1] === 'number') {
+    updateWith(state, path.slice(0, -1), (table = {}) => Object.assign(table, value), Object);
   } else {
-    changes.writtenRows.push([JSON.stringify(path), JSON.stringify(next)]);
+    setWith(state, path, value, Object);
   }
 }
 
@@ -58,7 +107,7 @@ function collectChanges(
  */
 export function createRowStorage(
   cache: CacheStorage,
-  {depths = {}, checkpointField}: RowLayout,
+  {depths = {}, bucketedField, checkpointField}: RowLayout,
 ): Storage {
   let storedState: Tree = {};
   let lastWrite: Promise<void> = Promise.resolve();
@@ -73,9 +122,7 @@ export function createRowStorage(
   async function readRows(keys: string[], state: Tree): Promise<string[]> {
     try {
       const values = await cache.getMany(keys);
-      keys.forEach(key =>
-        setWith(state, JSON.parse(key).slice(1), JSON.parse(values[key] ?? ''), Object),
-      );
+      keys.forEach(key => insertRow(state, JSON.parse(key), JSON.parse(values[key] ?? '')));
       return [];
     } catch {
       return keys.length === 1
@@ -110,7 +157,7 @@ export function createRowStorage(
       const changes = field === checkpointField ? checkpoint : data;
       collectChanges(
         [sliceKey, field],
-        depths[field] ?? 0,
+        {depth: depths[field] ?? 0, isBucketed: field === bucketedField},
         storedState[field],
         state[field],
         changes,
