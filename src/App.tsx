@@ -8,7 +8,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Provider} from 'react-redux';
 import {ConfirmProvider, CrashScreen, Toasts} from './components';
 import type {Core} from './core/createCore';
-import {DeviceContext, useAppSelector} from './hooks';
+import {DeviceContext, useAppSelector, useDevice} from './hooks';
 import './locales/i18n';
 import {RootNavigator} from './navigation/RootNavigator';
 import {EmailLinkHandler} from './screens/auth/EmailLinkHandler';
@@ -17,6 +17,8 @@ import {getTheme, ThemeContext} from './theme';
 
 function ThemedApp() {
   const {themeId, darkMode} = useAppSelector(state => state.preferences);
+  const {appearance} = useDevice();
+  useEffect(() => appearance.setColorScheme(darkMode), [appearance, darkMode]);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = getTheme(themeId, darkMode === 'system' ? systemScheme : darkMode);
   const navigationTheme = {

@@ -11,6 +11,7 @@ import {createMemoryCacheStorage, createMemorySecureStorage} from './memoryStora
 /** A Device for Node. Passing the same one to a second core is an app restart. */
 export function createFakeDevice() {
   return {
+    appearance: {setColorScheme: () => {}},
     appLifecycle: createFakeAppLifecycle(),
     assets: {readFont: async (_asset: number) => new Uint8Array()},
     backgroundSync: createFakeBackgroundSync(),

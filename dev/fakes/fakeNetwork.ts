@@ -15,6 +15,7 @@ export function createFakeNetwork(): Network & {setHasNetwork(hasNetwork: boolea
       currentStatus = hasNetwork;
       emitter.emit(hasNetwork);
     },
+    sendRequest: request => fetch(request),
     openWebSocket: (url, token) =>
       new NodeWebSocket(url, {headers: {Authorization: `Bearer ${token}`}}) as unknown as WebSocket,
   };

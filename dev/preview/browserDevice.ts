@@ -12,6 +12,7 @@ import {browserAssets, browserKeepAwake, browserKeyEvents} from './browserStage'
 
 /** Stand-ins built on browser APIs. The cache is AsyncStorage's own IndexedDB backend. */
 export const browserDevice: Device = {
+  appearance: {setColorScheme: () => {}},
   appLifecycle: {
     isInForeground: () => true,
     subscribe: () => () => {},
@@ -38,6 +39,7 @@ export const browserDevice: Device = {
       reportStatus();
       return () => controller.abort();
     },
+    sendRequest: request => fetch(request),
     openWebSocket: (url, token) => new WebSocket(url, ['bearer', token]),
   },
   photoPicker: browserPhotoPicker,

@@ -99,6 +99,8 @@ export const bandScreens: ScreenGetters<keyof BandParamList> = {
 };
 
 export const screenOptions: {[Name in keyof RootParamList]?: NativeStackNavigationOptions} = {
+  // Since iOS 26 a swipe anywhere goes back, which would take over the pan of a zoomed image.
+  ImagePreview: {fullScreenGestureEnabled: false},
   GigMode: {
     animation: 'fade',
     gestureEnabled: false,

@@ -34,7 +34,7 @@ export function Stepper({
         variant="subtitle"
         color="primary"
         align="center"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.value}>
         {valueText}
       </Text>

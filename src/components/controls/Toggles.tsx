@@ -39,7 +39,8 @@ export function Switch({label, value, onChange, isDisabled}: ToggleProps) {
   const {colors} = useTheme();
   return (
     <NativeSwitch
-      aria-label={label}
+      // A native Switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}

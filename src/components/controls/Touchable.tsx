@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Animated, Pressable} from 'react-native';
 import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -20,8 +20,15 @@ export function Touchable({style, disabled, onPressIn, onPressOut, ...props}: To
       duration: PRESS_DURATION_MS,
       useNativeDriver: true,
     }).start();
-  const interpolate = (...outputRange: number[]) =>
-    progress.interpolate({inputRange: [0, 1], outputRange});
+  // New interpolations on each render would make the native driver rebuild its nodes.
+  const feedbackStyle = useMemo(() => {
+    const interpolate = (...outputRange: number[]) =>
+      progress.interpolate({inputRange: [0, 1], outputRange});
+    return {
+      opacity: disabled ? interpolate(0.5, 0.5) : interpolate(1, 0.8),
+      transform: [{scale: interpolate(1, isMotionReduced ? 1 : 0.97)}],
+    };
+  }, [disabled, isMotionReduced, progress]);
 
   return (
     <AnimatedPressable
@@ -36,13 +43,7 @@ export function Touchable({style, disabled, onPressIn, onPressOut, ...props}: To
         animateTo(0);
         onPressOut?.(event);
       }}
-      style={[
-        style,
-        {
-          opacity: disabled ? interpolate(0.5, 0.5) : interpolate(1, 0.8),
-          transform: [{scale: interpolate(1, isMotionReduced ? 1 : 0.97)}],
-        },
-      ]}
+      style={[style, feedbackStyle]}
     />
   );
 }

@@ -9,6 +9,7 @@ import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 import {tones} from '../display/tones';
 import type {Tone} from '../display/tones';
+import {useAnnouncement} from './useAnnouncement';
 
 interface BannerProps {
   tone: Exclude<Tone, 'solid'>;
@@ -23,6 +24,7 @@ interface BannerProps {
 export function Banner({tone, icon, title, text, isCompact = false, action}: BannerProps) {
   const {colors} = useTheme();
   const {background, foreground} = tones[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? text) : undefined);
   return (
     <View role="alert" style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon name={icon} size={20} color={foreground} />

@@ -1,16 +1,22 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import type {ToastConfig} from 'react-native-toast-message';
+import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
 import {createStyles, radii, sizes} from '../../theme';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
+import {useAnnouncement} from './useAnnouncement';
 
-function ToastContent({icon, text}: {icon: IconName; text?: string}) {
+function ToastContent({
+  icon,
+  text1: text,
+  isVisible,
+}: ToastConfigParams<unknown> & {icon: IconName}) {
   const styles = useStyles();
+  useAnnouncement(isVisible ? text : undefined);
   return text ? (
-    <View role="alert" aria-live="polite" style={styles.toast}>
+    <View role="alert" style={styles.toast}>
       <Icon name={icon} size={20} color="background" />
       <Text variant="label" color="background" style={styles.text}>
         {text}
@@ -20,8 +26,8 @@ function ToastContent({icon, text}: {icon: IconName; text?: string}) {
 }
 
 const config: ToastConfig = {
-  info: ({text1}) => <ToastContent icon="check-circle-outline" text={text1} />,
-  error: ({text1}) => <ToastContent icon="alert-circle-outline" text={text1} />,
+  info: params => <ToastContent icon="check-circle-outline" {...params} />,
+  error: params => <ToastContent icon="alert-circle-outline" {...params} />,
 };
 
 /** Renders showToast and showErrorToast, above the bottom bars. */

@@ -1,11 +1,10 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
   Easing,
   Modal,
-  PanResponder,
   Platform,
   Pressable,
   ScrollView,
@@ -13,6 +12,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import type {GestureResponderEvent, ViewProps} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -22,7 +22,16 @@ import {Text} from '../display/Text';
 import {flexStyles, Row} from './Row';
 
 const SLIDE_DURATION_MS = 280;
-const DISMISS_DRAG_DISTANCE = 40;
+const DISMISS_DRAG_DISTANCE = 60;
+
+function slideTo(progress: Animated.Value, isOpen: boolean) {
+  return Animated.timing(progress, {
+    toValue: isOpen ? 1 : 0,
+    duration: isOpen ? SLIDE_DURATION_MS : SLIDE_DURATION_MS / 2,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: true,
+  });
+}
 
 export interface BottomSheetProps {
   title: string;
@@ -47,7 +56,7 @@ export function BottomSheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {height: windowHeight} = useWindowDimensions();
+  const {width: windowWidth, height: windowHeight} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
   const [isVisible, setIsVisible] = useState(isOpen);
@@ -64,31 +73,35 @@ export function BottomSheet({
   });
   useEffect(() => {
     if (isVisible) {
-      Animated.timing(progress, {
-        toValue: isOpen ? 1 : 0,
-        duration: isOpen ? SLIDE_DURATION_MS : SLIDE_DURATION_MS / 2,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: true,
-      }).start(({finished}) => finished && !isOpen && finishClosing());
+      slideTo(progress, isOpen).start(({finished}) => finished && !isOpen && finishClosing());
     }
   }, [isOpen, isVisible, progress]);
 
-  const dragResponder = PanResponder.create({
-    onMoveShouldSetPanResponder: (_event, {dy}) => dy > DISMISS_DRAG_DISTANCE,
-    onPanResponderGrant: onClose,
-  });
-  const motionStyle = isMotionReduced
-    ? {opacity: progress}
-    : {
-        transform: [
-          {
-            translateY: progress.interpolate({
-              inputRange: [0, 1],
-              outputRange: [windowHeight * 0.8, 0],
-            }),
-          },
-        ],
-      };
+  const slideDistance = windowHeight * 0.8;
+  const motionStyle = useMemo(() => {
+    const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [slideDistance, 0]});
+    return isMotionReduced ? {opacity: progress} : {transform: [{translateY}]};
+  }, [isMotionReduced, progress, slideDistance]);
+
+  const dragStartY = useRef(0);
+  const getDragDistance = (event: GestureResponderEvent) =>
+    Math.max(event.nativeEvent.pageY - dragStartY.current, 0);
+  // A Modal takes every touch that no child claims at its start, and then no child hears of its moves.
+  const dragProps: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event) {
+      dragStartY.current = event.nativeEvent.pageY;
+    },
+    onResponderMove: event => progress.setValue(1 - getDragDistance(event) / slideDistance),
+    onResponderTerminate: () => slideTo(progress, true).start(),
+    onResponderRelease(event) {
+      // The owner may refuse to close.
+      slideTo(progress, true).start();
+      if (getDragDistance(event) > DISMISS_DRAG_DISTANCE) {
+        onClose();
+      }
+    },
+  };
   const contentStyle = [styles.content, {paddingBottom: Math.max(insets.bottom, 16)}];
 
   return (
@@ -96,7 +109,7 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={[windowWidth > windowHeight ? 'landscape' : 'portrait']}
       visible={isVisible}
       onRequestClose={onClose}
       onDismiss={onClosed}>
@@ -104,7 +117,10 @@ export function BottomSheet({
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.scrim, {opacity: progress}]}
       />
-      <KeyboardAvoidingView behavior="padding" style={flexStyles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[flexStyles.fill, !isOpen && styles.closing]}>
         <Pressable
           aria-hidden
           focusable={false}
@@ -112,7 +128,7 @@ export function BottomSheet({
           style={[!isTall && styles.backdrop, {minHeight: insets.top + 24}]}
         />
         <Animated.View style={[styles.sheet, isTall && flexStyles.fill, motionStyle]}>
-          <View {...dragResponder.panHandlers}>
+          <View {...(isOpen && dragProps)}>
             <View style={styles.handle} />
             <Row style={styles.titleRow}>
               <Text variant="title" role="heading" numberOfLines={3} style={flexStyles.fill}>
@@ -144,6 +160,7 @@ export function BottomSheet({
 
 const useStyles = createStyles(({colors}) => ({
   scrim: {backgroundColor: colors.scrim},
+  closing: {pointerEvents: 'none'},
   backdrop: {flexGrow: 1},
   sheet: {
     flexShrink: 1,

@@ -30,7 +30,12 @@ function ImageContent({file}: {file: FileItem}) {
   }
   if (download?.status !== 'stored') {
     return (
-      <ActivityIndicator size="large" color={colors.textMuted} aria-label={t('common.loading')} />
+      <ActivityIndicator
+        size="large"
+        color={colors.textMuted}
+        accessible
+        accessibilityLabel={t('common.loading')}
+      />
     );
   }
   if (isUnreadable) {

@@ -36,7 +36,7 @@ export function SongHeading({
         </Text>
         <Text
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'display'}
           numberOfLines={2}
           maxFontSizeMultiplier={1}>

@@ -1,6 +1,7 @@
 import {createApi, fetchBaseQuery} from '@reduxjs/toolkit/query';
 import type {BaseQueryFn, FetchArgs, FetchBaseQueryError} from '@reduxjs/toolkit/query';
 import {isObject} from 'lodash';
+import type {Device} from '../device/types';
 import type {ErrorBody} from './api.generated';
 import {ApiError, createNoResponseError} from './ApiError';
 
@@ -26,7 +27,9 @@ function toApiError(error: FetchBaseQueryError): ApiError {
 /** Reads the server address and the token from the store for each request. */
 const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api, extraOptions) => {
   const {serverUrl, token} = (api.getState() as StateWithSession).session;
+  const {network} = (api.extra as {device: Device}).device;
   const result = await fetchBaseQuery({
+    fetchFn: request => network.sendRequest(request as Request),
     baseUrl: serverUrl,
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? {Authorization: `Bearer ${token}`} : {},

@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import {Platform} from 'react-native';
+import {useCallback, useLayoutEffect, useRef} from 'react';
+import {Platform, StyleSheet} from 'react-native';
 import type {DatePicker, DatePickerProps} from './types';
 
 const formats = {date: 'YYYY-MM-DD', time: 'HH:mm'};
@@ -16,6 +17,18 @@ function Picker({
   onChange,
   onDismiss,
 }: DatePickerProps) {
+  // Android resets the open dialog to value whenever a callback changes, so both keep their identity.
+  const callbacks = useRef({onChange, onDismiss});
+  useLayoutEffect(() => {
+    callbacks.current = {onChange, onDismiss};
+  });
+  const reportChange = useCallback(
+    (_event: unknown, date: Date) =>
+      callbacks.current.onChange(moment.utc(date).format(formats[mode])),
+    [mode],
+  );
+  const reportDismissal = useCallback(() => callbacks.current.onDismiss(), []);
+
   const parseLimit = (date?: string) => (date ? moment.utc(date).toDate() : undefined);
   const inlineDisplay = mode === 'date' ? 'inline' : 'spinner';
   return (
@@ -27,10 +40,13 @@ function Picker({
       value={moment.utc(value, formats[mode]).toDate()}
       minimumDate={parseLimit(minimumDate)}
       maximumDate={parseLimit(maximumDate)}
-      onValueChange={(_, date) => onChange(moment.utc(date).format(formats[mode]))}
-      onDismiss={onDismiss}
+      onValueChange={reportChange}
+      onDismiss={reportDismissal}
+      style={styles.picker}
     />
   );
 }
+
+const styles = StyleSheet.create({picker: {alignSelf: 'center'}});
 
 export const datePicker: DatePicker = {isInline, Picker};

@@ -1,3 +1,4 @@
+import {appearance} from './appearance';
 import {appLifecycle} from './appLifecycle';
 import {assets} from './assets';
 import {backgroundSync} from './backgroundSync';
@@ -19,6 +20,7 @@ import {sharing} from './sharing';
 import type {Device} from './types';
 
 export const nativeDevice: Device = {
+  appearance,
   appLifecycle,
   assets,
   backgroundSync,

@@ -56,3 +56,15 @@ it('reports the press that started the app', async () => {
 
   expect(await new Promise(resolve => notifications.onPress(resolve))).toEqual(target);
 });
+
+it('ignores the event that repeats the press that started the app', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({notification: pressed});
+  const listener = jest.fn();
+  notifications.onPress(listener);
+  const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
+  await notifee.getInitialNotification.mock.results.at(-1).value;
+
+  await handleEvent({type: EventType.PRESS, detail: {notification: pressed}});
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

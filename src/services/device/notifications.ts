@@ -11,6 +11,9 @@ import {escape} from 'lodash';
 import {Platform} from 'react-native';
 import type {LocalNotification, Notifications} from './notificationTypes';
 
+/** The press that starts the app arrives twice, as the initial notification and as an event up to a second later. */
+const REPEATED_PRESS_INTERVAL_MS = 5000;
+
 const isAuthorized = (settings: NotificationSettings) =>
   settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
@@ -68,9 +71,14 @@ export const notifications: Notifications = {
     await Promise.all(ids.map(id => notifee.cancelNotification(id)));
   },
   onPress(listener) {
+    let lastPress = {target: '', timeMs: 0};
     function reportPress(notification: Notification | undefined) {
-      if (typeof notification?.data?.target === 'string') {
-        listener(JSON.parse(notification.data.target));
+      const target = notification?.data?.target;
+      const isRepeated =
+        target === lastPress.target && Date.now() - lastPress.timeMs < REPEATED_PRESS_INTERVAL_MS;
+      if (typeof target === 'string' && !isRepeated) {
+        lastPress = {target, timeMs: Date.now()};
+        listener(JSON.parse(target));
       }
     }
     async function handleEvent({type, detail}: Event) {

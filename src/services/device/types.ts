@@ -23,6 +23,8 @@ export interface CacheStorage {
 export interface Network {
   /** Calls listener with the current status, and then with each change. */
   subscribe(listener: (hasNetwork: boolean) => void): Unsubscribe;
+  /** Is fetch for text bodies. The response may lack its headers. */
+  sendRequest(request: Request): Promise<Response>;
   openWebSocket(url: string, token: string): WebSocket;
 }
 
@@ -31,6 +33,11 @@ export interface AppLifecycle {
   subscribe(listener: (isInForeground: boolean) => void): Unsubscribe;
   /** Opens the system's settings page of the app. */
   openSettings(): Promise<void>;
+}
+
+export interface Appearance {
+  /** Sets the scheme of the system's own views inside the app, such as dialogs and the share sheet. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
 }
 
 export interface Locale {
@@ -111,6 +118,7 @@ export interface KeyEvents {
 
 /** The only way to native-only libraries. An entry point builds it and passes it in. */
 export interface Device {
+  appearance: Appearance;
   appLifecycle: AppLifecycle;
   assets: Assets;
   backgroundSync: BackgroundSync;

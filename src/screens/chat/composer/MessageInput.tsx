@@ -69,6 +69,11 @@ export function MessageInput({
       <Row style={styles.row}>
         {leading}
         <View style={[styles.box, isFocused && styles.focused, excessLength > 0 && styles.invalid]}>
+          <Text
+            aria-hidden
+            variant="message"
+            numberOfLines={MAX_VISIBLE_LINES}
+            style={styles.sizer}>{`${text || placeholder}\u200b`}</Text>
           <BareTextInput
             multiline
             aria-label={label}
@@ -81,11 +86,6 @@ export function MessageInput({
             onBlur={() => setIsFocused(false)}
             style={styles.input}
           />
-          <Text
-            aria-hidden
-            variant="message"
-            numberOfLines={MAX_VISIBLE_LINES}
-            style={styles.sizer}>{`${text || placeholder}\u200b`}</Text>
         </View>
         <IconButton
           {...submitButton}
