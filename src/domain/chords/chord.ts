@@ -3,11 +3,11 @@ import {Interval, Key, Note} from 'tonal';
 import {getTonic, isMinorKey, normalizeNoteName, parseKey} from './keys';
 
 const ACCIDENTAL = '[#b♯♭]';
-const QUALITY = '(?:maj|Maj|MAJ|ma(?=\\d)|min|mi|m|M|dim|aug|o(?=7)|[Δ∆°ºø+-])';
+const QUALITY = '(?:maj|Maj|MAJ|ma(?=\\d)|min|mi|m|M|dim|aug|o(?=7)|[Δ∆△^°ºø+-])';
 const DEGREE = '(?:11|13|69|[2-79])(?!\\d)';
-const DEGREE_PREFIX = `(?:maj|Maj|M|Δ|sus|add${ACCIDENTAL}?|omit|no|dim|aug|${ACCIDENTAL}|[/+-])`;
+const DEGREE_PREFIX = `(?:/?maj|Maj|M|[Δ∆△]|[Ss]us|[Aa]dd${ACCIDENTAL}?|omit|no|dim|aug|${ACCIDENTAL}|[/+-])`;
 const MODIFIER = `(?:${DEGREE_PREFIX}?${DEGREE}|(?:sus|alt|aug|maj|M|[+-])(?!\\d))`;
-const SUFFIX = `${QUALITY}?(?:${MODIFIER}|\\(${MODIFIER}(?:,?${MODIFIER})*\\))*`;
+const SUFFIX = `${QUALITY}?(?:${MODIFIER}|\\(${MODIFIER}(?:[,/]?${MODIFIER})*\\))*`;
 const CHORD_PATTERN = new RegExp(
   `^([A-H]${ACCIDENTAL}?)(${SUFFIX})(?:/([A-Ha-h]${ACCIDENTAL}?))?$`,
 );

@@ -20,9 +20,14 @@ export function normalizeNoteName(noteName: string): string {
   return letter + accidental;
 }
 
+/** German names a sharp with "is", as in "Fis", and a flat with "es" or "s", as in "Des" and "As". */
+function replaceGermanAccidental(keyText: string): string {
+  return keyText.replace(/^([acdfg])is\b/i, '$1#').replace(/^(?:([cdg])es|([ae])s)\b/i, '$1$2b');
+}
+
 /** Returns the stored form of keyText ("f# minor" is "F#m"), or null when it names no key. */
 export function parseKey(keyText: string): string | null {
-  const match = KEY_PATTERN.exec(keyText.trim());
+  const match = KEY_PATTERN.exec(replaceGermanAccidental(keyText.trim()));
   if (!match) {
     return null;
   }

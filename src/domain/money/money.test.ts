@@ -114,3 +114,12 @@ describe('formatAmountParts', () => {
     },
   );
 });
+
+it.each([
+  ['250:-', 'SEK', 'sv-SE'],
+  ['US$250', 'USD', 'en-US'],
+  ['C$250', 'CAD', 'en-CA'],
+  ['250 руб.', 'RUB', 'ru-RU'],
+])('parseAmount reads the informal %s', (amountText, currency, locale) => {
+  expect(parseAmount(amountText, currency, locale)).toEqual({amountMinor: 25000});
+});

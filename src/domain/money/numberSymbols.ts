@@ -5,11 +5,16 @@ const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
 
 /** Spellings that people type and that Intl does not produce. */
 const INFORMAL_MARKERS: Record<string, string[]> = {
+  AUD: ['au$', 'dollars'],
+  CAD: ['c$', 'dollars'],
   CHF: ['fr', 'sfr'],
   CNY: ['元', 'rmb'],
   EUR: ['euro'],
+  GBP: ['pounds'],
   INR: ['rs'],
   KRW: ['원'],
+  RUB: ['р', 'руб'],
+  USD: ['us$', 'dollars'],
   VND: ['đ'],
 };
 

@@ -31,8 +31,8 @@ function findDecimalIndex(numberText: string, fractionDigits: number, locale: st
  * either decimal separator, digit grouping, and the code or symbol of currency but of no other.
  */
 export function parseAmount(amountText: string, currency: string, locale: string): ParsedAmount {
-  // "50,-" means 50 with no minor units.
-  const text = normalizeNumberText(amountText).replace(/(\d)[.,]-+/, '$1');
+  // "50,-" and "50:-" mean 50 with no minor units.
+  const text = normalizeNumberText(amountText).replace(/(\d)[.,:]-+/, '$1');
   const match = text.length <= MAX_TEXT_LENGTH ? AMOUNT_PATTERN.exec(text) : null;
   if (!match) {
     return {errorCode: 'invalid_number'};

@@ -38,6 +38,7 @@ function splitSongs(lines: string[]): SongSource[] {
     return sources[sources.length - 1];
   };
   let source = startSong();
+  let propertyCountAtLastLyricLine = 0;
   for (const line of lines) {
     const directive = parseDirective(line) ?? parseTitleLine(line);
     if (directive?.name === 'new_song') {
@@ -50,12 +51,22 @@ function splitSongs(lines: string[]): SongSource[] {
       source.properties.push({name: 'notes', value: decodeNotes(directive.value)});
     } else if (directive && isMetadata(directive.name)) {
       // Concatenated files have a second title and no new_song directive.
-      if (directive.name === 'title' && hasTitle(source) && !source.lines.every(isBlank)) {
+      if (
+        directive.name === 'title' &&
+        hasTitle(source.properties.slice(0, propertyCountAtLastLyricLine)) &&
+        !source.lines.every(isBlank)
+      ) {
+        // The directives between the last lyrics and this title belong to the new song.
+        const leadingProperties = source.properties.splice(propertyCountAtLastLyricLine);
         source = startSong();
+        source.properties.push(...leadingProperties);
       }
       source.properties.push(...(directive.name === 'tag' ? [directive] : splitTagList(directive)));
     } else {
       source.lines.push(line);
+      if (!isBlank(line)) {
+        propertyCountAtLastLyricLine = source.properties.length;
+      }
     }
   }
   return sources;
@@ -76,13 +87,13 @@ function isMetadata(directiveName: string): boolean {
   return isField || OTHER_METADATA_PATTERN.test(directiveName);
 }
 
-function hasTitle(source: SongSource): boolean {
-  return source.properties.some(property => property.name === 'title');
+function hasTitle(properties: SongProperty[]): boolean {
+  return properties.some(property => property.name === 'title');
 }
 
 function readSong(source: SongSource): RawSong {
   const lines = removeDoubleSpacing(source.lines.map(normalizeLine));
-  const {properties, bodyLines} = readTextHeader(lines, hasTitle(source));
+  const {properties, bodyLines} = readTextHeader(lines, hasTitle(source.properties));
   const lyricLines = splitLines(convertChordLines(bodyLines.join('\n')));
   return {
     properties: [...source.properties, ...properties],

@@ -1,5 +1,6 @@
 import {extractChords, isChord} from '../chords';
 import {
+  isSectionName,
   isSourceComment,
   isTabLine,
   parseDirective,
@@ -15,9 +16,9 @@ interface ChordLineToken {
 }
 
 const TAB_WIDTH = 8;
-/** A remark in parentheses, a bar line, or a run of other characters. */
-const TOKEN_PATTERN = /\([^()]*\)(?=\s|$)|:?\|+:?|[^\s|]+/g;
-const RHYTHM_PATTERN = /^(?:[|:/\\.%*~>,()–—-]+|[x×]\d*|\d+[x×])$/i;
+/** A remark in parentheses or asterisks, a bar line, or a run of other characters. */
+const TOKEN_PATTERN = /(?:\([^()]*\)|\*[^*]+\*)(?=\s|$)|:?\|+:?|[^\s|]+/g;
+const RHYTHM_PATTERN = /^(?:[|:/\\.%*~>,()–—-]+|[x×]\d{0,2}|\d{1,2}[x×])$/i;
 const RULE_PATTERN = /^\s*[-=_*~]{3,}\s*$/;
 const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff\uac00-\ud7a3\uff01-\uff60]/;
 
@@ -46,7 +47,7 @@ export function convertChordLines(text: string): string {
     if (/^(?:start|end)_of_/.test(directiveName)) {
       isInLiteralBlock = /^start_of_(?:tab|grid)$/.test(directiveName);
     }
-    const heading = parseSectionLabel(line);
+    const heading = parseSectionLabel(line) ?? parseUnmarkedLabel(line);
     const tokens = isInLiteralBlock ? null : parseChordLine(heading ? heading.remainder : line);
     if (!tokens || tokens.filter(token => token.kind === 'chord').length < minChordCount) {
       convertedLines.push(line);
@@ -60,6 +61,12 @@ export function convertChordLines(text: string): string {
     }
   }
   return convertedLines.join('\n');
+}
+
+/** Splits a line such as "Intro G C", whose label has neither brackets nor a colon. */
+function parseUnmarkedLabel(line: string): {label: string; remainder: string} | null {
+  const [, label = '', remainder] = /^\s*(\S+(?: \d)?)\s+(\S.*)$/.exec(line) ?? [];
+  return isSectionName(label) && isChordLine(remainder) ? {label, remainder} : null;
 }
 
 /** Returns the tokens of line when it holds a chord and no word. */
@@ -92,7 +99,8 @@ function parseToken(text: string): Omit<ChordLineToken, 'column'> | null {
   if (parts.length > 0 && parts.every(isChord)) {
     return {kind: 'chord', markup: parts.map(part => `[${part}]`).join('')};
   }
-  return /^\([^[\]]*\)$/.test(text) ? {kind: 'remark', markup: `[*${text}]`} : null;
+  const remark = text.replace(/^\*(.+)\*$/, '($1)');
+  return /^\([^[\]]*\)$/.test(remark) ? {kind: 'remark', markup: `[*${remark}]`} : null;
 }
 
 function isLyricLine(line: string): boolean {
@@ -104,6 +112,7 @@ function isLyricLine(line: string): boolean {
     isSourceComment(line) ||
     parseDirective(line) ||
     parseSectionLabel(line) ||
+    parseUnmarkedLabel(line) ||
     extractChords(line).length > 0
   );
 }

@@ -27,6 +27,21 @@ describe('a chart', () => {
     ['no-break spaces', 'G\u00a0\u00a0C\nOh my', {lyrics: '[G]Oh [C]my'}],
     ['chords after a label', 'Intro: G - C x2', {lyrics: '[Intro]\n[G] - [C] x2'}],
     ['a remark among chords', 'G  (let ring)\nOh my', {lyrics: '[G]Oh [*(let ring)]my'}],
+    ['a remark in asterisks', 'G  *riff*\nOh my', {lyrics: '[G]Oh [*(riff)]my'}],
+    ['chords after a label without a colon', 'G\nOutro G C', {lyrics: '[G]\n[Outro]\n[G] [C]'}],
+    ['a chord fingering', '{t:A}\nC x32010\nOh my', {lyrics: 'C x32010\nOh my'}],
+    [
+      'a tuning below the title',
+      'Tide\nStandard tuning\n\nla',
+      {artist: null, notes: 'Standard tuning'},
+    ],
+    ['a German sharp key', '{t:A}\n{key: fis-Moll}', {key: 'F#m'}],
+    ['a German flat key', '{t:A}\n{key: Es-Dur}', {key: 'Eb'}],
+    [
+      'jazz spellings',
+      'Cm/maj7 F^7 G7(b9/b13) DSus4',
+      {lyrics: '[Cm/maj7] [F^7] [G7(b9/b13)] [DSus4]'},
+    ],
     ['tab site markup', '[tab][ch]G[/ch]  [ch]C[/ch]\nOh my[/tab]', {lyrics: '[G]Oh [C]my'}],
     ['double spacing', 'G\n\nOne\n\nC\n\nTwo\n\nD\n\nSix', {lyrics: '[G]One\n[C]Two\n[D]Six'}],
     ['a code fence', '```\n{t: Fenced}\n[G]la\n```\n', {title: 'Fenced', lyrics: '[G]la'}],
@@ -73,6 +88,12 @@ describe('a chart', () => {
       expect(songs.map(song => song.title)).toEqual(['One', 'Two']);
     },
   );
+
+  it('gives a directive above the second title to the second song', () => {
+    const {songs} = readText('book.cho', '{a:Gulls}\n{t:One}\nla\n\n{a:Terns}\n{t:Two}\nla');
+
+    expect(songs.map(song => song.artist)).toEqual(['Gulls', 'Terns']);
+  });
 
   it('leaves out only the song whose lyrics pass the limit', () => {
     const contents = readText('book.cho', `{t:Long}\n${'la '.repeat(17000)}\n{ns}\n{t:Short}`);

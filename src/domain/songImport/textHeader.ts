@@ -140,6 +140,9 @@ function parseProperty(text: string): SongProperty | null {
   if (/^\d+ ?bpm$/i.test(text)) {
     return {name: 'tempo', value: text};
   }
+  if (/^(?:standard tuning|no capo)$/i.test(text)) {
+    return {name: 'notes', value: text};
+  }
   const [name, value] = compact(SHORTHAND_PATTERN.exec(text)?.slice(1));
   return name ? {name, value} : null;
 }
