@@ -33,7 +33,7 @@ func (a *App) newRouter(handlers api.StrictServerInterface) (*gin.Engine, error)
 	}
 	router.Use(a.newRouteResolver(), a.observeRequest, gin.CustomRecoveryWithWriter(nil, writePanic))
 	router.Use(a.options.Middleware...)
-	router.Use(a.requireTLS, a.guardRequest, a.limitAttempts)
+	router.Use(forbidCaching, a.requireTLS, a.guardRequest, a.limitAttempts)
 	router.Use(gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)))
 	router.NoRoute(func(c *gin.Context) { writeError(c, apierror.ErrNotFound) })
 
@@ -52,6 +52,12 @@ func (a *App) newRouter(handlers api.StrictServerInterface) (*gin.Engine, error)
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodeError(c, err) },
 	})
 	return router, nil
+}
+
+// forbidCaching keeps responses out of HTTP caches unless a handler sets Cache-Control itself.
+// Without the header, iOS stores them on disk, where they outlive a sign-out.
+func forbidCaching(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
 }
 
 // route is the operation of the contract that a request matches.

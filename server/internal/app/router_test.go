@@ -41,6 +41,14 @@ func TestLargeJSONResponseIsCompressed(t *testing.T) {
 	assert.Equal(t, lyrics, changes.Resources.Songs[0].Lyrics)
 }
 
+func TestJSONResponseForbidsCaching(t *testing.T) {
+	client := apptest.NewServer(t).SignUp("A")
+
+	response := client.Get("/me")
+
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
+
 func TestJSONBodyOver4MiBGets413(t *testing.T) {
 	client := apptest.NewServer(t).SignUp("A")
 
