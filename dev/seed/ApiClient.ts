@@ -7,6 +7,9 @@ import type {
   OperationResult,
   SignUpRequest,
 } from '../../src/services/api';
+import type {ApiExtra} from '../../src/services/api/baseApi';
+
+const extraArgument: ApiExtra = {device: {network: {sendRequest: request => fetch(request)}}};
 
 export type CallApi = <Name extends Operation>(
   operation: Name,
@@ -25,9 +28,11 @@ export function createCallApi(serverUrl: string, token: string | null): CallApi 
   const store = configureStore({
     reducer: {session: () => session, [api.reducerPath]: api.reducer},
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({serializableCheck: false, immutableCheck: false}).concat(
-        api.middleware,
-      ),
+      getDefaultMiddleware({
+        thunk: {extraArgument},
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
   });
   return (operation, args) => {
     const {initiate} = api.endpoints[operation] as unknown as typeof api.endpoints.getHealth;

@@ -1,7 +1,7 @@
 import {createApi, fetchBaseQuery} from '@reduxjs/toolkit/query';
 import type {BaseQueryFn, FetchArgs, FetchBaseQueryError} from '@reduxjs/toolkit/query';
 import {isObject} from 'lodash';
-import type {Device} from '../device/types';
+import type {Network} from '../device/types';
 import type {ErrorBody} from './api.generated';
 import {ApiError, createNoResponseError} from './ApiError';
 
@@ -9,6 +9,11 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 interface StateWithSession {
   session: {serverUrl: string; token: string | null};
+}
+
+/** What the endpoints need of the store's thunk argument. */
+export interface ApiExtra {
+  device: {network: Pick<Network, 'sendRequest'>};
 }
 
 function isErrorBody(data: unknown): data is ErrorBody {
@@ -27,7 +32,7 @@ function toApiError(error: FetchBaseQueryError): ApiError {
 /** Reads the server address and the token from the store for each request. */
 const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api, extraOptions) => {
   const {serverUrl, token} = (api.getState() as StateWithSession).session;
-  const {network} = (api.extra as {device: Device}).device;
+  const {network} = (api.extra as ApiExtra).device;
   const result = await fetchBaseQuery({
     fetchFn: request => network.sendRequest(request as Request),
     baseUrl: serverUrl,
