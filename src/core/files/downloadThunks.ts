@@ -1,10 +1,10 @@
-import {createNoResponseError} from '../../services/api';
+import {createNoResponseError, getErrorCode} from '../../services/api';
 import type {FileItem} from '../../services/api';
 import type {CacheKey} from '../../services/device/fileTypes';
 import type {AppThunk, RootState} from '../types';
 import {downloadsRemoved, downloadUpdated} from './downloadsSlice';
 import type {Download} from './downloadsSlice';
-import {getErrorCode, sendTransfer} from './sendTransfer';
+import {sendTransfer} from './sendTransfer';
 
 export interface DownloadSource extends CacheKey {
   /** The route on the server. */

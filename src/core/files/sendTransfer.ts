@@ -36,7 +36,3 @@ export const sendTransfer =
     }
     return response.body;
   };
-
-export function getErrorCode(error: unknown): string {
-  return error instanceof ApiError ? error.code : 'unknown';
-}

@@ -1,13 +1,13 @@
 import {noop} from 'lodash';
 import {v4 as createUuid} from 'uuid';
-import {fieldLimits} from '../../services/api';
+import {fieldLimits, getErrorCode} from '../../services/api';
 import type {FileItem, UploadFileApiArg} from '../../services/api';
 import type {PickedFile} from '../../services/device/types';
 import {callApi} from '../callApi';
 import {selectActiveBandId} from '../resources/resourceSelectors';
 import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import type {AppThunk} from '../types';
-import {getErrorCode, sendTransfer} from './sendTransfer';
+import {sendTransfer} from './sendTransfer';
 import {uploadFinished, uploadsAdded, uploadsRemoved, uploadUpdated} from './uploadsSlice';
 import type {Upload, UploadTarget} from './uploadsSlice';
 

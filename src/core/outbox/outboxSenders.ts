@@ -1,6 +1,7 @@
+import {hasErrorCode} from '../../services/api';
 import {callApi} from '../callApi';
 import {messageReceived} from '../chat/chatSlice';
-import {recordsSaved} from '../resources/resourcesSlice';
+import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import type {AppThunk} from '../types';
 import type {OutboxKind, OutboxPayloads} from './types';
 
@@ -30,8 +31,29 @@ export const outboxSenders: {[Kind in OutboxKind]: OutboxSender<Kind>} = {
           );
       dispatch(messageReceived(message));
     },
-  practiceLog: (bandId, createPracticeLogRequest) => async dispatch => {
-    const log = await dispatch(callApi('createPracticeLog', {bandId, createPracticeLogRequest}));
-    dispatch(recordsSaved({bandId, resourceType: 'practiceLogs', records: [log]}));
-  },
+  practiceLog:
+    (bandId, {id, isEdited, ...fields}) =>
+    async dispatch => {
+      const created = await dispatch(
+        callApi('createPracticeLog', {bandId, createPracticeLogRequest: {id, ...fields}}),
+      );
+      const log = isEdited
+        ? await dispatch(
+            callApi('updatePracticeLog', {bandId, logId: id, practiceLogFields: fields}),
+          )
+        : created;
+      dispatch(recordsSaved({bandId, resourceType: 'practiceLogs', records: [log]}));
+    },
+  practiceLogDeletion:
+    (bandId, {id: logId}) =>
+    async dispatch => {
+      try {
+        const deletion = await dispatch(callApi('deletePracticeLog', {bandId, logId}));
+        dispatch(recordsDeleted({bandId, deletions: [deletion]}));
+      } catch (error) {
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+      }
+    },
 };

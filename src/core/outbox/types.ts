@@ -8,7 +8,10 @@ import type {
 export interface OutboxPayloads {
   kittyEntry: CreateKittyEntryRequest;
   message: Omit<SendMessageFrame, 'bandId'>;
-  practiceLog: CreatePracticeLogRequest;
+  /** isEdited is set once the values may differ from those that an earlier attempt stored. */
+  practiceLog: CreatePracticeLogRequest & {isEdited?: boolean};
+  /** Replaces a queued log, which an earlier attempt may have stored. */
+  practiceLogDeletion: {id: string};
 }
 
 export type OutboxKind = keyof OutboxPayloads;

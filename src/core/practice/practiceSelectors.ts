@@ -14,17 +14,27 @@ export type PracticeRow = Omit<PracticeLog, 'userId' | 'version'> & {
 
 /** The user's stored and queued logs in the active band, newest first. */
 export const selectPracticeRows = createSelector(
-  [(state: RootState) => selectTable(state, 'practiceLogs'), createOutboxSelector('practiceLog')],
-  (logsById, outboxItems): PracticeRow[] => {
-    const queuedRows = outboxItems
-      .filter(item => !(item.payload.id in logsById))
+  [
+    (state: RootState) => selectTable(state, 'practiceLogs'),
+    createOutboxSelector('practiceLog'),
+    createOutboxSelector('practiceLogDeletion'),
+  ],
+  (logsById, queuedLogs, queuedDeletions): PracticeRow[] => {
+    // A pull can bring a log whose item is still in the outbox. Only an edit makes the item newer.
+    const queuedRows = queuedLogs
+      .filter(({payload}) => payload.isEdited || !(payload.id in logsById))
       .map(item => ({
         ...item.payload,
         bandId: item.bandId,
         createdAt: item.queuedAt,
         outboxItem: item,
       }));
-    const rows: PracticeRow[] = [...queuedRows, ...Object.values(logsById)];
+    const replacedIds = [
+      ...queuedRows.map(row => row.id),
+      ...queuedDeletions.map(item => item.payload.id),
+    ];
+    const storedRows = Object.values(logsById).filter(log => !replacedIds.includes(log.id));
+    const rows: PracticeRow[] = [...queuedRows, ...storedRows];
     return orderBy(rows, [row => row.date, row => Date.parse(row.createdAt)], ['desc', 'desc']);
   },
 );

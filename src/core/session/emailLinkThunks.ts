@@ -1,7 +1,7 @@
 import {isEqual} from 'lodash';
 import {parseServerUrl} from '../../domain/account/serverUrl';
 import type {SignInLink} from '../../domain/account/signInLink';
-import {ApiError} from '../../services/api';
+import {ApiError, getErrorCode} from '../../services/api';
 import type {EmailLinkResult} from '../../services/api';
 import {callApi} from '../callApi';
 import type {AppThunk} from '../types';
@@ -46,7 +46,7 @@ export const verifyEmailLink =
         await dispatch(acceptLink(result));
       }
     } catch (error) {
-      const errorCode = error instanceof ApiError ? error.code : 'unknown';
+      const errorCode = getErrorCode(error);
       const isRetryable = error instanceof ApiError && error.isRetryable && error.status !== 401;
       dispatch(
         linkStepChanged({name: 'failed', errorCode, retryToken: isRetryable ? token : undefined}),

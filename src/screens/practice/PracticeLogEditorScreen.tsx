@@ -17,6 +17,8 @@ import {
   useForm,
 } from '../../components';
 import {SongPickerSheet} from '../../components/music';
+import {selectPracticeRows} from '../../core/practice/practiceSelectors';
+import type {PracticeRow} from '../../core/practice/practiceSelectors';
 import {
   addPracticeLog,
   deletePracticeLog,
@@ -25,6 +27,7 @@ import {
 import {
   useAction,
   useAppDispatch,
+  useAppSelector,
   useConfirm,
   useRecord,
   useToday,
@@ -33,7 +36,6 @@ import {
 import {i18n} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
 import {fieldLimits} from '../../services/api';
-import type {PracticeLog} from '../../services/api';
 
 const limits = fieldLimits.PracticeLogFields;
 const PRESET_MINUTES = [15, 30, 45, 60, 90];
@@ -52,7 +54,7 @@ export function PracticeLogEditorScreen({navigation, route}: ScreenProps<'Practi
   const confirm = useConfirm();
   const {runAction, isRunning} = useAction();
   const today = useToday();
-  const log = useRecord('practiceLogs', route.params?.logId);
+  const log = useAppSelector(selectPracticeRows).find(row => row.id === route.params?.logId);
   const [newLogId] = useState(() => createUuid());
   const form = useForm({
     initialValues: {
@@ -77,13 +79,13 @@ export function PracticeLogEditorScreen({navigation, route}: ScreenProps<'Practi
     navigation.goBack();
   }
 
-  async function confirmAndDelete(storedLog: PracticeLog) {
+  async function confirmAndDelete(row: PracticeRow) {
     const isConfirmed = await confirm({
       title: t('practice.deleteTitle'),
       text: t('practice.deleteText'),
       confirmLabel: t('common.delete'),
     });
-    if (isConfirmed && (await runAction(() => dispatch(deletePracticeLog(storedLog))))) {
+    if (isConfirmed && (await runAction(() => dispatch(deletePracticeLog(row))))) {
       closeEditor();
     }
   }
@@ -92,7 +94,7 @@ export function PracticeLogEditorScreen({navigation, route}: ScreenProps<'Practi
     <EditorScreen
       title={t(log ? 'practice.edit' : 'practice.log')}
       form={form}
-      offlineText={log ? undefined : t('practice.offlineText')}>
+      offlineText={log && !log.outboxItem ? undefined : t('practice.offlineText')}>
       <FormTextField
         name="minutesText"
         label={t('practice.minutes')}

@@ -24,9 +24,7 @@ export function PracticeLogRow({row, isToday}: {row: PracticeRow; isToday: boole
             tone={isToday ? 'primary' : 'neutral'}
           />
         }
-        onPress={
-          outboxItem ? undefined : () => navigation.navigate('PracticeLogEditor', {logId: row.id})
-        }
+        onPress={() => navigation.navigate('PracticeLogEditor', {logId: row.id})}
         trailing={
           <View style={styles.minutes}>
             <Text variant="subtitle">

@@ -33,3 +33,15 @@ export function createNoResponseError(
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+export function getErrorCode(error: unknown): string {
+  return error instanceof ApiError ? error.code : 'unknown';
+}
+
+/**
+ * A create that repeats an ID returns the record of the first attempt. This error reports that the
+ * record lacks what the user has changed since that attempt's response was lost.
+ */
+export function createAlreadyStoredError(id: string): ApiError {
+  return new ApiError(409, {code: 'already_stored', message: `${id} is stored with other values`});
+}
