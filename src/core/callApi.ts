@@ -5,7 +5,7 @@ import {reachabilityChanged} from './connection/connectionSlice';
 import {bandDropped} from './resources/resourcesSlice';
 import {sessionExpired} from './session/sessionSlice';
 import {clearSession} from './session/sessionThunks';
-import type {AppThunk, RootState} from './types';
+import type {AppThunk} from './types';
 
 type Initiate = (
   args: unknown,
@@ -41,18 +41,19 @@ export const dropBand =
 
 /**
  * Calls an operation of the contract, and rejects with an ApiError. A response that arrives
- * after the session changed is rejected too, so that it never reaches another user's cache.
+ * after the session or the server changed is rejected too, so that it never reaches another user's
+ * cache, and a token is never sent to another server.
  */
 export function callApi<Name extends Operation>(
   operation: Name,
   args: OperationArgs<Name>,
 ): AppThunk<Promise<OperationResult<Name>>> {
   return async (dispatch, getState) => {
-    const selectToken = (state: RootState) => state.session.token;
-    const token = selectToken(getState());
+    const {serverUrl, token} = getState().session;
     const initiate = api.endpoints[operation].initiate as unknown as Initiate;
     const {data, error} = await dispatch(initiate(args, {track: false}));
-    if (selectToken(getState()) !== token) {
+    const {session} = getState();
+    if (session.token !== token || session.serverUrl !== serverUrl) {
       throw createNoResponseError('session_changed', `session changed during ${operation}`);
     }
     if (error) {
