@@ -6,13 +6,22 @@ import {channelDeleted, channelSaved} from './chatSlice';
 
 type ChannelKey = Pick<Channel, 'id' | 'bandId'>;
 
+/** Caches channel, unless its band was dropped while channel was in transit. */
+export const storeChannel =
+  (channel: Channel): AppThunk =>
+  (dispatch, getState) => {
+    if (channel.bandId in getState().resources.records) {
+      dispatch(channelSaved(channel));
+    }
+  };
+
 /** Resolves with the new channel, or with the DM that the participants already have. */
 export const createChannel =
   (createChannelRequest: CreateChannelRequest): AppThunk<Promise<Channel>> =>
   async (dispatch, getState) => {
     const bandId = selectActiveBandId(getState());
     const channel = await dispatch(callApi('createChannel', {bandId, createChannelRequest}));
-    dispatch(channelSaved(channel));
+    dispatch(storeChannel(channel));
     return channel;
   };
 
@@ -20,7 +29,7 @@ export const renameChannel =
   ({id: channelId, bandId}: ChannelKey, name: string): AppThunk<Promise<void>> =>
   async dispatch => {
     dispatch(
-      channelSaved(
+      storeChannel(
         await dispatch(callApi('renameChannel', {bandId, channelId, renameChannelRequest: {name}})),
       ),
     );
@@ -30,7 +39,7 @@ export const setChannelMute =
   ({id: channelId, bandId}: ChannelKey, muted: boolean): AppThunk<Promise<void>> =>
   async dispatch => {
     dispatch(
-      channelSaved(
+      storeChannel(
         await dispatch(
           callApi('setChannelMute', {bandId, channelId, setChannelMuteRequest: {muted}}),
         ),

@@ -2,15 +2,18 @@ import {nanoid} from '@reduxjs/toolkit';
 import {frameReceived} from '../connection/connectionSlice';
 import {bandSynced} from '../resources/resourcesSlice';
 import type {StartListening} from '../types';
+import {storeChannel} from './channelThunks';
 import {channelSaved, messageReceived, readMarksReceived} from './chatSlice';
 import {syncChannel} from './historyThunks';
+import {removeOrphanedMessages} from './outboxMessages';
 import {sendReadMarks} from './readThunks';
 import {TYPING_TIMEOUT_MS, typingStarted, typingTimedOut} from './typingSlice';
 
 export function addChatListeners(startListening: StartListening): void {
   startListening({
     actionCreator: bandSynced,
-    effect: ({payload: {pages}}, {dispatch}) => {
+    effect: ({payload: {bandId, pages}}, {dispatch}) => {
+      dispatch(removeOrphanedMessages(bandId));
       pages[pages.length - 1].channels.forEach(channel => dispatch(syncChannel(channel.id)));
       dispatch(sendReadMarks());
     },
@@ -31,7 +34,7 @@ export function addChatListeners(startListening: StartListening): void {
           dispatch(readMarksReceived([frame.payload]));
           break;
         case 'channel.created':
-          dispatch(channelSaved(frame.payload));
+          dispatch(storeChannel(frame.payload));
           break;
         case 'typing': {
           const {channelId, parentId, userId} = frame.payload;

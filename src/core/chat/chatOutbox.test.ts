@@ -1,0 +1,89 @@
+import {connectWithoutSocket} from '../../../dev/testing/connectWithoutSocket';
+import {buildRefusal, mockFetch} from '../../../dev/testing/mockFetch';
+import {buildChanges, startOfflineBand, testBand} from '../../../dev/testing/testCore';
+import type {Channel} from '../../services/api';
+import {selectOutboxItems} from '../outbox/outboxSlice';
+import {drainOutbox} from '../outbox/outboxThunks';
+import {bandDropped, bandSynced} from '../resources/resourcesSlice';
+import {setChannelMute} from './channelThunks';
+import {selectChannel} from './chatSelectors';
+import {queueMessage} from './outboxMessages';
+
+const channel: Channel = {
+  id: 'gigs',
+  bandId: testBand.id,
+  kind: 'channel',
+  name: 'gigs',
+  memberIds: [],
+  isDefault: false,
+  createdAt: '2027-01-01T12:00:00Z',
+  muted: false,
+  unreadCount: 0,
+  lastMessageVersion: 0,
+  readMarks: [],
+  version: 2,
+};
+
+const buildSync = (version: number, channels: Channel[]) =>
+  bandSynced({
+    bandId: testBand.id,
+    pages: [buildChanges({version, channels})],
+    isReplacement: false,
+  });
+
+async function startWithQueuedMessage() {
+  const core = await startOfflineBand();
+  core.store.dispatch(buildSync(2, [channel]));
+  await core.store.dispatch(
+    queueMessage({bandId: testBand.id, channelId: channel.id}, {text: 'hi'}),
+  );
+  return core;
+}
+
+describe('in the background', () => {
+  async function sendOverRest() {
+    const {store, device} = await startWithQueuedMessage();
+    mockFetch((route, body) =>
+      route === 'POST /bands/band-1/channels/gigs/messages'
+        ? {status: 201, body: {...(body as object), sequence: 3, version: 3}}
+        : buildRefusal(404, 'not_found'),
+    );
+    connectWithoutSocket(device);
+    await store.dispatch(drainOutbox());
+    return store.getState();
+  }
+
+  it('removes a message from the outbox after sending it over REST', async () => {
+    expect(selectOutboxItems(await sendOverRest())).toEqual([]);
+  });
+
+  it('caches the message of the REST response', async () => {
+    expect(selectChannel(await sendOverRest(), channel.id)?.lastMessage?.text).toBe('hi');
+  });
+});
+
+it.each([
+  ['keeps', 'lists', [channel], 1],
+  ['removes', 'omits', [], 0],
+])(
+  '%s a queued message when a pull %s its channel',
+  async (_result, _pull, channels, expectedCount) => {
+    const {store} = await startWithQueuedMessage();
+
+    store.dispatch(buildSync(3, channels));
+
+    expect(selectOutboxItems(store.getState())).toHaveLength(expectedCount);
+  },
+);
+
+it('caches no channel from a response that arrives after its band was dropped', async () => {
+  const {store} = await startWithQueuedMessage();
+  mockFetch(() => {
+    store.dispatch(bandDropped({bandId: testBand.id}));
+    return {body: channel};
+  });
+
+  await store.dispatch(setChannelMute(channel, true));
+
+  expect(selectChannel(store.getState(), channel.id)).toBeUndefined();
+});
