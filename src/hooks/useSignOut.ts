@@ -1,6 +1,6 @@
 import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
-import {selectOutboxItems} from '../core/outbox/outboxSlice';
+import {selectUnsentCount} from '../core/account/accountSelectors';
 import {signOut, signOutEverywhere} from '../core/session/authThunks';
 import {useAction} from './useAction';
 import {useConfirm} from './useConfirm';
@@ -9,7 +9,7 @@ import {useAppDispatch, useAppSelector} from './useStore';
 /** Returns the warning that signing out loses unsent items, or '' when there are none. */
 export function useUnsentWarning(): string {
   const {t} = useTranslation();
-  const count = useAppSelector(selectOutboxItems).length;
+  const count = useAppSelector(selectUnsentCount);
   return count > 0 ? t('settings.unsentWarning', {count}) : '';
 }
 

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortBy} from 'lodash';
+import {size, sortBy} from 'lodash';
 import type {Band, Member} from '../../services/api';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
@@ -24,3 +24,7 @@ export const selectBandsWithoutOtherAdmin = createSelector(
       return Object.values(bands).map(band => ({band, candidates}));
     }),
 );
+
+/** Counts the writes that the server has yet to store, in all bands. Signing out discards them. */
+export const selectUnsentCount = ({outbox, setlistDrafts}: RootState) =>
+  size(outbox.items) + size(setlistDrafts.drafts);

@@ -1,5 +1,6 @@
 import {buildSetlist} from '../../../dev/testing/setlistFixtures';
 import {startOfflineBand, testBand} from '../../../dev/testing/testCore';
+import {selectUnsentCount} from '../account/accountSelectors';
 import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import {setlistDraftStored} from './setlistDraftsSlice';
 import {selectSetlistDraft, selectSetlistSummaries} from './setlistSelectors';
@@ -46,4 +47,10 @@ it('lists the draft of a setlist that another member deleted', async () => {
   expect(selectSetlistSummaries(store.getState())).toMatchObject([
     {name: 'First edit', hasDraft: true},
   ]);
+});
+
+it('counts a draft among the unsent items that a sign-out warns about', async () => {
+  const {store} = await startEditedSetlist();
+
+  expect(selectUnsentCount(store.getState())).toBe(1);
 });

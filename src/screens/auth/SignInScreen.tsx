@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import * as yup from 'yup';
 import {Banner, Button, FormError, SegmentedControl, useForm} from '../../components';
-import {selectOutboxItems} from '../../core/outbox/outboxSlice';
+import {selectUnsentCount} from '../../core/account/accountSelectors';
 import {logIn} from '../../core/session/authThunks';
 import {requestEmailLink} from '../../core/session/emailLinkThunks';
 import {selectUser} from '../../core/session/sessionSlice';
@@ -24,7 +24,7 @@ export function SignInScreen({navigation}: NativeStackScreenProps<AuthParamList,
   const dispatch = useAppDispatch();
   const confirmSignOut = useSignOut();
   const expiredUser = useAppSelector(selectUser);
-  const unsentCount = useAppSelector(selectOutboxItems).length;
+  const unsentCount = useAppSelector(selectUnsentCount);
   const server = useServerField();
   const passwordRef = useRef<TextInput>(null);
   const [method, setMethod] = useState<Method>(
