@@ -1,3 +1,4 @@
+import {createAlreadyStoredError} from '../../services/api';
 import type {Announcement, CreateAnnouncementRequest} from '../../services/api';
 import {callApi} from '../callApi';
 import {selectActiveBandId} from '../resources/resourceSelectors';
@@ -12,6 +13,9 @@ export const postAnnouncement =
       callApi('createAnnouncement', {bandId, createAnnouncementRequest}),
     );
     dispatch(recordsSaved({bandId, resourceType: 'announcements', records: [announcement]}));
+    if (announcement.text.trim() !== createAnnouncementRequest.text.trim()) {
+      throw createAlreadyStoredError(announcement.id);
+    }
   };
 
 export const setAnnouncementPinned =

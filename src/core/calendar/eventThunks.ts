@@ -1,4 +1,5 @@
 import {listDifferentFields} from '../../domain/calendar/eventForm';
+import {hasErrorCode} from '../../services/api';
 import type {
   CreateEventRequest,
   Event,
@@ -7,7 +8,7 @@ import type {
   UpdateEventRequest,
 } from '../../services/api';
 import {callApi} from '../callApi';
-import {selectActiveBandId} from '../resources/resourceSelectors';
+import {selectActiveBandId, selectTable} from '../resources/resourceSelectors';
 import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import {syncBand} from '../sync/syncThunks';
 import type {AppThunk} from '../types';
@@ -36,18 +37,31 @@ export const createEvent =
     }
   };
 
+/** Rejects with version_conflict after pulling the newer version, unless that already equals the request. */
 export const updateEvent =
   (
     {bandId, id: eventId}: Event,
     updateEventRequest: UpdateEventRequest,
     scope: SeriesScope,
   ): AppThunk<Promise<void>> =>
-  async dispatch =>
-    dispatch(
-      storeEvent(
-        await dispatch(callApi('updateEvent', {bandId, eventId, scope, updateEventRequest})),
-      ),
-    );
+  async (dispatch, getState) => {
+    try {
+      const event = await dispatch(
+        callApi('updateEvent', {bandId, eventId, scope, updateEventRequest}),
+      );
+      dispatch(storeEvent(event));
+    } catch (error) {
+      if (!hasErrorCode(error, 'version_conflict')) {
+        throw error;
+      }
+      await dispatch(syncBand(bandId));
+      // An earlier attempt may have been stored and lost its response.
+      const stored = selectTable(getState(), 'events', bandId)[eventId];
+      if (!stored || listDifferentFields(stored, updateEventRequest).length > 0) {
+        throw error;
+      }
+    }
+  };
 
 export const deleteEvent =
   ({bandId, id: eventId}: Event, scope: SeriesScope): AppThunk<Promise<void>> =>

@@ -1,3 +1,6 @@
+import {xor} from 'lodash';
+import {splitFee} from '../../domain/kitty';
+import {createAlreadyStoredError} from '../../services/api';
 import type {
   CreateKittyEntryRequest,
   KittyEntry,
@@ -40,4 +43,13 @@ export const splitKittyFee =
     const bandId = selectActiveBandId(getState());
     const {items} = await dispatch(callApi('splitKittyFee', {bandId, splitKittyFeeRequest}));
     dispatch(recordsSaved({bandId, resourceType: 'kittyEntries', records: items}));
+    const {id, feeMinor, payeeIds} = splitKittyFeeRequest;
+    const shares = items.filter(entry => entry.payeeId);
+    const storedPayeeIds = shares.map(share => share.payeeId);
+    if (
+      xor(storedPayeeIds, payeeIds).length > 0 ||
+      shares[0].amountMinor !== splitFee(feeMinor, payeeIds.length).shareMinor
+    ) {
+      throw createAlreadyStoredError(id);
+    }
   };

@@ -1,3 +1,5 @@
+import {isEqual} from 'lodash';
+import {createAlreadyStoredError} from '../../services/api';
 import type {CreatePollRequest, Poll} from '../../services/api';
 import {callApi} from '../callApi';
 import {selectActiveBandId} from '../resources/resourceSelectors';
@@ -5,18 +7,25 @@ import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import type {AppThunk} from '../types';
 
 const savePoll =
-  (request: AppThunk<Promise<Poll>>): AppThunk<Promise<void>> =>
+  (request: AppThunk<Promise<Poll>>): AppThunk<Promise<Poll>> =>
   async dispatch => {
     const poll = await dispatch(request);
     dispatch(recordsSaved({bandId: poll.bandId, resourceType: 'polls', records: [poll]}));
+    return poll;
   };
+
+const listTexts = ({question, options}: Poll | CreatePollRequest) =>
+  [question, ...options.map(option => option.text)].map(text => text.trim());
 
 export const createPoll =
   (createPollRequest: CreatePollRequest): AppThunk<Promise<void>> =>
-  (dispatch, getState) =>
-    dispatch(
-      savePoll(callApi('createPoll', {bandId: selectActiveBandId(getState()), createPollRequest})),
-    );
+  async (dispatch, getState) => {
+    const bandId = selectActiveBandId(getState());
+    const poll = await dispatch(savePoll(callApi('createPoll', {bandId, createPollRequest})));
+    if (!isEqual(listTexts(poll), listTexts(createPollRequest))) {
+      throw createAlreadyStoredError(poll.id);
+    }
+  };
 
 export const setPollVote = ({bandId, id: pollId}: Poll, optionIds: string[]) =>
   savePoll(callApi('setPollVote', {bandId, pollId, setPollVoteRequest: {optionIds}}));

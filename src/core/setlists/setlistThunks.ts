@@ -22,6 +22,18 @@ export const createSetlist =
     const createSetlistRequest = {id, ...getSetlistContent(content)};
     const setlist = await dispatch(callApi('createSetlist', {bandId, createSetlistRequest}));
     dispatch(recordsSaved({bandId, resourceType: 'setlists', records: [setlist]}));
+    // After a lost response the server returns the first attempt, without the name that was typed since.
+    const name = content.name.trim();
+    if (setlist.name !== name) {
+      dispatch(
+        setlistDraftChanged({
+          bandId,
+          setlistId: id,
+          content: getSetlistContent({...setlist, name}),
+          baseVersion: setlist.version,
+        }),
+      );
+    }
   };
 
 export const deleteSetlist =

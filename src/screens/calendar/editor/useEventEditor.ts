@@ -6,7 +6,6 @@ import {useForm} from '../../../components';
 import {useDeviceDate} from '../../../components/calendar/useEventFormats';
 import {selectActiveBand} from '../../../core/bands/bandSelectors';
 import {createEvent, updateEvent} from '../../../core/calendar/eventThunks';
-import {syncBand} from '../../../core/sync/syncThunks';
 import {
   createFormValues,
   intervalWeeksByRepeat,
@@ -108,7 +107,7 @@ export function useEventEditor(eventId: string | undefined, date: string | undef
       if (!hasErrorCode(error, 'version_conflict')) {
         throw error;
       }
-      await dispatch(syncBand(event.bandId));
+
       setQuestion('conflict');
       return false;
     }
