@@ -4,6 +4,7 @@ export * from './useDateFormats';
 export * from './useDevice';
 export * from './useDownload';
 export * from './useDraft';
+export * from './useGoBack';
 export * from './useInviteCode';
 export * from './useLeaveBand';
 export * from './useMemberNames';

@@ -15,12 +15,11 @@ import {
 } from '../../components';
 import {postAnnouncement} from '../../core/announcements/announcementThunks';
 import {useAppDispatch, useUnsavedChangesGuard} from '../../hooks';
-import type {ScreenProps} from '../../navigation/routes';
 import {fieldLimits} from '../../services/api';
 
 const schema = yup.object({text: createTextSchema(fieldLimits.CreateAnnouncementRequest.text)});
 
-export function AnnouncementEditorScreen({navigation}: ScreenProps<'AnnouncementEditor'>) {
+export function AnnouncementEditorScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [id] = useState(() => createUuid());
@@ -29,11 +28,10 @@ export function AnnouncementEditorScreen({navigation}: ScreenProps<'Announcement
     schema,
     async onSubmit(values) {
       await dispatch(postAnnouncement({...values, id}));
-      markSaved();
-      navigation.goBack();
+      closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
 
   return (
     <EditorScreen title={t('announcements.new')} submitLabel={t('announcements.post')} form={form}>

@@ -6,13 +6,13 @@ import {Banner, EditorScreen, useForm} from '../../components';
 import {setPassword} from '../../core/account/accountThunks';
 import {requestEmailLink} from '../../core/session/emailLinkThunks';
 import {selectUser} from '../../core/session/sessionSlice';
-import {showToast, useAction, useAppDispatch, useAppSelector} from '../../hooks';
-import type {ScreenProps} from '../../navigation/routes';
+import {showToast, useAction, useAppDispatch, useAppSelector, useGoBack} from '../../hooks';
 import {AuthLink, AuthText} from './AuthScreen';
 import {currentPasswordSchema, newPasswordSchema, PasswordField} from './fields';
 
-export function ChangePasswordScreen({navigation}: ScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const dispatch = useAppDispatch();
   const {runAction} = useAction();
   const {email = '', hasPassword = false} = useAppSelector(selectUser) ?? {};
@@ -27,7 +27,7 @@ export function ChangePasswordScreen({navigation}: ScreenProps<'ChangePassword'>
     async onSubmit(setPasswordRequest) {
       await dispatch(setPassword(setPasswordRequest));
       showToast(t('auth.passwordSaved'));
-      navigation.goBack();
+      goBack();
     },
   });
   async function requestResetLink() {

@@ -5,10 +5,9 @@ import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {updateBand} from '../../core/bands/bandThunks';
 import {selectTable} from '../../core/resources/resourceSelectors';
 import {useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
-import type {ScreenProps} from '../../navigation/routes';
 import {BandFields, bandSchema, toBandRequest} from './BandFields';
 
-export function EditBandScreen({navigation}: ScreenProps<'EditBand'>) {
+export function EditBandScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const band = useAppSelector(selectActiveBand);
@@ -22,11 +21,10 @@ export function EditBandScreen({navigation}: ScreenProps<'EditBand'>) {
     schema: bandSchema,
     async onSubmit(values) {
       await dispatch(updateBand(toBandRequest(values)));
-      markSaved();
-      navigation.goBack();
+      closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   return (
     <EditorScreen title={t('band.edit')} form={form}>
       <BandFields isCurrencyLocked={hasKittyEntries} />

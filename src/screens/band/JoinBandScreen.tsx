@@ -3,9 +3,8 @@ import {StyleSheet} from 'react-native';
 import * as yup from 'yup';
 import {EditorScreen, FormTextField, useForm} from '../../components';
 import {joinBand} from '../../core/bands/bandThunks';
-import {useAppDispatch} from '../../hooks';
+import {useAppDispatch, useGoBack} from '../../hooks';
 import {i18n} from '../../locales/i18n';
-import type {ScreenProps} from '../../navigation/routes';
 import {fonts} from '../../theme';
 
 const INVITE_CODE_LENGTH = 8;
@@ -22,8 +21,9 @@ const schema = yup.object({
     ),
 });
 
-export function JoinBandScreen({navigation}: ScreenProps<'JoinBand'>) {
+export function JoinBandScreen() {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const dispatch = useAppDispatch();
   const form = useForm({
     initialValues: {inviteCode: ''},
@@ -32,7 +32,7 @@ export function JoinBandScreen({navigation}: ScreenProps<'JoinBand'>) {
       const isAnotherBand = await dispatch(joinBand(removeSeparators(inviteCode)));
       // Opening another band closes this screen by itself.
       if (!isAnotherBand) {
-        navigation.goBack();
+        goBack();
       }
     },
   });

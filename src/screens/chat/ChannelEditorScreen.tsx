@@ -5,9 +5,10 @@ import * as yup from 'yup';
 import {createTextSchema, EditorScreen, FormTextField, useForm} from '../../components';
 import {createChannel, renameChannel} from '../../core/chat/channelThunks';
 import {selectChannel} from '../../core/chat/chatSelectors';
-import {useAppDispatch, useAppSelector} from '../../hooks';
+import {useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
 import {fieldLimits} from '../../services/api';
+import {MissingChannelScreen} from './channels/MissingChannelScreen';
 
 const schema = yup.object({name: createTextSchema(fieldLimits.RenameChannelRequest.name)});
 
@@ -22,13 +23,19 @@ export function ChannelEditorScreen({navigation, route}: ScreenProps<'ChannelEdi
     async onSubmit({name}) {
       if (channel) {
         await dispatch(renameChannel(channel, name));
-        navigation.goBack();
+        closeEditor();
       } else {
         await dispatch(createChannel({id: newChannelId, kind: 'channel', name}));
+        markSaved();
         navigation.replace('Conversation', {channelId: newChannelId});
       }
     },
   });
+  const {markSaved, closeEditor} = useUnsavedChangesGuard(form.dirty);
+
+  if (route.params.channelId && !channel) {
+    return <MissingChannelScreen />;
+  }
 
   return (
     <EditorScreen

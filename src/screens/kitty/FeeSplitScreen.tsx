@@ -75,7 +75,7 @@ function useInitialValues(eventId: string | undefined) {
   };
 }
 
-export function FeeSplitScreen({navigation, route}: ScreenProps<'FeeSplit'>) {
+export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useMoneyFormats();
@@ -94,11 +94,10 @@ export function FeeSplitScreen({navigation, route}: ScreenProps<'FeeSplit'>) {
           eventId: eventId || undefined,
         }),
       );
-      markSaved();
-      navigation.goBack();
+      closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   const {amountText, payeeIds, addsIncome} = form.values;
 
   return (

@@ -32,7 +32,7 @@ import {GigField} from './GigField';
 
 const limits = fieldLimits.CreateKittyEntryRequest;
 
-export function KittyEntryEditorScreen({navigation, route}: ScreenProps<'KittyEntryEditor'>) {
+export function KittyEntryEditorScreen({route}: ScreenProps<'KittyEntryEditor'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useMoneyFormats();
@@ -64,11 +64,10 @@ export function KittyEntryEditorScreen({navigation, route}: ScreenProps<'KittyEn
           eventId: eventId || undefined,
         }),
       );
-      markSaved();
-      navigation.goBack();
+      closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   const {type, payerId} = form.values;
 
   return (

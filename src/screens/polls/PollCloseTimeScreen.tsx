@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {EditorScreen, Text, useForm} from '../../components';
 import {setPollCloseTime} from '../../core/polls/pollThunks';
-import {useAppDispatch, useRecord} from '../../hooks';
+import {useAppDispatch, useRecord, useUnsavedChangesGuard} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
 import {CloseTimeFields, closeTimeSchema, toClosesAt, toCloseTimeValues} from './CloseTimeFields';
 
-export function PollCloseTimeScreen({navigation, route}: ScreenProps<'PollCloseTime'>) {
+export function PollCloseTimeScreen({route}: ScreenProps<'PollCloseTime'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const poll = useRecord('polls', route.params.pollId);
@@ -17,9 +17,10 @@ export function PollCloseTimeScreen({navigation, route}: ScreenProps<'PollCloseT
       if (poll) {
         await dispatch(setPollCloseTime(poll, toClosesAt(values)));
       }
-      navigation.goBack();
+      closeEditor();
     },
   });
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   return (
     <EditorScreen title={t('polls.changeCloseTime')} form={form}>
       <Text variant="title">{poll?.question}</Text>

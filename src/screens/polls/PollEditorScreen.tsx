@@ -74,7 +74,7 @@ export function PollEditorScreen({navigation}: ScreenProps<'PollEditor'>) {
       navigation.replace('Poll', {pollId: fields.id});
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {markSaved} = useUnsavedChangesGuard(form.dirty);
 
   return (
     <EditorScreen title={t('polls.new')} submitLabel={t('polls.post')} form={form}>

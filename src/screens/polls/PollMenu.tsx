@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components';
 import {closePoll, deletePoll} from '../../core/polls/pollThunks';
-import {useAction, useAppDispatch, useConfirm, useOnlineOnlyAction} from '../../hooks';
+import {useAction, useAppDispatch, useConfirm, useGoBack, useOnlineOnlyAction} from '../../hooks';
 import type {Poll} from '../../services/api';
 
 interface PollMenuProps {
@@ -15,6 +15,7 @@ interface PollMenuProps {
 /** What the poll's creator and admins can do to it. */
 export function PollMenu({poll, isPollOpen, ...sheetProps}: PollMenuProps) {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -40,12 +41,8 @@ export function PollMenu({poll, isPollOpen, ...sheetProps}: PollMenuProps) {
       text: t('polls.deleteText'),
       confirmLabel: t('common.delete'),
     });
-    if (
-      isConfirmed &&
-      (await runAction(() => dispatch(deletePoll(poll)))) &&
-      navigation.isFocused()
-    ) {
-      navigation.goBack();
+    if (isConfirmed && (await runAction(() => dispatch(deletePoll(poll))))) {
+      goBack();
     }
   }
 

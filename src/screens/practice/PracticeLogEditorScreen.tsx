@@ -48,7 +48,7 @@ function createLogSchema(today: string) {
   });
 }
 
-export function PracticeLogEditorScreen({navigation, route}: ScreenProps<'PracticeLogEditor'>) {
+export function PracticeLogEditorScreen({route}: ScreenProps<'PracticeLogEditor'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -72,12 +72,7 @@ export function PracticeLogEditorScreen({navigation, route}: ScreenProps<'Practi
       closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
-
-  function closeEditor() {
-    markSaved();
-    navigation.goBack();
-  }
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
 
   async function confirmAndDelete(row: PracticeRow) {
     const isConfirmed = await confirm({

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowCard} from '../../components';
 import {selectActiveMembers, selectIsAdmin} from '../../core/bands/bandSelectors';
@@ -10,6 +9,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useConfirm,
+  useGoBack,
   useMemberNames,
 } from '../../hooks';
 import type {Member} from '../../services/api';
@@ -17,7 +17,7 @@ import type {Member} from '../../services/api';
 /** Promote, demote and remove. Renders nothing for a plain member, or on the only admin's own profile. */
 export function AdminActions({member, isOwn}: {member: Member; isOwn: boolean}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {runAction, isRunning} = useAction();
@@ -57,9 +57,7 @@ export function AdminActions({member, isOwn}: {member: Member; isOwn: boolean}) 
     });
     if (isConfirmed && (await runAction(() => dispatch(removeMember(member.userId))))) {
       showToast(t('profile.removed', {name}));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBack();
     }
   }
 

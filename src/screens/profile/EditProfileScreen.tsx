@@ -18,7 +18,6 @@ import {hasInstrument, parseInstruments, toggleInstrument} from '../../domain/in
 import {countCodePoints} from '../../domain/text';
 import {useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
 import {i18n} from '../../locales/i18n';
-import type {ScreenProps} from '../../navigation/routes';
 import {fieldLimits} from '../../services/api';
 import type {PickedFile} from '../../services/device/types';
 
@@ -54,7 +53,7 @@ interface ProfileValues {
   photo?: PickedFile | null;
 }
 
-export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const pickPhoto = usePhotoPicker();
@@ -70,11 +69,10 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
       await dispatch(
         saveProfile({displayName, instruments: parseInstruments(instruments), bio}, photo),
       );
-      markSaved();
-      navigation.goBack();
+      closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   const {values} = form;
   const hasPhoto = values.photo === undefined ? !!user?.photoUrl : values.photo !== null;
 

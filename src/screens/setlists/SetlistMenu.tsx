@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components';
@@ -6,7 +5,14 @@ import {selectIsAdmin} from '../../core/bands/bandSelectors';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {selectUserId} from '../../core/session/sessionSlice';
 import {deleteSetlist} from '../../core/setlists/setlistThunks';
-import {useAction, useAppDispatch, useAppSelector, useConfirm, useRecord} from '../../hooks';
+import {
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  useConfirm,
+  useGoBack,
+  useRecord,
+} from '../../hooks';
 import {NameSheet} from './NameSheet';
 
 interface SetlistMenuProps {
@@ -27,8 +33,8 @@ export function SetlistMenu({
   onDuplicate,
 }: SetlistMenuProps) {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const {runAction} = useAction();
   const stored = useRecord('setlists', setlistId);
@@ -49,7 +55,7 @@ export function SetlistMenu({
       confirmLabel: t('common.delete'),
     });
     if (isConfirmed && (await runAction(() => dispatch(deleteSetlist(setlistId))))) {
-      navigation.goBack();
+      goBack();
     }
   }
 

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '../../components';
 import {selectIsAdmin} from '../../core/bands/bandSelectors';
@@ -6,13 +5,20 @@ import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {selectUserId} from '../../core/session/sessionSlice';
 import {selectSetlistNamesOfSong} from '../../core/songs/songSelectors';
 import {deleteSong, exportSongs} from '../../core/songs/songThunks';
-import {showToast, useAction, useAppSelector, useAppStore, useConfirm} from '../../hooks';
+import {
+  showToast,
+  useAction,
+  useAppSelector,
+  useAppStore,
+  useConfirm,
+  useGoBack,
+} from '../../hooks';
 import type {Song} from '../../services/api';
 
 /** Returns Export, and Delete for the song's creator or an admin. */
 export function useSongActions(song: Song): (SheetAction | false)[] {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const store = useAppStore();
   const confirm = useConfirm();
   const {runAction} = useAction();
@@ -32,7 +38,7 @@ export function useSongActions(song: Song): (SheetAction | false)[] {
       confirmLabel: t('songs.view.delete'),
     });
     if (isConfirmed && (await runAction(() => store.dispatch(deleteSong(song.id))))) {
-      navigation.goBack();
+      goBack();
       showToast(t('songs.view.deleted'));
     }
   }

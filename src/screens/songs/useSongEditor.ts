@@ -61,7 +61,7 @@ export function useSongEditor(song: Song | undefined, draft: Draft<SongDraft>): 
   );
   const form = useForm({initialValues, schema, onSubmit: values => saveSong(values, base)});
   const hasChanges = !isEqual(form.values, base.values);
-  const markSaved = useUnsavedChangesGuard(hasChanges, draft.clearDraft);
+  const guard = useUnsavedChangesGuard(hasChanges, draft.clearDraft);
 
   useEffect(() => {
     if (hasChanges) {
@@ -71,19 +71,15 @@ export function useSongEditor(song: Song | undefined, draft: Draft<SongDraft>): 
     }
   }, [base, draft, form.values, hasChanges]);
 
-  function finishEditing() {
-    draft.clearDraft();
-    markSaved();
-  }
-
   function closeEditor() {
-    finishEditing();
-    navigation.goBack();
+    draft.clearDraft();
+    guard.closeEditor();
   }
 
   async function saveNewSong(songId: string, values: SongFormValues) {
     await dispatch(createSong(songId, fromFormValues(values)));
-    finishEditing();
+    draft.clearDraft();
+    guard.markSaved();
     navigation.dispatch(StackActions.popTo('Song', {songId}));
   }
 

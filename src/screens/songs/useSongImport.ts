@@ -7,7 +7,7 @@ import {importSongs, loadSongFile} from '../../core/songs/songThunks';
 import type {SongImport} from '../../core/songs/songThunks';
 import {planImport, toSongFields} from '../../domain/songImport';
 import type {ImportPlan, SongFile} from '../../domain/songImport';
-import {showErrorToast, showToast, useAppStore, useDevice} from '../../hooks';
+import {showErrorToast, showToast, useAppStore, useDevice, useGoBack} from '../../hooks';
 import {getErrorText} from '../../locales/i18n';
 
 export interface ImportProgress {
@@ -35,6 +35,7 @@ export interface SongImportFlow {
 
 export function useSongImport(): SongImportFlow {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const navigation = useNavigation();
   const store = useAppStore();
   const {filePicker} = useDevice();
@@ -74,12 +75,10 @@ export function useSongImport(): SongImportFlow {
     try {
       const count = await store.dispatch(importSongs(preview.songImport, reportProgress));
       showToast(t('songs.import.done', {count}));
-      // The upload goes on when the user leaves the screen.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBack();
     } catch (error) {
       setErrorText(getErrorText(error));
+      // The upload goes on when the user leaves the screen.
       if (!navigation.isFocused()) {
         showErrorToast(error);
       }

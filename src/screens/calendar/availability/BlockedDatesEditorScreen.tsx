@@ -46,7 +46,7 @@ const schema = yup.object({
   reason: createTextSchema(fieldLimits.UnavailabilityFields.reason),
 });
 
-export function BlockedDatesEditorScreen({navigation, route}: ScreenProps<'BlockedDatesEditor'>) {
+export function BlockedDatesEditorScreen({route}: ScreenProps<'BlockedDatesEditor'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -68,13 +68,8 @@ export function BlockedDatesEditorScreen({navigation, route}: ScreenProps<'Block
       closeEditor();
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   const {values} = form;
-
-  function closeEditor() {
-    markSaved();
-    navigation.goBack();
-  }
 
   function changeFirstDay(from: string) {
     const isSingleDay = values.from === values.to;

@@ -14,6 +14,7 @@ import {
   useAppSelector,
   useConfirm,
   useDevice,
+  useGoBack,
 } from '../../../hooks';
 import type {Event, SeriesScope} from '../../../services/api';
 
@@ -27,6 +28,7 @@ export function EventMenu({
   onClose(): void;
 }) {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -52,7 +54,7 @@ export function EventMenu({
     });
     if (isConfirmed && (await runAction(() => dispatch(deleteEvent(event, scope))))) {
       showToast(t('calendar.detail.deleted'));
-      navigation.goBack();
+      goBack();
     }
   }
 

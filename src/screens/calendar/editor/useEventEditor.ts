@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {isEqual} from 'lodash';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
@@ -35,7 +34,6 @@ interface EventDraft {
 
 /** The form of a new event on date, or of eventId, with its draft and the questions that a save can raise. */
 export function useEventEditor(eventId: string | undefined, date: string | undefined) {
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {locale} = useDevice();
   const today = useDeviceDate();
@@ -119,13 +117,12 @@ export function useEventEditor(eventId: string | undefined, date: string | undef
     async onSubmit(values) {
       if (await saveValues(values)) {
         clearDraft();
-        markSaved();
-        navigation.goBack();
+        closeEditor();
       }
     },
   });
   const hasChanges = !isEqual(form.values, savedValues);
-  const markSaved = useUnsavedChangesGuard(hasChanges, clearDraft);
+  const {closeEditor} = useUnsavedChangesGuard(hasChanges, clearDraft);
   useEffect(() => {
     if (hasChanges) {
       saveDraft({newId, values: form.values});

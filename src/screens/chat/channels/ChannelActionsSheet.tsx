@@ -4,7 +4,13 @@ import {ActionSheet} from '../../../components';
 import {selectIsAdmin} from '../../../core/bands/bandSelectors';
 import {deleteChannel} from '../../../core/chat/channelThunks';
 import {selectIsOffline} from '../../../core/connection/connectionSlice';
-import {showErrorToast, useAppDispatch, useAppSelector, useConfirm} from '../../../hooks';
+import {
+  showErrorToast,
+  useAppDispatch,
+  useAppSelector,
+  useConfirm,
+  useGoBack,
+} from '../../../hooks';
 import type {Channel} from '../../../services/api';
 import {useChatLabels} from '../useChatLabels';
 import {useMuteToggle} from './useMuteToggle';
@@ -17,6 +23,7 @@ interface ChannelActionsSheetProps {
 
 export function ChannelActionsSheet({channel, isOpen, onClose}: ChannelActionsSheetProps) {
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -37,7 +44,7 @@ export function ChannelActionsSheet({channel, isOpen, onClose}: ChannelActionsSh
         confirmLabel: t('common.delete'),
       })
     ) {
-      await dispatch(deleteChannel(channel)).then(() => navigation.goBack(), showErrorToast);
+      await dispatch(deleteChannel(channel)).then(goBack, showErrorToast);
     }
   }
 
