@@ -32,6 +32,7 @@ export {EmptyState} from './feedback/EmptyState';
 export {ErrorState} from './feedback/ErrorState';
 export {FailedItemFrame} from './feedback/FailedItemFrame';
 export {SleeveIllustration, StageIllustration} from './feedback/Illustration';
+export {MissingRecordScreen} from './feedback/MissingRecordScreen';
 export {OutboxStatus} from './feedback/OutboxStatus';
 export {Skeleton} from './feedback/Skeleton';
 export {Toasts} from './feedback/Toasts';

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {selectCanDeleteFile} from '../../core/files/fileSelectors';
 import {formatFileSize} from '../../domain/files';
-import {useAppSelector, useDateFormats, useMemberNames} from '../../hooks';
+import {useAppSelector, useDateFormats, useMemberNames, useOnlineOnlyAction} from '../../hooks';
 import type {FileItem} from '../../services/api';
 import {IconButton} from '../controls/Button';
 import {ActionSheet} from '../layout/ActionSheet';
@@ -63,7 +62,7 @@ export function FileMenuSheet({file, isOpen, onClose, onDeleted}: FileMenuSheetP
   const {t} = useTranslation();
   const {saveFile, shareFile, confirmAndDelete} = useFileActions();
   const canDelete = useAppSelector(state => selectCanDeleteFile(state, file));
-  const isOffline = useAppSelector(selectIsOffline);
+  const onlineOnly = useOnlineOnlyAction();
   return (
     <ActionSheet
       title={file.name}
@@ -76,8 +75,7 @@ export function FileMenuSheet({file, isOpen, onClose, onDeleted}: FileMenuSheetP
           label: t('common.delete'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          isDisabled: isOffline,
-          hint: isOffline ? t('common.needsConnection') : undefined,
+          ...onlineOnly,
           onPress: async () => (await confirmAndDelete(file)) && onDeleted?.(),
         },
       ]}

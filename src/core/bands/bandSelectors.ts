@@ -21,6 +21,10 @@ export const selectActiveBand = (state: RootState) =>
 export const selectIsAdmin = (state: RootState) =>
   selectRecord(state, 'members', selectUserId(state))?.role === 'admin';
 
+/** Whether the user is an admin or the creator of record, and so may delete it. */
+export const selectCanManage = (state: RootState, record: {createdBy: string}) =>
+  selectIsAdmin(state) || record.createdBy === selectUserId(state);
+
 /** The active band's current members, in the order in which they joined. */
 export const selectActiveMembers = createSelector([createRecordListSelector('members')], members =>
   sortBy(

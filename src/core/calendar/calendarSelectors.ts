@@ -4,7 +4,7 @@ import {findNextEvent} from '../../domain/calendar/eventTime';
 import {getEffectiveReply} from '../../domain/calendar/replies';
 import type {Reply} from '../../domain/calendar/replies';
 import type {Event, Member, Rsvp, Unavailability} from '../../services/api';
-import {selectActiveMembers, selectIsAdmin} from '../bands/bandSelectors';
+import {selectActiveMembers} from '../bands/bandSelectors';
 import {createRecordListSelector} from '../resources/resourceSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
@@ -65,7 +65,3 @@ export const selectReplies = createSelector(
 
 export const selectOwnReply = (state: RootState, event: Event) =>
   selectReplies(state, event).find(reply => reply.member.userId === selectUserId(state));
-
-/** Whether the user may edit or delete event, and close its attendance. */
-export const selectCanManageEvent = (state: RootState, event: Event) =>
-  selectIsAdmin(state) || event.createdBy === selectUserId(state);

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {Banner, EmptyState, ErrorState, Screen, ScreenFrame, ScreenHeader} from '../../components';
+import {Banner, ErrorState, MissingRecordScreen, ScreenFrame, ScreenHeader} from '../../components';
 import {FileMenuSheet, useFileActions, useFileSummary} from '../../components/files';
 import {getFileSource, loadDownload} from '../../core/files/downloadThunks';
 import {useAppDispatch, useDownload, useRecord} from '../../hooks';
@@ -101,13 +101,12 @@ export function ImagePreviewScreen({route}: ScreenProps<'ImagePreview'>) {
   return file ? (
     <ImagePreview file={file} />
   ) : (
-    <Screen header={<ScreenHeader title={t('files.title')} />}>
-      <EmptyState
-        icon="file-hidden"
-        title={t('files.deletedTitle')}
-        text={t('files.deletedText')}
-      />
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('files.title')}
+      icon="file-hidden"
+      title={t('files.deletedTitle')}
+      text={t('files.deletedText')}
+    />
   );
 }
 

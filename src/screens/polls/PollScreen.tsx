@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {
   ActionBar,
   Button,
-  EmptyState,
   flexStyles,
+  MissingRecordScreen,
   Row,
   Screen,
   ScreenHeader,
   Text,
 } from '../../components';
-import {selectIsAdmin} from '../../core/bands/bandSelectors';
+import {selectCanManage} from '../../core/bands/bandSelectors';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {setPollVote} from '../../core/polls/pollThunks';
 import {selectUserId} from '../../core/session/sessionSlice';
@@ -38,9 +38,12 @@ export function PollScreen({route}: ScreenProps<'Poll'>) {
   return poll ? (
     <PollDetail key={poll.id} poll={poll} />
   ) : (
-    <Screen header={<ScreenHeader title={t('polls.poll')} />}>
-      <EmptyState icon="poll" title={t('polls.removedTitle')} text={t('polls.removedText')} />
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('polls.poll')}
+      icon="poll"
+      title={t('polls.removedTitle')}
+      text={t('polls.removedText')}
+    />
   );
 }
 
@@ -50,7 +53,7 @@ function PollDetail({poll}: {poll: Poll}) {
   const {getShortName} = useMemberNames();
   const {runAction, isRunning} = useAction();
   const userId = useAppSelector(selectUserId);
-  const canManage = useAppSelector(selectIsAdmin) || poll.createdBy === userId;
+  const canManage = useAppSelector(state => selectCanManage(state, poll));
   const isOffline = useAppSelector(selectIsOffline);
   const isOpen = isPollOpen(poll, useNow(CLOCK_INTERVAL_MS));
   const [isMenuOpen, setIsMenuOpen] = useState(false);

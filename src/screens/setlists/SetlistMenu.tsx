@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components';
-import {selectIsAdmin} from '../../core/bands/bandSelectors';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
-import {selectUserId} from '../../core/session/sessionSlice';
+import {selectCanManage} from '../../core/bands/bandSelectors';
 import {deleteSetlist} from '../../core/setlists/setlistThunks';
 import {
   useAction,
@@ -11,6 +9,7 @@ import {
   useAppSelector,
   useConfirm,
   useGoBack,
+  useOnlineOnlyAction,
   useRecord,
 } from '../../hooks';
 import {NameSheet} from './NameSheet';
@@ -38,15 +37,9 @@ export function SetlistMenu({
   const confirm = useConfirm();
   const {runAction} = useAction();
   const stored = useRecord('setlists', setlistId);
-  const canDelete = useAppSelector(
-    state => !!stored && (selectIsAdmin(state) || stored.createdBy === selectUserId(state)),
-  );
-  const isOffline = useAppSelector(selectIsOffline);
+  const canDelete = useAppSelector(state => !!stored && selectCanManage(state, stored));
+  const onlineOnly = useOnlineOnlyAction();
   const [isRenaming, setIsRenaming] = useState(false);
-  const onlineOnly = {
-    isDisabled: isOffline,
-    hint: isOffline ? t('common.needsConnection') : undefined,
-  };
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen, ScreenHeader} from '../../components';
+import {MissingRecordScreen} from '../../components';
 import {selectSetlistContent} from '../../core/setlists/setlistSelectors';
 import {useAppSelector} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
@@ -11,14 +11,12 @@ export function SetlistScreen({route, navigation}: ScreenProps<'Setlist'>) {
   const content = useAppSelector(state => selectSetlistContent(state, setlistId));
   if (!content) {
     return (
-      <Screen header={<ScreenHeader title={t('setlists.title')} />}>
-        <EmptyState
-          icon="playlist-remove"
-          title={t('setlists.missingTitle')}
-          text={t('setlists.missingText')}
-          action={{label: t('common.back'), variant: 'tonal', onPress: navigation.goBack}}
-        />
-      </Screen>
+      <MissingRecordScreen
+        headerTitle={t('setlists.title')}
+        icon="playlist-remove"
+        title={t('setlists.missingTitle')}
+        text={t('setlists.missingText')}
+      />
     );
   }
   return (

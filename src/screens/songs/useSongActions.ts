@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '../../components';
-import {selectIsAdmin} from '../../core/bands/bandSelectors';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
-import {selectUserId} from '../../core/session/sessionSlice';
+import {selectCanManage} from '../../core/bands/bandSelectors';
 import {selectSetlistNamesOfSong} from '../../core/songs/songSelectors';
 import {deleteSong, exportSongs} from '../../core/songs/songThunks';
 import {
@@ -12,6 +10,7 @@ import {
   useAppStore,
   useConfirm,
   useGoBack,
+  useOnlineOnlyAction,
 } from '../../hooks';
 import type {Song} from '../../services/api';
 
@@ -22,10 +21,8 @@ export function useSongActions(song: Song): (SheetAction | false)[] {
   const store = useAppStore();
   const confirm = useConfirm();
   const {runAction} = useAction();
-  const isOffline = useAppSelector(selectIsOffline);
-  const canDelete = useAppSelector(
-    state => selectIsAdmin(state) || selectUserId(state) === song.createdBy,
-  );
+  const onlineOnly = useOnlineOnlyAction();
+  const canDelete = useAppSelector(state => selectCanManage(state, song));
 
   async function confirmAndDelete() {
     const names = selectSetlistNamesOfSong(store.getState(), song.id).map(name => `“${name}”`);
@@ -53,9 +50,8 @@ export function useSongActions(song: Song): (SheetAction | false)[] {
     canDelete && {
       icon: 'trash-can-outline',
       label: t('songs.view.delete'),
-      hint: isOffline ? t('common.needsConnection') : undefined,
       isDestructive: true,
-      isDisabled: isOffline,
+      ...onlineOnly,
       onPress: confirmAndDelete,
     },
   ];

@@ -6,11 +6,11 @@ import {
   ActionBar,
   Banner,
   Button,
-  EmptyState,
   Hero,
   HeroTitle,
   Icon,
   ListRow,
+  MissingRecordScreen,
   RowCard,
   Screen,
   ScreenHeader,
@@ -21,7 +21,7 @@ import {EventFacts} from '../../../components/calendar/EventFacts';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {useLinkedSetlist} from '../../../components/calendar/useLinkedSetlist';
 import {GigFinanceCard} from '../../../components/kitty/GigFinanceCard';
-import {selectCanManageEvent} from '../../../core/calendar/calendarSelectors';
+import {selectCanManage} from '../../../core/bands/bandSelectors';
 import {hasEnded, hasStarted, toWallClock} from '../../../domain/calendar/eventTime';
 import {useAppSelector, useDateFormats, useNow, useRecord} from '../../../hooks';
 import type {ScreenProps} from '../../../navigation/routes';
@@ -38,13 +38,12 @@ export function EventDetailScreen({route}: ScreenProps<'EventDetail'>) {
     return <EventDetail key={event.id} event={event} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('calendar.detail.title')} />}>
-      <EmptyState
-        icon="calendar-remove-outline"
-        title={t('calendar.detail.missingTitle')}
-        text={t('calendar.detail.missingText')}
-      />
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('calendar.detail.title')}
+      icon="calendar-remove-outline"
+      title={t('calendar.detail.missingTitle')}
+      text={t('calendar.detail.missingText')}
+    />
   );
 }
 
@@ -54,7 +53,7 @@ function EventDetail({event}: {event: Event}) {
   const nowMs = useNow();
   const {formatPeriod} = useEventFormats();
   const setlist = useLinkedSetlist(event);
-  const canManage = useAppSelector(state => selectCanManageEvent(state, event));
+  const canManage = useAppSelector(state => selectCanManage(state, event));
   const isCancelled = event.status === 'cancelled';
   const openEditor = () => navigation.navigate('EventEditor', {eventId: event.id});
 

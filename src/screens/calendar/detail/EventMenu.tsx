@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../../components';
 import type {SheetAction} from '../../../components';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
-import {selectCanManageEvent} from '../../../core/calendar/calendarSelectors';
+import {selectCanManage} from '../../../core/bands/bandSelectors';
 import {deleteEvent} from '../../../core/calendar/eventThunks';
-import {selectIsOffline} from '../../../core/connection/connectionSlice';
 import {resolveSchedule} from '../../../domain/calendar/eventTime';
 import {
   showToast,
@@ -15,6 +14,7 @@ import {
   useConfirm,
   useDevice,
   useGoBack,
+  useOnlineOnlyAction,
 } from '../../../hooks';
 import type {Event, SeriesScope} from '../../../services/api';
 
@@ -35,8 +35,8 @@ export function EventMenu({
   const {sharing} = useDevice();
   const {runAction} = useAction();
   const {formatPeriod, formatClockTime} = useEventFormats();
-  const canManage = useAppSelector(state => selectCanManageEvent(state, event));
-  const isOffline = useAppSelector(selectIsOffline);
+  const canManage = useAppSelector(state => selectCanManage(state, event));
+  const onlineOnly = useOnlineOnlyAction();
 
   function shareDetails() {
     const schedule = resolveSchedule(event).map(
@@ -61,9 +61,8 @@ export function EventMenu({
   const buildDeleteAction = (scope: SeriesScope): SheetAction => ({
     label: t(`calendar.detail.deleteActions.${scope}`),
     icon: scope === 'single' ? 'delete-outline' : 'delete-sweep-outline',
-    hint: isOffline ? t('common.needsConnection') : undefined,
     isDestructive: true,
-    isDisabled: isOffline,
+    ...onlineOnly,
     onPress: () => confirmDeletion(scope),
   });
 

@@ -13,11 +13,8 @@ import {
 } from '../../../components';
 import {answers, useOwnAnswer} from '../../../components/calendar/answers';
 import {useOptimisticValue} from '../../../components/calendar/useOptimisticValue';
-import {
-  selectCanManageEvent,
-  selectOwnReply,
-  selectReplies,
-} from '../../../core/calendar/calendarSelectors';
+import {selectCanManage} from '../../../core/bands/bandSelectors';
+import {selectOwnReply, selectReplies} from '../../../core/calendar/calendarSelectors';
 import type {MemberReply} from '../../../core/calendar/calendarSelectors';
 import {setAttendanceClosed, setAttended} from '../../../core/calendar/eventThunks';
 import {selectIsOffline} from '../../../core/connection/connectionSlice';
@@ -69,7 +66,7 @@ export function RepliesSection({event, hasChecklist}: RepliesSectionProps) {
   const {t} = useTranslation();
   const {getShortNameOrYou} = useMemberNames();
   const replies = useAppSelector(state => selectReplies(state, event));
-  const canManage = useAppSelector(state => selectCanManageEvent(state, event));
+  const canManage = useAppSelector(state => selectCanManage(state, event));
   const answerCounts = answers
     .map(answer => ({
       answer: t(`calendar.answers.${answer}`),

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../../components';
 import {selectIsAdmin} from '../../../core/bands/bandSelectors';
 import {deleteChannel} from '../../../core/chat/channelThunks';
-import {selectIsOffline} from '../../../core/connection/connectionSlice';
 import {
   showErrorToast,
   useAppDispatch,
   useAppSelector,
   useConfirm,
   useGoBack,
+  useOnlineOnlyAction,
 } from '../../../hooks';
 import type {Channel} from '../../../services/api';
 import {useChatLabels} from '../useChatLabels';
@@ -31,10 +31,7 @@ export function ChannelActionsSheet({channel, isOpen, onClose}: ChannelActionsSh
   const name = useChatLabels().getChannelTitle(channel);
   const canManage =
     useAppSelector(selectIsAdmin) && channel.kind === 'channel' && !channel.isDefault;
-  const offlineProps = useAppSelector(selectIsOffline) && {
-    isDisabled: true,
-    hint: t('common.needsConnection'),
-  };
+  const onlineOnly = useOnlineOnlyAction();
 
   async function confirmAndDelete() {
     if (
@@ -58,20 +55,20 @@ export function ChannelActionsSheet({channel, isOpen, onClose}: ChannelActionsSh
           label: t(channel.muted ? 'chat.unmute' : 'chat.mute'),
           icon: channel.muted ? 'bell-outline' : 'bell-off-outline',
           onPress: toggleMute,
-          ...offlineProps,
+          ...onlineOnly,
         },
         canManage && {
           label: t('chat.renameChannel'),
           icon: 'pencil-outline',
           onPress: () => navigation.navigate('ChannelEditor', {channelId: channel.id}),
-          ...offlineProps,
+          ...onlineOnly,
         },
         canManage && {
           label: t('chat.deleteChannel'),
           icon: 'trash-can-outline',
           isDestructive: true,
           onPress: confirmAndDelete,
-          ...offlineProps,
+          ...onlineOnly,
         },
       ]}
     />

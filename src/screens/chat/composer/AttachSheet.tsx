@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../../components';
 import type {FileUploads} from '../../../components/files';
-import {selectIsOffline} from '../../../core/connection/connectionSlice';
-import {useAppSelector} from '../../../hooks';
+import {useOnlineOnlyAction} from '../../../hooks';
 import type {MessageCard, MessageCardType} from '../../../services/api';
 import {cardTypes} from '../messages/cardDescriptions';
 import {CardPickerSheet} from './CardPickerSheet';
@@ -18,10 +17,7 @@ interface AttachSheetProps {
 export function AttachSheet({fileUploads, isOpen, onClose, onPickCard}: AttachSheetProps) {
   const {t} = useTranslation();
   const [picker, setPicker] = useState<{type: MessageCardType; isOpen: boolean}>();
-  const offlineProps = useAppSelector(selectIsOffline) && {
-    isDisabled: true,
-    hint: t('common.needsConnection'),
-  };
+  const onlineOnly = useOnlineOnlyAction();
   const cardActions = (Object.keys(cardTypes) as MessageCardType[]).map(type => ({
     label: t(`chat.cardTypes.${type}`),
     icon: cardTypes[type].icon,
@@ -38,13 +34,13 @@ export function AttachSheet({fileUploads, isOpen, onClose, onPickCard}: AttachSh
             label: t('chat.attachPhoto'),
             icon: 'image-outline',
             onPress: fileUploads.pickPhoto,
-            ...offlineProps,
+            ...onlineOnly,
           },
           {
             label: t('chat.attachFile'),
             icon: 'paperclip',
             onPress: fileUploads.pickFiles,
-            ...offlineProps,
+            ...onlineOnly,
           },
           ...cardActions,
         ]}

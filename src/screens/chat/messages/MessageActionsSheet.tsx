@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../../components';
 import {selectIsAdmin} from '../../../core/bands/bandSelectors';
 import {deleteMessage} from '../../../core/chat/messageThunks';
-import {selectIsOffline} from '../../../core/connection/connectionSlice';
 import {selectUserId} from '../../../core/session/sessionSlice';
 import type {DisplayedMessage} from '../../../domain/chat/messageRows';
 import {decodeMentions} from '../../../domain/chat/messageText';
@@ -16,6 +15,7 @@ import {
   useDateFormats,
   useDevice,
   useMemberNames,
+  useOnlineOnlyAction,
 } from '../../../hooks';
 import type {Channel, Message} from '../../../services/api';
 import {ReactionPicker} from './Reactions';
@@ -46,8 +46,8 @@ export function MessageActionsSheet({
   const {getFullName, getShortNameOrYou} = useMemberNames();
   const isOwn = useAppSelector(selectUserId) === message.authorId;
   const isModerator = useAppSelector(selectIsAdmin) && channel.kind === 'channel';
-  const isOffline = useAppSelector(selectIsOffline);
-  const offlineProps = isOffline && {isDisabled: true, hint: t('common.needsConnection')};
+
+  const onlineOnly = useOnlineOnlyAction();
   const isStored = !message.sendState;
 
   function copyText() {
@@ -86,7 +86,7 @@ export function MessageActionsSheet({
             label: t('chat.editMessage'),
             icon: 'pencil-outline',
             onPress: () => onEdit(message),
-            ...offlineProps,
+            ...onlineOnly,
           },
         isStored &&
           (isOwn || isModerator) && {
@@ -94,10 +94,12 @@ export function MessageActionsSheet({
             icon: 'trash-can-outline',
             isDestructive: true,
             onPress: confirmAndDelete,
-            ...offlineProps,
+            ...onlineOnly,
           },
       ]}>
-      {isStored && <ReactionPicker message={message} isDisabled={isOffline} onPick={onClose} />}
+      {isStored && (
+        <ReactionPicker message={message} isDisabled={onlineOnly.isDisabled} onPick={onClose} />
+      )}
     </ActionSheet>
   );
 }
