@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
 import {SONG_LIMITS} from './songLimits';
+import {MINUTE_MS} from './timeUnits';
 
 const {minimum: MIN_TEMPO, maximum: MAX_TEMPO} = SONG_LIMITS.tempo;
-const MINUTE_MS = 60_000;
 const MAX_TAP_COUNT = 8;
 
 /** Returns the recent tap times with tapTimeMs added. A pause longer than the slowest beat restarts them. */

@@ -2,6 +2,7 @@ import moment from 'moment';
 import type {MomentInput} from 'moment';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {countDaysBetween} from '../domain/calendar/plainDate';
 import {useDevice} from './useDevice';
 
 /** Each function takes an instant, a moment in any zone, or a YYYY-MM-DD date. */
@@ -20,6 +21,11 @@ export interface DateFormats {
   formatAge(value: MomentInput): string;
 }
 
+/** Returns the calendar days from the device's date to the date of value: -1 for yesterday. */
+export function countDaysFromToday(value: MomentInput): number {
+  return countDaysBetween(moment().format('YYYY-MM-DD'), moment(value).format('YYYY-MM-DD'));
+}
+
 export function useDateFormats(): DateFormats {
   const {t} = useTranslation();
   const {locale} = useDevice();
@@ -29,10 +35,7 @@ export function useDateFormats(): DateFormats {
     const formatDate = (value: MomentInput) =>
       moment(value).format(moment(value).year() === moment().year() ? 'D MMM' : 'D MMM YYYY');
     const formatDay = (value: MomentInput) => {
-      const dayOffset = moment(moment(value).format('YYYY-MM-DD')).diff(
-        moment().startOf('day'),
-        'days',
-      );
+      const dayOffset = countDaysFromToday(value);
       return (
         [t('common.yesterday'), t('common.today'), t('common.tomorrow')][dayOffset + 1] ??
         formatDate(value)

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
+import {MINUTE_MS} from '../domain/timeUnits';
 import {useAppSelector} from './useStore';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the current time in milliseconds, renewed at each multiple of intervalMs and on foreground. */
 export function useNow(intervalMs = MINUTE_MS): number {

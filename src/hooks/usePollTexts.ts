@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {selectActiveMembers} from '../core/bands/bandSelectors';
 import {listNonVoterIds} from '../domain/polls';
 import type {Poll} from '../services/api';
-import {useDateFormats} from './useDateFormats';
+import {countDaysFromToday, useDateFormats} from './useDateFormats';
 import {useAppSelector} from './useStore';
 
 export interface PollTexts {
@@ -19,7 +19,7 @@ export function usePollTexts(): PollTexts {
   const memberIds = useAppSelector(selectActiveMembers).map(member => member.userId);
 
   function formatCloseDay(closesAt: string): string {
-    const dayOffset = moment(closesAt).startOf('day').diff(moment().startOf('day'), 'days');
+    const dayOffset = countDaysFromToday(closesAt);
     if (Math.abs(dayOffset) <= 1) {
       return formatDay(closesAt).toLowerCase();
     }

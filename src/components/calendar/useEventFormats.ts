@@ -5,7 +5,7 @@ import {getBookedDates, isInOtherZone, toWallClock} from '../../domain/calendar/
 import type {EventPeriod} from '../../domain/calendar/eventTime';
 import type {DateRange} from '../../domain/calendar/plainDate';
 import {getZoneCity} from '../../domain/calendar/timeZones';
-import {useDateFormats, useDevice, useNow} from '../../hooks';
+import {useDateFormats, useDevice} from '../../hooks';
 
 /** Times are the venue's, and name its zone when its clocks differ from the device's. */
 export interface EventFormats {
@@ -61,9 +61,4 @@ export function useEventFormats(): EventFormats {
       },
     };
   }, [formatDate, formatDateWithWeekday, formatTime, locale, t]);
-}
-
-/** The device's date as YYYY-MM-DD. */
-export function useDeviceDate(): string {
-  return toWallClock(useNow(), useDevice().locale.getTimeZone()).date;
 }

@@ -1,5 +1,6 @@
 import {difference, keyBy, sortBy} from 'lodash';
 import {getEffectiveReply} from '../../domain/calendar/replies';
+import {MINUTE_MS} from '../../domain/timeUnits';
 import {i18n} from '../../locales/i18n';
 import type {Event} from '../../services/api';
 import type {BandTables} from '../resources/types';
@@ -9,7 +10,6 @@ import {describeEvent, getCategory} from './describeNotification';
 
 /** Android keeps 50 scheduled notifications and iOS 64. Later ones are scheduled as these pass. */
 const MAX_REMINDERS = 40;
-const MINUTE_MS = 60_000;
 /** Notifee refuses a time that has passed by the moment of the call. */
 const SCHEDULING_MARGIN_MS = 5000;
 

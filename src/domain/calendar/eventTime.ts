@@ -1,11 +1,10 @@
 import {minBy, sortBy} from 'lodash';
 import moment from 'moment-timezone';
 import type {Event, EventScheduleItem} from '../../services/api/api.generated';
+import {HOUR_MS, MINUTE_MS} from '../timeUnits';
 import {addDays} from './plainDate';
 import type {DateRange} from './plainDate';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** An event that ends by this hour belongs to the evening before. */
 const OVERNIGHT_END_HOUR = 6;
 const SCHEDULE_HOURS_AFTER_END = 4;
@@ -67,7 +66,10 @@ export function hasEnded({end}: EventPeriod, nowMs: number): boolean {
 }
 
 /** Includes an event in progress and excludes cancelled ones. */
-export function findNextEvent(events: Event[], nowMs: number): Event | undefined {
+export function findNextEvent<Item extends EventPeriod & Pick<Event, 'status'>>(
+  events: Item[],
+  nowMs: number,
+): Item | undefined {
   const candidates = events.filter(
     event => event.status !== 'cancelled' && !hasEnded(event, nowMs),
   );

@@ -1,6 +1,5 @@
 import {range} from 'lodash';
-
-const DAY_MS = 86_400_000;
+import {DAY_MS} from '../timeUnits';
 
 /** An inclusive range of YYYY-MM-DD dates. */
 export interface DateRange {

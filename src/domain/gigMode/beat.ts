@@ -1,4 +1,5 @@
-const MINUTE_MS = 60_000;
+import {MINUTE_MS} from '../timeUnits';
+
 /** The share of a beat over which the flash fades. */
 const FLASH_BEAT_RATIO = 0.6;
 

@@ -1,7 +1,6 @@
 import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
 import type {Event} from '../../services/api/api.generated';
-import {hasEnded} from '../calendar/eventTime';
+import {findNextEvent} from '../calendar/eventTime';
 
 type LinkableEvent = Pick<Event, 'setlistId' | 'status' | 'start' | 'end' | 'timeZone'>;
 
@@ -14,7 +13,7 @@ export function findLinkedEvent<Linked extends LinkableEvent>(
   const linkedEvents = events.filter(
     event => event.setlistId === setlistId && event.status !== 'cancelled',
   );
-  const upcomingEvents = linkedEvents.filter(event => !hasEnded(event, nowMs));
-  const getStartMs = (event: Linked) => Date.parse(event.start);
-  return minBy(upcomingEvents, getStartMs) ?? maxBy(linkedEvents, getStartMs);
+  return (
+    findNextEvent(linkedEvents, nowMs) ?? maxBy(linkedEvents, event => Date.parse(event.start))
+  );
 }

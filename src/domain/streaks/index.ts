@@ -1,8 +1,8 @@
-const MILLISECONDS_PER_DAY = 86_400_000;
+import {DAY_MS} from '../timeUnits';
 
 /** Returns the days from 1970-01-01 to date (YYYY-MM-DD). No time zone affects the result. */
 function convertToDayNumber(date: string): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  return Date.parse(date) / DAY_MS;
 }
 
 export interface Streaks {

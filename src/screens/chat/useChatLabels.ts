@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectUserId} from '../../core/session/sessionSlice';
 import {decodeMentions} from '../../domain/chat/messageText';
-import {useAppSelector, useDateFormats, useMemberNames} from '../../hooks';
+import {countDaysFromToday, useAppSelector, useDateFormats, useMemberNames} from '../../hooks';
 import type {Channel, Message} from '../../services/api';
 
 export interface ChatLabels {
@@ -48,7 +48,7 @@ export function useChatLabels(): ChatLabels {
           : t('chat.attachmentCount', {count: attachmentIds.length});
       },
       formatRecentTime(instant) {
-        const dayCount = moment().startOf('day').diff(moment(instant).startOf('day'), 'days');
+        const dayCount = -countDaysFromToday(instant);
         if (dayCount <= 0) {
           return formatTime(instant);
         }

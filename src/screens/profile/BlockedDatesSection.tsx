@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {DateTile, IconTile, ListRow, RowCard, SectionHeader} from '../../components';
-import {useDeviceDate, useEventFormats} from '../../components/calendar/useEventFormats';
+import {useEventFormats} from '../../components/calendar/useEventFormats';
 import {selectMemberUnavailabilities} from '../../core/calendar/calendarSelectors';
-import {useAppSelector} from '../../hooks';
+import {useAppSelector, useToday} from '../../hooks';
 
 const MAX_SHOWN_COUNT = 5;
 
@@ -13,7 +13,7 @@ export function BlockedDatesSection({userId, isOwn}: {userId: string; isOwn: boo
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDateRange} = useEventFormats();
-  const today = useDeviceDate();
+  const today = useToday();
   const ranges = useAppSelector(state => selectMemberUnavailabilities(state, userId)).filter(
     range => range.to >= today,
   );

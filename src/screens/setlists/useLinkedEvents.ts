@@ -1,10 +1,8 @@
 import {useCallback} from 'react';
-import {createRecordListSelector} from '../../core/resources/resourceSelectors';
+import {selectEvents} from '../../core/calendar/calendarSelectors';
 import {hasEnded, toWallClock} from '../../domain/calendar/eventTime';
 import {findLinkedEvent} from '../../domain/setlists';
 import {useAppSelector, useNow} from '../../hooks';
-
-const selectEvents = createRecordListSelector('events');
 
 export interface LinkedEvent {
   startMs: number;

@@ -12,7 +12,7 @@ import {
   FormTextField,
   useForm,
 } from '../../../components';
-import {useDeviceDate, useEventFormats} from '../../../components/calendar/useEventFormats';
+import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {selectEvents} from '../../../core/calendar/calendarSelectors';
 import {
   deleteUnavailability,
@@ -28,6 +28,7 @@ import {
   useAppSelector,
   useConfirm,
   useRecord,
+  useToday,
   useUnsavedChangesGuard,
 } from '../../../hooks';
 import {i18n} from '../../../locales/i18n';
@@ -50,7 +51,7 @@ export function BlockedDatesEditorScreen({route}: ScreenProps<'BlockedDatesEdito
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const today = useDeviceDate();
+  const today = useToday();
   const {runAction, isRunning} = useAction();
   const {formatDateRange} = useEventFormats();
   const stored = useRecord('unavailabilities', route.params?.unavailabilityId);

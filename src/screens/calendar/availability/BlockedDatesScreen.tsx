@@ -13,17 +13,17 @@ import {
   ListScreen,
   ScreenHeader,
 } from '../../../components';
-import {useDeviceDate, useEventFormats} from '../../../components/calendar/useEventFormats';
+import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
 import {selectUserId} from '../../../core/session/sessionSlice';
 import {countDaysBetween} from '../../../domain/calendar/plainDate';
-import {useAppSelector, useMemberNames} from '../../../hooks';
+import {useAppSelector, useMemberNames, useToday} from '../../../hooks';
 import type {Unavailability} from '../../../services/api';
 
 export function BlockedDatesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const today = useDeviceDate();
+  const today = useToday();
   const ownUserId = useAppSelector(selectUserId);
   const unavailabilities = useAppSelector(selectUnavailabilities);
   const sections = useMemo(() => {

@@ -13,13 +13,12 @@ import {
   Screen,
   ScreenHeader,
 } from '../../../components';
-import {useDeviceDate} from '../../../components/calendar/useEventFormats';
 import {selectActiveMembers} from '../../../core/bands/bandSelectors';
 import {selectEvents, selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
 import {listDayAvailability} from '../../../domain/availability';
 import type {DayFilter} from '../../../domain/availability';
 import {addDays} from '../../../domain/calendar/plainDate';
-import {useAppSelector, useDateFormats} from '../../../hooks';
+import {useAppSelector, useDateFormats, useToday} from '../../../hooks';
 import type {ScreenProps} from '../../../navigation/routes';
 import {AvailabilityGrid} from './AvailabilityGrid';
 
@@ -30,7 +29,7 @@ const filters: DayFilter[] = ['weekends', 'weeknights', 'any'];
 export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
   const {t} = useTranslation();
   const {formatDate} = useDateFormats();
-  const today = useDeviceDate();
+  const today = useToday();
   const members = useAppSelector(selectActiveMembers);
   const events = useAppSelector(selectEvents);
   const unavailabilities = useAppSelector(selectUnavailabilities);

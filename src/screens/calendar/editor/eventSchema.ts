@@ -8,10 +8,9 @@ import {
 } from '../../../domain/calendar/eventForm';
 import type {EventFormValues} from '../../../domain/calendar/eventForm';
 import {parseAmount} from '../../../domain/money';
+import {DAY_MS} from '../../../domain/timeUnits';
 import {i18n} from '../../../locales/i18n';
 import {fieldLimits} from '../../../services/api/fieldLimits.generated';
-
-const DAY_MS = 86_400_000;
 
 /** A field whose validity depends on other fields. findError returns the message, if any. */
 function createDependentSchema(findError: (values: EventFormValues) => string | false) {

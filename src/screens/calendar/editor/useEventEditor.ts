@@ -2,7 +2,6 @@ import {isEqual} from 'lodash';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {useForm} from '../../../components';
-import {useDeviceDate} from '../../../components/calendar/useEventFormats';
 import {selectActiveBand} from '../../../core/bands/bandSelectors';
 import {createEvent, updateEvent} from '../../../core/calendar/eventThunks';
 import {
@@ -20,6 +19,7 @@ import {
   useDevice,
   useDraft,
   useRecord,
+  useToday,
   useUnsavedChangesGuard,
 } from '../../../hooks';
 import {hasErrorCode} from '../../../services/api';
@@ -36,7 +36,7 @@ interface EventDraft {
 export function useEventEditor(eventId: string | undefined, date: string | undefined) {
   const dispatch = useAppDispatch();
   const {locale} = useDevice();
-  const today = useDeviceDate();
+  const today = useToday();
   const event = useRecord('events', eventId);
   const bandCurrency = useAppSelector(
     state => selectActiveBand(state)?.currency ?? locale.getCurrency(),

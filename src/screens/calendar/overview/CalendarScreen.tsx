@@ -19,9 +19,8 @@ import {
   SegmentedControl,
   TabHeader,
 } from '../../../components';
-import {useDeviceDate} from '../../../components/calendar/useEventFormats';
 import {selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
-import {useAppSelector, useDateFormats, useMemberNames, useNow} from '../../../hooks';
+import {useAppSelector, useDateFormats, useMemberNames, useNow, useToday} from '../../../hooks';
 import {CalendarSyncBanner} from '../sync/DeviceSync';
 import {AgendaRow} from './AgendaRow';
 import {CalendarLinks} from './CalendarLinks';
@@ -35,7 +34,7 @@ export function CalendarScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNow();
-  const today = useDeviceDate();
+  const today = useToday();
   const [view, setView] = useState<CalendarView>('month');
   const [chosenDate, setChosenDate] = useState<string>();
   const selectedDate = chosenDate ?? today;
