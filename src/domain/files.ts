@@ -1,5 +1,5 @@
-import {deburr} from 'lodash';
 import type {FileItem} from '../services/api/api.generated';
+import {createTextMatcher} from './searchText';
 
 export type FileKind = 'image' | 'audio' | 'video' | 'document' | 'other';
 
@@ -46,20 +46,16 @@ export interface FileFilter {
   kind: FileKind | 'all';
 }
 
-const toSearchText = (text: string) => deburr(text.normalize('NFC')).toLowerCase();
-
 /** Keeps the files of filter.kind whose name or uploader has every word of filter.query, ignoring case and accents. */
 export function filterFiles(
   files: FileItem[],
   filter: FileFilter,
   getUploaderName: (userId: string) => string,
 ): FileItem[] {
-  const words = toSearchText(filter.query).split(/\s+/);
-  return files.filter(file => {
-    const searchText = toSearchText(`${file.name} ${getUploaderName(file.uploaderId)}`);
-    return (
+  const matchesQuery = createTextMatcher(filter.query);
+  return files.filter(
+    file =>
       (filter.kind === 'all' || getFileKind(file.mime) === filter.kind) &&
-      words.every(word => searchText.includes(word))
-    );
-  });
+      matchesQuery(`${file.name} ${getUploaderName(file.uploaderId)}`),
+  );
 }

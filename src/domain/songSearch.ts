@@ -1,7 +1,7 @@
-import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import type {Song} from '../services/api/api.generated';
 import {getCanonicalKey} from './chords';
+import {normalizeSearchText} from './searchText';
 
 export type SearchableSong = Pick<Song, 'title' | 'artist' | 'tags' | 'lyrics'>;
 
@@ -10,19 +10,6 @@ export type SongSortOrder = (typeof SONG_SORT_ORDERS)[number];
 
 /** A shorter query would match the lyrics of nearly every song. */
 const PREFIX_LENGTH = 3;
-
-/** Returns text as lowercase words without accents or punctuation, separated by single spaces. */
-export function normalizeSearchText(text: string): string {
-  return (
-    deburr(text.toLowerCase().normalize('NFD'))
-      .replace(/['’‘`´]/g, '')
-      .replace(/ς/g, 'σ')
-      // Chinese and Japanese have no spaces, so each character counts as a word.
-      .replace(/[\u3041-\u30ff\u3400-\u9fff]/g, ' $& ')
-      .replace(/[\s!-/:-@[-`{-~¡¿«»\u2010-\u2027\u3001\u3002]+/g, ' ')
-      .trim()
-  );
-}
 
 interface IndexedLyrics {
   song: SearchableSong;

@@ -1,5 +1,6 @@
-import {deburr, once, uniq} from 'lodash';
+import {once, uniq} from 'lodash';
 import moment from 'moment-timezone';
+import {createTextMatcher} from '../searchText';
 
 /** Returns "Los Angeles" for America/Los_Angeles. */
 export function getZoneCity(timeZone: string): string {
@@ -17,14 +18,6 @@ const listTimeZones = once(() => {
   return uniq([...zones, 'UTC']).sort();
 });
 
-function normalizeName(name: string): string {
-  return deburr(name)
-    .toLowerCase()
-    .replace(/[\s_/-]+/g, ' ')
-    .trim();
-}
-
 export function searchTimeZones(query: string): string[] {
-  const normalizedQuery = normalizeName(query);
-  return listTimeZones().filter(timeZone => normalizeName(timeZone).includes(normalizedQuery));
+  return listTimeZones().filter(createTextMatcher(query));
 }

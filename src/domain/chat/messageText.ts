@@ -1,6 +1,7 @@
 import {find as findLinks} from 'linkifyjs';
-import {deburr, escapeRegExp} from 'lodash';
+import {escapeRegExp} from 'lodash';
 import type {Member} from '../../services/api';
+import {normalizeSearchText} from '../searchText';
 import {getFirstName} from '../text';
 
 export type Mentionable = Pick<Member, 'id' | 'displayName'>;
@@ -75,8 +76,11 @@ export function filterMentionables<Candidate extends Mentionable>(
   members: Candidate[],
   query: string,
 ): Candidate[] {
-  const foldText = (text: string) => ` ${deburr(text).toLowerCase()}`;
-  return members.filter(member => foldText(member.displayName).includes(foldText(query)));
+  // The leading space limits a match to the start of a word.
+  const wordStart = ` ${normalizeSearchText(query)}`;
+  return members.filter(member =>
+    ` ${normalizeSearchText(member.displayName)}`.includes(wordStart),
+  );
 }
 
 /** Replaces the mention query that ends at cursorIndex with displayName. */

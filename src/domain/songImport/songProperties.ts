@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import {parseKey} from '../chords';
 import {parseDuration} from '../duration';
+import {normalizeSearchText} from '../searchText';
 import {exceedsLength, MAX_TAG_LENGTH, SONG_LIMITS} from '../songLimits';
-import {normalizeSearchText} from '../songSearch';
 import type {
   ImportedSong,
   ImportProblem,

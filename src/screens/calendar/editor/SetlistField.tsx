@@ -2,6 +2,7 @@ import {useField} from 'formik';
 import {sortBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {selectTable} from '../../../core/resources/resourceSelectors';
+import {createTextMatcher} from '../../../domain/searchText';
 import {useAppSelector} from '../../../hooks';
 import {ChoiceField} from './ChoiceField';
 
@@ -15,9 +16,8 @@ export function SetlistField() {
     const choices = sortBy(Object.values(setlists), setlist => setlist.name.toLowerCase()).map(
       ({id, name}) => ({value: id, title: name}),
     );
-    return [{value: '', title: noSetlistText}, ...choices].filter(({title}) =>
-      title.toLowerCase().includes(query.trim().toLowerCase()),
-    );
+    const matchesQuery = createTextMatcher(query);
+    return [{value: '', title: noSetlistText}, ...choices].filter(({title}) => matchesQuery(title));
   }
 
   return (

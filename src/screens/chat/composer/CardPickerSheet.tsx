@@ -1,9 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import {deburr, sortBy} from 'lodash';
+import {sortBy} from 'lodash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet, IconTile, ListRow, SearchField, Text} from '../../../components';
 import {selectTable} from '../../../core/resources/resourceSelectors';
+import {normalizeSearchText} from '../../../domain/searchText';
 import {useAppSelector, useAppStore} from '../../../hooks';
 import type {Event, MessageCard, MessageCardType, Poll, Setlist, Song} from '../../../services/api';
 import {cardTypes, useCardDescriber} from '../messages/cardDescriptions';
@@ -15,8 +16,6 @@ interface CardPickerSheetProps {
   onPick(card: MessageCard): void;
 }
 
-const foldText = (text: string) => deburr(text).toLowerCase();
-
 /** Songs go by title, upcoming events before past ones, and the rest newest first. */
 function sortRecords(records: (Song | Setlist | Event | Poll)[]) {
   const nowMs = Date.now();
@@ -27,7 +26,7 @@ function sortRecords(records: (Song | Setlist | Event | Poll)[]) {
       if ('start' in record) {
         return Math.abs(Date.parse(record.start) - nowMs);
       }
-      return 'lyrics' in record ? foldText(record.title) : -Date.parse(record.createdAt);
+      return 'lyrics' in record ? normalizeSearchText(record.title) : -Date.parse(record.createdAt);
     },
   );
 }
@@ -48,20 +47,20 @@ function CardList({type, onPick}: Pick<CardPickerSheetProps, 'type' | 'onPick'>)
               {
                 id,
                 ...description,
-                searchText: foldText(`${description.title} ${description.detail}`),
+                searchText: normalizeSearchText(`${description.title} ${description.detail}`),
               },
             ]
           : [];
       }),
     [describeCard, store, table, type],
   );
-  const foldedQuery = foldText(query.trim());
+  const searchText = normalizeSearchText(query);
 
   return (
     <>
       <SearchField placeholder={t('chat.filter')} value={query} onChangeText={setQuery} />
       <FlashList
-        data={options.filter(option => option.searchText.includes(foldedQuery))}
+        data={options.filter(option => option.searchText.includes(searchText))}
         keyExtractor={option => option.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
