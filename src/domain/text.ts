@@ -20,3 +20,8 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Returns "G · 112 BPM" from the details that are present. */
+export function joinDetails(...details: (string | 0 | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

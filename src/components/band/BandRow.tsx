@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {BandSummary} from '../../core/bands/bandSelectors';
 import {selectUnreadCount} from '../../core/chat/chatSelectors';
 import {selectActiveBandId} from '../../core/resources/resourceSelectors';
-import {getInitials} from '../../domain/text';
+import {getInitials, joinDetails} from '../../domain/text';
 import {useAppSelector} from '../../hooks';
 import type {Band} from '../../services/api';
 import {createStyles, shapes} from '../../theme';
@@ -51,7 +51,7 @@ export function BandRow({
   return (
     <ListRow
       title={band.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       leading={<BandTile band={band} />}
       trailing={
         isActive ? <Icon name="check-circle" color="primary" /> : <CountBadge count={unreadCount} />

@@ -1,10 +1,6 @@
-import compact from 'lodash/compact';
-import type {SetlistRow} from '../../domain/setlists';
+import type {SetlistOutline, SetlistRow} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {i18n} from '../../locales/i18n';
-
-export function joinDetails(...details: (string | false | undefined)[]): string {
-  return compact(details).join(' · ');
-}
 
 export function getRowTitle(row: SetlistRow): string {
   return row.type === 'break'
@@ -25,4 +21,20 @@ export function formatKeyAndTempo(row: SetlistRow): string {
   return row.type === 'song'
     ? joinDetails(row.key, !!row.song?.tempo && formatTempo(row.song.tempo))
     : '';
+}
+
+export function formatMinutes(durationSec: number): string {
+  return i18n.t('setlists.minutes', {count: Math.round(durationSec / 60)});
+}
+
+/** Returns "10 songs · 49 min", without the duration unless that of every row is known. */
+export function formatSetlistSummary({
+  songCount,
+  durationSec,
+  unknownDurationCount,
+}: SetlistOutline): string {
+  return joinDetails(
+    i18n.t('setlists.songCount', {count: songCount}),
+    durationSec > 0 && unknownDurationCount === 0 && formatMinutes(durationSec),
+  );
 }

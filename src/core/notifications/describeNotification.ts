@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import {decodeMentions} from '../../domain/chat/messageText';
 import {isInOtherZone} from '../../domain/calendar/eventTime';
 import {getZoneCity} from '../../domain/calendar/timeZones';
+import {joinDetails} from '../../domain/text';
 import {i18n} from '../../locales/i18n';
 import type {Event, Notification, NotificationKind} from '../../services/api';
 import type {LocalNotification, NotificationTarget} from '../../services/device/notificationTypes';
@@ -34,7 +35,7 @@ export function describeEvent(event: Event, locale: Locale): string {
   const start = isInOtherZone(event, locale.getTimeZone())
     ? i18n.t('calendar.zoneTime', {time, city: getZoneCity(event.timeZone)})
     : time;
-  return [start, event.venue].filter(Boolean).join(' · ');
+  return joinDetails(start, event.venue);
 }
 
 /** Words notification with the names in the cache. Its ID starts with the band's, by which it can be cancelled. */

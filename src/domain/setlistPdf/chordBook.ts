@@ -1,6 +1,7 @@
 import type {Song} from '../../services/api/api.generated';
 import {type ChartSection, parseChart} from '../chords';
 import type {SongRow} from '../setlists';
+import {joinDetails} from '../text';
 import {
   assignSource,
   attachHeading,
@@ -31,7 +32,7 @@ export function layOutChart(frame: Frame, row: SongRow, song: Song, labels: PdfL
   ];
   const firstHeader = stackBlocks([
     ...createLines(frame, title, {font: 'bold', size: 20}),
-    ...createLines(frame, details.filter(Boolean).join(' · '), {font: 'regular', size: 12}),
+    ...createLines(frame, joinDetails(...details), {font: 'regular', size: 12}),
     ...(row.item.note ? createLines(frame, row.item.note, DETAIL_STYLE) : []),
     createRule(5),
   ]);

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'lodash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,6 +17,7 @@ import {
 } from '../../components';
 import {selectChannel} from '../../core/chat/chatSelectors';
 import {buildSearchExcerpt} from '../../domain/chat/searchExcerpt';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector, useMemberNames} from '../../hooks';
 import {getErrorText} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
@@ -48,10 +48,10 @@ function SearchResultRow({message, query}: {message: Message; query: string}) {
             {getShortNameOrYou(authorId)}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1} style={flexStyles.fill}>
-            {compact([
+            {joinDetails(
               channel && labels.getChannelTitle(channel),
               parentId && t('chat.inThread'),
-            ]).join(' · ')}
+            )}
           </Text>
           <Text variant="micro" color="textMuted">
             {labels.formatRecentTime(message.createdAt)}

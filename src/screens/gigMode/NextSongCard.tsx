@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {flexStyles, Icon, Text, Touchable} from '../../components';
-import {formatKeyAndTempo, getRowTitle, joinDetails} from '../../components/setlists';
+import {formatKeyAndTempo, getRowTitle} from '../../components/setlists';
 import type {SetlistRow} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {createStyles, radii, shapes} from '../../theme';
 
 /** Without a row, it says that the setlist ends here. */

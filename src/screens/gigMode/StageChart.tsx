@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {flexStyles, Icon, Row, Text} from '../../components';
 import type {IconName} from '../../components';
 import {ChordSheet} from '../../components/music';
-import {joinDetails} from '../../components/setlists';
 import {selectSongView} from '../../core/songs/songViewsSlice';
 import {inferKey, shiftKey} from '../../domain/chords';
 import {formatDuration} from '../../domain/duration';
 import type {SetlistRow} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector} from '../../hooks';
 import type {Song} from '../../services/api';
 

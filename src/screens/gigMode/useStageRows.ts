@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {joinDetails} from '../../components/setlists';
 import {selectGigOutline} from '../../core/gigMode/gigSelectors';
 import type {GigSession} from '../../core/gigMode/gigSlice';
 import {findItemIndex} from '../../domain/gigMode';
 import {buildOutline} from '../../domain/setlists';
 import type {SetlistRow} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector, useRecord} from '../../hooks';
 
 interface StageRows {

@@ -11,6 +11,7 @@ import {
   TabHeader,
 } from '../../components';
 import {selectActiveBand, selectIsAdmin} from '../../core/bands/bandSelectors';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector, useInviteCode} from '../../hooks';
 import {MenuGrid} from './MenuGrid';
 
@@ -34,9 +35,10 @@ export function MoreScreen() {
         <RowCard>
           <ListRow
             title={band.name}
-            subtitle={[band.genre, t(isAdmin ? 'band.youAreAdmin' : 'band.youAreMember')]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails(
+              band.genre,
+              t(isAdmin ? 'band.youAreAdmin' : 'band.youAreMember'),
+            )}
             leading={<BandTile band={band} />}
             hasChevron
             onPress={() => navigation.navigate(isAdmin ? 'EditBand' : 'Members')}

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Hero, StatGroup, Text} from '../../components';
+import {formatMinutes} from '../../components/setlists';
 import {formatDuration} from '../../domain/duration';
 import type {SetlistOutline} from '../../domain/setlists';
-import {formatMinutes} from './setlistTexts';
 
 export function BuilderHero({outline}: {outline: SetlistOutline}) {
   const {t} = useTranslation();

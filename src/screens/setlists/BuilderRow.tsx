@@ -6,9 +6,9 @@ import {
   formatTempo,
   getNumberedRowTitle,
   getRowTitle,
-  joinDetails,
 } from '../../components/setlists';
 import type {SetlistRow, SongRow} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {createStyles, sizes} from '../../theme';
 import {formatRowDuration} from './setlistTexts';
 

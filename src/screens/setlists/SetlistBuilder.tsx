@@ -11,12 +11,12 @@ import {
   ScreenHeader,
 } from '../../components';
 import {SongPickerSheet} from '../../components/music';
-import {joinDetails} from '../../components/setlists';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {setlistDraftDiscarded} from '../../core/setlists/setlistDraftsSlice';
 import {selectSetlistDraft, selectSongsById} from '../../core/setlists/setlistSelectors';
 import {buildOutline} from '../../domain/setlists';
 import type {SetlistContent} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {useAppDispatch, useAppSelector, useDateFormats} from '../../hooks';
 import {BuilderHero} from './BuilderHero';
 import {BuilderList} from './BuilderList';

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, flexStyles, Icon, Row, StatusTag, Text} from '../../components';
-import {DurationBar, joinDetails} from '../../components/setlists';
+import {DurationBar, formatMinutes} from '../../components/setlists';
 import type {SetlistSummary} from '../../core/setlists/setlistSelectors';
+import {joinDetails} from '../../domain/text';
 import {useDateFormats} from '../../hooks';
-import {formatMinutes, formatTotal} from './setlistTexts';
+import {formatTotal} from './setlistTexts';
 import type {LinkedEvent} from './useLinkedEvents';
 
 interface SetlistCardProps {

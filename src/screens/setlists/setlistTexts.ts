@@ -1,12 +1,9 @@
-import {formatTempo, getRowTitle, joinDetails} from '../../components/setlists';
+import {formatTempo, getRowTitle} from '../../components/setlists';
 import {formatDuration} from '../../domain/duration';
 import type {PdfLabels} from '../../domain/setlistPdf';
 import type {DurationTotal, SetlistRow, SongSet} from '../../domain/setlists';
+import {joinDetails} from '../../domain/text';
 import {i18n} from '../../locales/i18n';
-
-export function formatMinutes(durationSec: number): string {
-  return i18n.t('setlists.minutes', {count: Math.round(durationSec / 60)});
-}
 
 /** Says so when some of the durations in the total are unknown. */
 export function formatTotal(

@@ -24,6 +24,7 @@ import {SongRow} from '../../components/music';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {toSongFields} from '../../domain/songImport';
 import type {ImportedSong, ImportPlan} from '../../domain/songImport';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector} from '../../hooks';
 import {createStyles, radii} from '../../theme';
 import {useSongImport} from './useSongImport';
@@ -174,9 +175,7 @@ function ImportPreview({flow, plan}: {flow: SongImportFlow; plan: ImportPlan}) {
 function ProblemRow({problem: {code, fileName, rowNumber, title, value}}: {problem: FileProblem}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const location = [fileName, rowNumber && t('songs.import.row', {rowNumber}), title]
-    .filter(Boolean)
-    .join(' · ');
+  const location = joinDetails(fileName, rowNumber && t('songs.import.row', {rowNumber}), title);
   return (
     <Row accessible gap={12} style={styles.problem}>
       <IconTile

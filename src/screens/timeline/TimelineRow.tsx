@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {maxBy} from 'lodash';
 import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AvatarStack, flexStyles, Row, StatusTag, Text} from '../../components';
+import {formatTempo} from '../../components/setlists';
 import {selectActiveMembers} from '../../core/bands/bandSelectors';
 import {selectRsvpsByEventId} from '../../core/calendar/calendarSelectors';
 import {tallyVotes} from '../../domain/polls';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector, useMemberNames, useRecord} from '../../hooks';
 import type {Poll, TimelineKind} from '../../services/api';
 import {createStyles, radii} from '../../theme';
@@ -79,9 +80,7 @@ function SongAddedRow(props: TimelineRowProps) {
       />
     );
   }
-  const details = [song?.key, song?.tempo && t('timeline.tempo', {tempo: song.tempo})]
-    .filter(Boolean)
-    .join(' · ');
+  const details = joinDetails(song?.key, song?.tempo && formatTempo(song.tempo));
   return (
     <TimelineEntry
       {...props}
@@ -117,12 +116,9 @@ function SetlistCreatedRow(props: TimelineRowProps) {
 
 function PollOutcome({poll}: {poll: Poll}) {
   const {t} = useTranslation();
-  const results = tallyVotes(poll);
-  const count = maxBy(results, result => result.voterIds.length)?.voterIds.length ?? 0;
-  const winners = results
-    .filter(result => result.voterIds.length === count)
-    .map(result => result.text);
-  if (count === 0) {
+  const leaders = tallyVotes(poll).filter(result => result.isLeading);
+  const winners = leaders.map(result => result.text);
+  if (leaders.length === 0) {
     return <StatusTag tone="neutral" label={t('timeline.noVotes')} />;
   }
   if (winners.length > 1) {
@@ -132,7 +128,11 @@ function PollOutcome({poll}: {poll: Poll}) {
     <StatusTag
       tone="success"
       icon="check"
-      label={t('timeline.winner', {option: winners[0], count, total: poll.voterCount})}
+      label={t('timeline.winner', {
+        option: winners[0],
+        count: leaders[0].voterIds.length,
+        total: poll.voterCount,
+      })}
     />
   );
 }

@@ -17,6 +17,7 @@ import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
 import {selectUserId} from '../../../core/session/sessionSlice';
 import {countDaysBetween} from '../../../domain/calendar/plainDate';
+import {joinDetails} from '../../../domain/text';
 import {useAppSelector, useMemberNames, useToday} from '../../../hooks';
 import type {Unavailability} from '../../../services/api';
 
@@ -80,7 +81,7 @@ function BlockedRangeRow({range, isOwn}: {range: Unavailability; isOwn: boolean}
   return (
     <ListRow
       title={formatDateRange(range)}
-      subtitle={[lead, range.reason].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(lead, range.reason)}
       leading={
         isOwn ? (
           <DateTile tone="danger" label={firstDay.format('MMM')} day={firstDay.format('D')} />

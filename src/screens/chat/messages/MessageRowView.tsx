@@ -1,9 +1,9 @@
-import {compact} from 'lodash';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar, flexStyles, Icon, OutboxStatus, Row, Text} from '../../../components';
 import type {DisplayedMessage, MessageRow} from '../../../domain/chat/messageRows';
+import {joinDetails} from '../../../domain/text';
 import {useAppSelector, useDateFormats, useMemberNames} from '../../../hooks';
 import type {Message} from '../../../services/api';
 import {applyOpacity, createStyles} from '../../../theme';
@@ -46,10 +46,10 @@ function SentStatus({
         />
       )}
       <Text variant="micro" color="textMuted">
-        {compact([
+        {joinDetails(
           formatTime(message.createdAt),
           readerCount !== undefined && (readerCount ? readText : t('chat.sent')),
-        ]).join(' · ')}
+        )}
       </Text>
     </Row>
   );
