@@ -6,7 +6,7 @@ import {isRhythmOnly, parseChart, splitIntoWords} from '../../domain/chords';
 import type {ChartLine, ChartOptions, ChartSegment} from '../../domain/chords';
 import {fonts} from '../../theme';
 
-export const DEFAULT_LYRICS_FONT_SIZE = 16;
+const DEFAULT_LYRICS_FONT_SIZE = 16;
 const NO_BREAK_SPACE = '\u00a0';
 
 interface ChordSheetProps extends ChartOptions {

@@ -4,7 +4,7 @@ import type {EventPeriod} from '../calendar/eventTime';
 import {doRangesOverlap, getWeekday, listDates} from '../calendar/plainDate';
 import type {DateRange} from '../calendar/plainDate';
 
-export const weekdaysByFilter = {
+const weekdaysByFilter = {
   weekends: [5, 6],
   weeknights: [1, 2, 3, 4],
   any: [0, 1, 2, 3, 4, 5, 6],

@@ -55,11 +55,6 @@ export function getCanonicalKey(key: string): string {
   return spellKey(key, 0);
 }
 
-/** Returns the ascending distance, 0 to 11, from the tonic of sourceKey to that of targetKey. */
-export function countSemitones(sourceKey: string, targetKey: string): number {
-  return wrapPitchClass(getPitchClass(targetKey) - getPitchClass(sourceKey));
-}
-
 function spellKey(key: string, semitoneCount: number): string {
   const keys = isMinorKey(key) ? MINOR_KEYS : MAJOR_KEYS;
   return keys[wrapPitchClass(getPitchClass(key) + semitoneCount)];

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {BottomSheet, Icon, ListRow, PickerField} from '../../components';
 
-export interface Choice {
+interface Choice {
   value: string;
   title: string;
   subtitle?: string;

@@ -4,7 +4,7 @@ import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {BottomSheet, Icon, ListRow, PickerField, SearchField, Text} from '../../../components';
 import type {PickerFieldProps} from '../../../components';
 
-export interface Choice {
+interface Choice {
   value: string;
   title: string;
   subtitle?: string;
