@@ -13,9 +13,16 @@ export function normalizeSearchText(text: string): string {
   );
 }
 
-/** Returns a test of whether a text has every word of query, ignoring case, accents and punctuation. */
+/**
+ * Returns a test of whether a text has every word of query, ignoring case, accents and punctuation.
+ * A query without any word is matched literally.
+ */
 export function createTextMatcher(query: string): (text: string) => boolean {
-  const words = normalizeSearchText(query).split(' ');
+  const phrase = normalizeSearchText(query);
+  if (phrase === '') {
+    return text => text.includes(query.trim());
+  }
+  const words = phrase.split(' ');
   return text => {
     const searchText = normalizeSearchText(text);
     return words.every(word => searchText.includes(word));
