@@ -25,6 +25,6 @@ export default defineConfig({
   },
   projects: [
     {name: 'flows', testDir: 'e2e/flows'},
-    {name: 'screenshots', testDir: 'e2e/screenshots'},
+    {name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000},
   ],
 });

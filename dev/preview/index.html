@@ -39,6 +39,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Set by fontScale.ts. */
+      [data-scaled-text] {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
       * {
         scrollbar-width: none;
       }

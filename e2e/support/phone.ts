@@ -1,9 +1,5 @@
-import path from 'node:path';
 import type {Locator, Page} from '@playwright/test';
-import {projectRoot} from '../../dev/scripts/runCommand';
 import {getServices} from './services';
-
-const SETTLE_DELAY_MS = 450;
 
 /** Finds a control on the visible screen by the whole of its label, or by a pattern. */
 export function getButton(page: Page | Locator, name: string | RegExp): Locator {
@@ -57,16 +53,4 @@ export async function serveAppFilesOffline(page: Page): Promise<void> {
       body: Buffer.from(await response.arrayBuffer()),
     });
   });
-}
-
-/** Writes screenshots/<name>-light.png and -dark.png. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({colorScheme});
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({
-      path: path.join(projectRoot, 'screenshots', `${name}-${colorScheme}.png`),
-    });
-  }
-  await page.emulateMedia({colorScheme: 'light'});
 }

@@ -1,9 +1,10 @@
 import {test as base, expect} from '@playwright/test';
-import type {BrowserContext, BrowserContextOptions, Page} from '@playwright/test';
+import type {BrowserContext, BrowserContextOptions, ConsoleMessage, Page} from '@playwright/test';
 import type {ApiClient} from '../../dev/seed/ApiClient';
 import {getServices} from './services';
 
 export {expect};
+export * from './captureScreen';
 export * from './phone';
 export * from './services';
 
@@ -13,6 +14,15 @@ export type OpenApp = (
   bandId?: string,
   options?: BrowserContextOptions,
 ) => Promise<Page>;
+
+/** Prints the page's warnings and errors, except failed requests, which tests cause on purpose. */
+function printWarning(message: ConsoleMessage): void {
+  const isNetworkError = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+  const isWarning = ['warning', 'error'].includes(message.type()) && !isNetworkError;
+  if (isWarning && process.env.PREVIEW_MODE === 'development') {
+    process.stderr.write(`console.${message.type()}: ${message.text()}\n`);
+  }
+}
 
 export const test = base.extend<{openApp: OpenApp}>({
   openApp: async ({browser}, provide) => {
@@ -29,6 +39,7 @@ export const test = base.extend<{openApp: OpenApp}>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
+      page.on('console', printWarning);
       await page.goto(getServices().previewUrl);
       if (client) {
         const auth = {token: client.token, user: client.user};

@@ -1,0 +1,49 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import type {Page} from '@playwright/test';
+import {projectRoot} from '../../dev/scripts/runCommand';
+
+const SETTLE_DELAY_MS = 400;
+const outputDirectory = path.join(projectRoot, 'screenshots');
+
+interface Variant {
+  suffix: string;
+  colorScheme?: 'dark';
+  viewport?: {width: number; height: number};
+  fontScale?: number;
+}
+
+const variants: Variant[] = [
+  {suffix: 'light'},
+  {suffix: 'dark', colorScheme: 'dark'},
+  {suffix: '430', viewport: {width: 430, height: 932}},
+  {suffix: '320', viewport: {width: 320, height: 640}},
+  {suffix: 'large-text', fontScale: 2},
+];
+
+async function applyVariant(page: Page, {colorScheme, viewport, fontScale = 1}: Variant) {
+  await page.emulateMedia({colorScheme: colorScheme ?? 'light'});
+  if (viewport) {
+    await page.setViewportSize(viewport);
+  }
+  await page.evaluate(scale => window.gigbag?.setFontScale(scale), fontScale);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
+/**
+ * Writes screenshots/<name>-<suffix>.png for each variant of the current screen, and audits each.
+ * Findings go to screenshots/<name>.txt. A page of the server has no window.gigbag, and no audit.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize() ?? undefined;
+  const findings = new Map<string, string>();
+  for (const variant of variants) {
+    await applyVariant(page, {viewport, ...variant});
+    await page.screenshot({path: path.join(outputDirectory, `${name}-${variant.suffix}.png`)});
+    for (const defect of await page.evaluate(() => window.gigbag?.auditScreen() ?? [])) {
+      findings.set(defect, findings.get(defect) ?? `${name}-${variant.suffix}: ${defect}\n`);
+    }
+  }
+  await applyVariant(page, {...variants[0], viewport});
+  fs.writeFileSync(path.join(outputDirectory, `${name}.txt`), [...findings.values()].join(''));
+}
