@@ -75,6 +75,16 @@ test('builds a setlist from several songs and a break', async ({openApp}) => {
   await expect(getText(page, 'Saved')).toBeVisible();
 });
 
+test('removes a song from the setlist after a confirmation', async ({openApp}) => {
+  const band = await createSetlistBand();
+  const page = await openBuilder(openApp, band);
+
+  await chooseRowAction(page, '1. Opener', 'Remove from setlist');
+  await getButton(page, 'Remove').click();
+
+  await expect.poll(() => listStoredOrders(band)).toEqual([[1, 2]]);
+});
+
 test('scrolls to a break that is added below the screen', async ({openApp}) => {
   const page = await openBuilder(openApp, await createSetlistBand(Array(14).fill(testSongs[0])));
 

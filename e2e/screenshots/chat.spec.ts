@@ -35,6 +35,7 @@ test('chat screens', async ({openApp}) => {
   await getButton(page, 'Create').click();
   await captureScreen(page, 'chat-new-channel-error');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
   await getButton(page, 'New conversation').click();
   await getButton(page, /^New direct message/).click();
   await page.getByRole('checkbox', {name: 'Marta Quill'}).click();
@@ -71,8 +72,9 @@ test('chat screens', async ({openApp}) => {
   await captureScreen(page, 'chat-share-song');
   await getButton(page, /BPM/).first().click();
   await getField(page, 'Message').fill(
-    'This is the one I meant. Could you have a listen before Thursday, @',
+    'This is the one I meant. Could you have a listen before Thursday, ',
   );
+  await getField(page, 'Message').press('@');
   await captureScreen(page, 'chat-mention');
   await getField(page, 'Message').fill('');
   await getButton(page, '4 replies').click();

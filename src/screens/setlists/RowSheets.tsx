@@ -8,6 +8,7 @@ import {
   createTextSchema,
   FormTextField,
 } from '../../components';
+import {useConfirm} from '../../hooks';
 import type {SheetAction} from '../../components';
 import {KeyPickerSheet} from '../../components/music';
 import {getRowTitle} from '../../components/setlists';
@@ -36,6 +37,7 @@ interface RowSheetsProps {
 export function RowSheets({row, isFirst, isLast, editor, isOpen, onClose}: RowSheetsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const [openSheet, setOpenSheet] = useState<'key' | 'details'>();
   const closeSheet = () => setOpenSheet(undefined);
   const {item} = row;
@@ -43,6 +45,17 @@ export function RowSheets({row, isFirst, isLast, editor, isOpen, onClose}: RowSh
   const song = isBreak ? undefined : row.song;
   const noteLabel = t(item.note ? 'setlists.editNote' : 'setlists.addNote');
   const detailsLabel = isBreak ? t('setlists.editBreak') : noteLabel;
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: t('setlists.removeRowTitle', {title: getRowTitle(row)}),
+      text: t(song ? 'setlists.removeSongText' : 'setlists.removeRowText'),
+      confirmLabel: t('setlists.removeRowConfirm'),
+    });
+    if (isConfirmed) {
+      editor.removeItem(item.id);
+    }
+  }
 
   const actions: (SheetAction | false)[] = [
     !!song && {
@@ -80,7 +93,7 @@ export function RowSheets({row, isFirst, isLast, editor, isOpen, onClose}: RowSh
       icon: 'playlist-remove',
       label: t('setlists.removeRow'),
       isDestructive: true,
-      onPress: () => editor.removeItem(item.id),
+      onPress: confirmRemoval,
     },
   ];
 
