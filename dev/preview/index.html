@@ -39,6 +39,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* As on a phone, text breaks inside a word that is wider than its container. */
+      :where([dir='auto']) {
+        min-width: 0;
+        max-width: 100%;
+      }
       /* Set by fontScale.ts. */
       [data-scaled-text] {
         font-size: var(--font-size) !important;

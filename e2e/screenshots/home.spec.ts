@@ -65,6 +65,8 @@ test("a new band's Home while loading, after a failure and when loaded", async (
 test('Home in every theme', async ({openApp}) => {
   const {users, bandId} = getDemoBand();
   const page = await openApp(users.nia, bandId);
+  // The chosen theme must not reach the account, which other tests share.
+  await page.route(`${getServices().serverUrl}/me`, route => route.abort());
   for (const {id: themeId} of palette.themes) {
     await page.evaluate(
       payload =>

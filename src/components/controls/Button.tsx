@@ -93,6 +93,7 @@ export function Button({
         weight="semiBold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={1.6}
         style={styles.label}>
         {label}
       </Text>

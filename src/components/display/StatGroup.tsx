@@ -1,16 +1,33 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from './Text';
+import {useFontScale} from './useFontScale';
+
+const MIN_STAT_WIDTH = 80;
+const MAX_STAT_SCALE = 1.3;
 
 /** A row of figures for a Hero. */
 export function StatGroup({stats}: {stats: {label: string; value: string | number}[]}) {
+  const statStyle = [
+    styles.stat,
+    {flexBasis: MIN_STAT_WIDTH * Math.min(useFontScale(), MAX_STAT_SCALE)},
+  ];
   return (
     <View style={styles.group}>
       {stats.map(({label, value}) => (
-        <View key={label} accessible style={styles.stat}>
-          <Text variant="overline" weight="medium" color="onGradient" align="center">
+        <View key={label} accessible style={statStyle}>
+          <Text
+            variant="overline"
+            weight="medium"
+            color="onGradient"
+            align="center"
+            maxFontSizeMultiplier={MAX_STAT_SCALE}>
             {label}
           </Text>
-          <Text variant="title" color="onGradient" align="center">
+          <Text
+            variant="title"
+            color="onGradient"
+            align="center"
+            maxFontSizeMultiplier={MAX_STAT_SCALE}>
             {value}
           </Text>
         </View>
@@ -20,6 +37,6 @@ export function StatGroup({stats}: {stats: {label: string; value: string | numbe
 }
 
 const styles = StyleSheet.create({
-  group: {flexDirection: 'row', gap: 8},
-  stat: {flex: 1},
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  stat: {flexGrow: 1},
 });

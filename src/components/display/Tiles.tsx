@@ -47,10 +47,10 @@ export function DateTile({label, day, tone = 'neutral'}: DateTileProps) {
   const color = tones[tone].foreground;
   return (
     <Tile tone={tone} size={44}>
-      <Text variant="micro" color={color} style={styles.dateLabel}>
+      <Text variant="micro" color={color} maxFontSizeMultiplier={1.3} style={styles.dateLabel}>
         {label}
       </Text>
-      <Text variant="title" color={color}>
+      <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>
         {day}
       </Text>
     </Tile>

@@ -67,6 +67,6 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
 }
 
 const styles = StyleSheet.create({
-  amount: {maxWidth: '45%', alignItems: 'flex-end'},
+  amount: {maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end'},
   struck: {textDecorationLine: 'line-through'},
 });

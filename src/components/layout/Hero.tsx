@@ -10,6 +10,7 @@ import {flexStyles, Row} from './Row';
 const RING_RADII = [40, 56, 72, 88, 104, 120, 136, 152];
 const RING_BOX_SIZE = 310;
 const FADE_HEIGHT = 130;
+const MAX_HEADLINE_LENGTH = 48;
 
 /** The banners that a screen with a hero shows inside it. */
 export const HeroBannerContext = createContext<ReactNode>(null);
@@ -54,6 +55,20 @@ export function Hero({children, isFading = false}: HeroProps) {
   );
 }
 
+/** Long text gets smaller type, so that it leaves room for the content below. */
+export function HeroHeading({text}: {text: string}) {
+  return (
+    <Text
+      variant={text.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+      color="onGradient"
+      role="heading"
+      maxFontSizeMultiplier={1.5}
+      style={flexStyles.shrink}>
+      {text}
+    </Text>
+  );
+}
+
 interface HeroTitleProps {
   title: string;
   detail?: string;
@@ -73,14 +88,7 @@ export function HeroTitle({title, detail, overline, children}: HeroTitleProps) {
           </Text>
         )}
         <Row isWrapping style={styles.baseline}>
-          <Text
-            variant="headline"
-            color="onGradient"
-            role="heading"
-            maxFontSizeMultiplier={1.5}
-            style={flexStyles.shrink}>
-            {title}
-          </Text>
+          <HeroHeading text={title} />
           {!!detail && (
             <Text variant="label" color="onGradient">
               {detail}

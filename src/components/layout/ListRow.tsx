@@ -5,6 +5,10 @@ import {Touchable} from '../controls/Touchable';
 import type {TouchableProps} from '../controls/Touchable';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
+import {useFontScale} from '../display/useFontScale';
+
+/** With less width than this for the title, at normal text size, trailing moves below it. */
+const MIN_TITLE_WIDTH = 88;
 
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -28,20 +32,24 @@ export function ListRow({
   hasChevron,
   ...touchableProps
 }: ListRowProps) {
+  const fontScale = useFontScale();
+  const lineCount = Math.round(2 * Math.max(fontScale, 1));
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="item" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
+          <Text variant="item" color={titleColor} numberOfLines={lineCount}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
     </>
   );
@@ -84,7 +92,15 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 11,
   },
-  texts: {flex: 1},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
+  texts: {flexGrow: 1, flexShrink: 1},
   sectionHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -73,7 +73,12 @@ function StageNote({icon, text}: {icon: IconName; text: string}) {
   return (
     <Row>
       <Icon name={icon} color="primary" />
-      <Text variant="title" weight="medium" color="primary" style={flexStyles.fill}>
+      <Text
+        variant="title"
+        weight="medium"
+        color="primary"
+        maxFontSizeMultiplier={1.3}
+        style={flexStyles.fill}>
         {text}
       </Text>
     </Row>

@@ -70,12 +70,14 @@ function NextEvent({event, nowMs}: {event: Event; nowMs: number}) {
           onPress={() => navigation.navigate('Setlist', {setlistId: setlist.id})}
           style={styles.setlist}>
           <Icon name="playlist-music-outline" size={20} color="onGradient" />
-          <Text variant="label" color="onGradient" numberOfLines={1} style={flexStyles.fill}>
-            {setlist.name}
-          </Text>
-          <Text variant="caption" color="onGradient" style={flexStyles.shrink}>
-            {setlist.summary}
-          </Text>
+          <View style={styles.setlistTexts}>
+            <Text variant="label" color="onGradient" numberOfLines={1} style={flexStyles.shrink}>
+              {setlist.name}
+            </Text>
+            <Text variant="caption" color="onGradient" style={flexStyles.shrink}>
+              {setlist.summary}
+            </Text>
+          </View>
           <Icon name="chevron-right" size={18} color="onGradient" />
         </Touchable>
       )}
@@ -188,8 +190,17 @@ const useStyles = createStyles(({colors}) => ({
     gap: 8,
     paddingLeft: 16,
     paddingRight: 12,
-    borderRadius: radii.pill,
+    borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.gradientControl,
+  },
+  setlistTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    paddingVertical: 4,
   },
   placeholders: {gap: 12},
   placeholder: {borderRadius: radii.pill, backgroundColor: colors.gradientControl},

@@ -38,14 +38,16 @@ export function MonthlyChart() {
         <Text variant="subtitle" role="heading" style={flexStyles.grow}>
           {t('kitty.chartTitle')}
         </Text>
-        <View style={[styles.swatch, styles.income]} />
-        <Text variant="caption" color="textMuted">
-          {t('kitty.in')}
-        </Text>
-        <View style={[styles.swatch, styles.expense]} />
-        <Text variant="caption" color="textMuted">
-          {t('kitty.out')}
-        </Text>
+        <Row gap={6}>
+          <View style={[styles.swatch, styles.income]} />
+          <Text variant="caption" color="textMuted">
+            {t('kitty.in')}
+          </Text>
+          <View style={[styles.swatch, styles.expense]} />
+          <Text variant="caption" color="textMuted">
+            {t('kitty.out')}
+          </Text>
+        </Row>
       </Row>
       <Row style={styles.chart}>
         <View aria-hidden style={styles.axis}>

@@ -30,7 +30,12 @@ export function MenuGrid() {
           <Text variant="label" align="center" maxFontSizeMultiplier={1.25}>
             {title}
           </Text>
-          <Text variant="micro" weight="regular" color="textMuted" align="center">
+          <Text
+            variant="micro"
+            weight="regular"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.25}>
             {summary}
           </Text>
         </Touchable>

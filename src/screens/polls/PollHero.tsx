@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {flexStyles, Hero, Icon, Row, Text} from '../../components';
+import {flexStyles, Hero, HeroHeading, Icon, Row, Text} from '../../components';
 import {usePollTexts} from '../../hooks';
 import type {Poll} from '../../services/api';
 import {createStyles, radii} from '../../theme';
@@ -18,9 +18,7 @@ export function PollHero({poll, isOpen}: {poll: Poll; isOpen: boolean}) {
             {t(isOpen ? 'polls.openUntil' : 'polls.closedAt', {time: formatCloseTime(poll)})}
           </Text>
         </Row>
-        <Text variant="headline" color="onGradient" role="heading" maxFontSizeMultiplier={1.5}>
-          {poll.question}
-        </Text>
+        <HeroHeading text={poll.question} />
         <Text variant="label" weight="regular" color="onGradient">
           {t(poll.multi ? 'polls.multi' : 'polls.single')} · {formatTurnout(poll)}
         </Text>

@@ -73,7 +73,7 @@ export function BuilderRow({row, isDragged, onPress, onDragStart, onMove}: Build
           )}
         </View>
         {!isRemoved && (
-          <Text variant="label" weight="regular" color="textMuted">
+          <Text variant="label" weight="regular" color="textMuted" maxFontSizeMultiplier={1.3}>
             {duration ?? '–:––'}
           </Text>
         )}

@@ -1,15 +1,18 @@
 import {findLastIndex} from 'lodash';
 import {ScrollView, View} from 'react-native';
-import {Text} from '../../../components';
+import {Text, useFontScale} from '../../../components';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {hasEnded, resolveSchedule} from '../../../domain/calendar/eventTime';
 import type {Event} from '../../../services/api';
 import {createStyles, radii} from '../../../theme';
 
+const MAX_STEP_WIDTH = 140;
+
 /** The day's times as a line of steps, filled up to the current one. */
 export function EventSchedule({event, nowMs}: {event: Event; nowMs: number}) {
   const styles = useStyles();
   const {formatClockTime} = useEventFormats();
+  const textsStyle = {maxWidth: MAX_STEP_WIDTH * useFontScale()};
   const items = resolveSchedule(event);
   const reachedIndex = findLastIndex(items, item => item.instantMs <= nowMs);
   const currentIndex = hasEnded(event, nowMs) ? -1 : reachedIndex;
@@ -30,7 +33,7 @@ export function EventSchedule({event, nowMs}: {event: Event; nowMs: number}) {
               />
               {!isLast && <View style={[styles.line, index < reachedIndex && styles.reached]} />}
             </View>
-            <View style={[styles.texts, !isLast && styles.spacedTexts]}>
+            <View style={[textsStyle, !isLast && styles.spacedTexts]}>
               <Text weight="semiBold" color={index === currentIndex ? 'primary' : 'text'}>
                 {formatClockTime(item.time)}
               </Text>
@@ -59,6 +62,5 @@ const useStyles = createStyles(({colors}) => ({
   line: {flex: 1, height: 2, backgroundColor: colors.outline},
   reached: {borderColor: colors.primary, backgroundColor: colors.primary},
   current: {zIndex: 1, boxShadow: `0 0 0 4px ${colors.primaryContainer}`},
-  texts: {maxWidth: 140},
   spacedTexts: {paddingRight: 10},
 }));

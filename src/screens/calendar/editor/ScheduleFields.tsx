@@ -9,16 +9,19 @@ import {
   IconButton,
   Row,
   SectionHeader,
+  useFontScale,
 } from '../../../components';
 import type {EventFormValues} from '../../../domain/calendar/eventForm';
 import {fieldLimits} from '../../../services/api/fieldLimits.generated';
 
+const MIN_LABEL_WIDTH = 135;
 const presets = ['loadIn', 'soundcheck', 'onStage', 'curfew'] as const;
 
 export function ScheduleFields() {
   const {t} = useTranslation();
   const {values, setFieldValue} = useFormikContext<EventFormValues>();
   const {schedule} = values;
+  const labelStyle = [styles.label, {flexBasis: MIN_LABEL_WIDTH * useFontScale()}];
   const additions = presets
     .map(preset => ({
       label: t(`calendar.editor.presets.${preset}`) as string,
@@ -33,7 +36,7 @@ export function ScheduleFields() {
       <Card>
         {schedule.map((item, index) => (
           <Row key={index} isWrapping gap={6} style={styles.item}>
-            <View style={styles.label}>
+            <View style={labelStyle}>
               <FormTextField
                 name={`schedule.${index}.label`}
                 label={t('calendar.editor.itemLabel')}
@@ -88,7 +91,7 @@ export function ScheduleFields() {
 
 const styles = StyleSheet.create({
   item: {alignItems: 'flex-start', marginBottom: 4, marginRight: -10},
-  label: {flexGrow: 3, flexBasis: 135},
+  label: {flexGrow: 3, flexShrink: 1},
   time: {flexGrow: 1, flexBasis: 180, alignItems: 'flex-end'},
   timeField: {flex: 1},
   remove: {marginBottom: 4},

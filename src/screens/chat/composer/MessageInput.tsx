@@ -14,6 +14,7 @@ import {createStyles, sizes, typography} from '../../../theme';
 import {MentionSuggestions} from './MentionSuggestions';
 
 const MAX_VISIBLE_LINES = 5;
+const BORDER_WIDTH = 1;
 
 interface MessageInputProps {
   label: string;
@@ -76,6 +77,7 @@ export function MessageInput({
             style={styles.sizer}>{`${text || placeholder}\u200b`}</Text>
           <BareTextInput
             multiline
+            hitSlop={BORDER_WIDTH}
             aria-label={label}
             placeholder={placeholder}
             autoFocus={autoFocus}
@@ -105,7 +107,7 @@ const useStyles = createStyles(({colors}) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     borderRadius: sizes.touchTarget / 2,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.fieldBorder,
   },
   focused: {borderColor: colors.primary},

@@ -49,6 +49,7 @@ export function MessageBubble({message, isOwn, onOpenActions}: MessageBubbleProp
     <Touchable
       role="none"
       accessible={false}
+      hitSlop={{top: 4, bottom: 4}}
       onPress={hasThread ? openThread : openActions}
       onLongPress={openActions}
       style={[
