@@ -8,7 +8,7 @@ export function buildFile(id: string, overrides: Partial<FileItem> = {}): FileIt
     name: 'Tech rider.pdf',
     mime: 'application/pdf',
     sizeBytes: 1024,
-    isDirect: false,
+    isPrivate: false,
     createdAt: '2027-01-01T12:00:00Z',
     version: 1,
     ...overrides,

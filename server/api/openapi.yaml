@@ -906,8 +906,9 @@ paths:
             format: uuid
         - name: channelId
           in: query
-          description: Makes the file an attachment, visible to whoever may read this
-            channel.
+          description: Keeps the file visible to the caller only, until a message in this
+            channel lists it in attachmentIds. It is deleted after 30 days
+            without such a message.
           schema:
             type: string
             format: uuid
@@ -973,8 +974,7 @@ paths:
       - $ref: "#/components/parameters/BandId"
     get:
       operationId: listFiles
-      summary: Lists the band's files, newest first, without the attachments of direct
-        messages.
+      summary: Lists the band's files, newest first, without those that have isPrivate.
       responses:
         "200":
           description: The files.
@@ -1865,7 +1865,7 @@ paths:
       - $ref: "#/components/parameters/BandId"
     get:
       operationId: listUnavailabilities
-      summary: Lists every member's blocked dates.
+      summary: Lists every active member's blocked dates.
       responses:
         "200":
           description: The date ranges.
@@ -3101,7 +3101,7 @@ components:
         - name
         - mime
         - sizeBytes
-        - isDirect
+        - isPrivate
         - createdAt
         - version
       properties:
@@ -3130,9 +3130,9 @@ components:
         songId:
           type: string
           format: uuid
-        isDirect:
+        isPrivate:
           type: boolean
-          description: Whether channelId is a direct message.
+          description: Whether the file is an unsent attachment or is in a direct message.
         createdAt:
           type: string
           format: date-time

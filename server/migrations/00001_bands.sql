@@ -54,6 +54,8 @@ CREATE TABLE band_changes (
     created_by    uuid,
     -- The users who may see the resource. NULL means every member.
     visible_to    uuid[],
+    -- True when an earlier change had no visible_to. Members outside visible_to then get a deletion.
+    was_public    boolean NOT NULL DEFAULT false,
     PRIMARY KEY (band_id, resource_type, resource_id)
 );
 CREATE INDEX band_changes_band_id_version_idx ON band_changes (band_id, version);

@@ -11,7 +11,9 @@ paths:
         - {name: bandId, in: query, required: true, schema: {type: string, format: uuid}}
         - name: channelId
           in: query
-          description: Makes the file an attachment, visible to whoever may read this channel.
+          description: >-
+            Keeps the file visible to the caller only, until a message in this channel lists it in
+            attachmentIds. It is deleted after 30 days without such a message.
           schema: {type: string, format: uuid}
         - {name: songId, in: query, schema: {type: string, format: uuid}}
         - name: name
@@ -52,7 +54,7 @@ paths:
       - $ref: '#/components/parameters/BandId'
     get:
       operationId: listFiles
-      summary: Lists the band's files, newest first, without the attachments of direct messages.
+      summary: Lists the band's files, newest first, without those that have isPrivate.
       responses:
         '200':
           description: The files.
@@ -113,7 +115,7 @@ components:
         files: {type: array, items: {$ref: '#/components/schemas/FileItem'}}
     FileItem:
       type: object
-      required: [id, bandId, uploaderId, name, mime, sizeBytes, isDirect, createdAt, version]
+      required: [id, bandId, uploaderId, name, mime, sizeBytes, isPrivate, createdAt, version]
       properties:
         id: {type: string, format: uuid}
         bandId: {type: string, format: uuid}
@@ -123,7 +125,9 @@ components:
         sizeBytes: {type: integer, format: int64, maximum: 52428800}
         channelId: {type: string, format: uuid}
         songId: {type: string, format: uuid}
-        isDirect: {type: boolean, description: Whether channelId is a direct message.}
+        isPrivate:
+          type: boolean
+          description: Whether the file is an unsent attachment or is in a direct message.
         createdAt: {type: string, format: date-time}
         version: {type: integer, format: int64}
     FileList:

@@ -4,7 +4,7 @@ paths:
       - $ref: '#/components/parameters/BandId'
     get:
       operationId: listUnavailabilities
-      summary: Lists every member's blocked dates.
+      summary: Lists every active member's blocked dates.
       responses:
         '200':
           description: The date ranges.

@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net/http"
 	"slices"
@@ -12,14 +11,7 @@ import (
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/changefeed"
-	"gigbag/server/internal/db"
 )
-
-type eraseAccountArgs struct {
-	UserID uuid.UUID `json:"userId"`
-}
-
-func (eraseAccountArgs) Kind() string { return "erase_account" }
 
 // requestDeletion ends the memberships and sessions of userID, and enqueues the erasure of their data.
 func (s *service) requestDeletion(ctx context.Context, userID uuid.UUID, successors []api.Successor) error {
@@ -73,50 +65,9 @@ func leaveBand(ctx context.Context, tx *changefeed.Transaction, successors []api
 			return apierror.New(http.StatusConflict, "successor_required",
 				fmt.Sprintf("successors must name another active member of band %s", tx.Member.BandID))
 		}
-		if err := updateMembership(ctx, tx, successors[index].UserID, api.RoleAdmin, api.MembershipStatusActive); err != nil {
+		if err := tx.UpdateMembership(ctx, successors[index].UserID, api.RoleAdmin, api.MembershipStatusActive); err != nil {
 			return err
 		}
 	}
-	return updateMembership(ctx, tx, userID, api.RoleMember, api.MembershipStatusLeft)
-}
-
-func updateMembership(ctx context.Context, tx *changefeed.Transaction, userID uuid.UUID, role api.Role, status api.MembershipStatus) error {
-	err := tx.Queries.UpdateMembership(ctx, db.UpdateMembershipParams{
-		BandID: tx.Member.BandID, UserID: userID, Role: string(role), Status: string(status), Version: tx.Version,
-	})
-	if err != nil {
-		return fmt.Errorf("set membership of user %s to %s %s: %w", userID, status, role, err)
-	}
-	tx.MarkChanged(changefeed.Members, userID)
-	return nil
-}
-
-// eraseAccount is the job that erases the personal data of a deleted account.
-func (s *service) eraseAccount(ctx context.Context, args eraseAccountArgs) error {
-	eraseInBand := func(tx *changefeed.Transaction) error {
-		for _, erase := range s.MemberErasers {
-			if err := erase(ctx, tx); err != nil {
-				return err
-			}
-		}
-		return markMemberChanged(ctx, tx)
-	}
-	return s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
-		if err := outer.LockUser(ctx, args.UserID); !errors.Is(err, apierror.ErrAccountDeleted) {
-			return err
-		}
-		if err := s.ErasePhoto(ctx, outer, args.UserID); err != nil {
-			return err
-		}
-		if err := outer.Queries.EraseUserProfile(ctx, args.UserID); err != nil {
-			return fmt.Errorf("erase profile of user %s: %w", args.UserID, err)
-		}
-		if err := lockBandsOfUser(ctx, outer, args.UserID, eraseInBand); err != nil {
-			return err
-		}
-		if err := outer.Queries.CompleteDeletionRequest(ctx, args.UserID); err != nil {
-			return fmt.Errorf("complete deletion request of user %s: %w", args.UserID, err)
-		}
-		return nil
-	})
+	return tx.UpdateMembership(ctx, userID, api.RoleMember, api.MembershipStatusLeft)
 }

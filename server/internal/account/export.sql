@@ -1,5 +1,5 @@
 -- name: ExportAccountRecords :one
--- One statement reads one snapshot. Every part is limited to the user's bands, so it can use their indexes.
+-- One statement reads one snapshot. Band tables are joined to the user's bands, so that their indexes apply.
 WITH user_bands AS (SELECT band_id FROM memberships WHERE memberships.user_id = @user_id::uuid)
 SELECT json_strip_nulls(json_build_object(
     'memberships', (
@@ -15,6 +15,23 @@ SELECT json_strip_nulls(json_build_object(
         ) ORDER BY m.created_at), '[]')
         FROM user_bands JOIN channels c USING (band_id) JOIN messages m ON m.channel_id = c.id
         WHERE m.author_id = @user_id::uuid AND NOT m.deleted),
+    'reactions', (
+        SELECT coalesce(json_agg(json_build_object(
+            'bandId', m.band_id, 'channelId', m.channel_id, 'messageId', m.id, 'kind', reaction ->> 'kind'
+        ) ORDER BY m.created_at), '[]')
+        FROM user_bands JOIN channels c USING (band_id) JOIN messages m ON m.channel_id = c.id,
+            jsonb_array_elements(m.reactions) AS reaction
+        WHERE reaction -> 'userIds' @> to_jsonb(@user_id::uuid)),
+    'mutedChannels', (
+        SELECT coalesce(json_agg(json_build_object('bandId', c.band_id, 'channelId', c.id)), '[]')
+        FROM user_bands JOIN channels c USING (band_id) JOIN channel_mutes m ON m.channel_id = c.id
+        WHERE m.user_id = @user_id::uuid AND NOT c.deleted),
+    'notificationSettings', (
+        SELECT coalesce(json_agg(json_build_object(
+            'announcements', n.announcements, 'directMessages', n.direct_messages, 'mentions', n.mentions,
+            'replies', n.replies, 'eventChanges', n.event_changes, 'announcementEmails', n.announcement_emails
+        )), '[]')
+        FROM notification_settings n WHERE n.user_id = @user_id::uuid),
     'practiceLogs', (
         SELECT coalesce(json_agg(json_build_object(
             'bandId', p.band_id, 'date', p.date, 'minutes', p.minutes, 'songId', p.song_id, 'note', p.note

@@ -4,6 +4,7 @@ package account
 import (
 	"bytes"
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -28,9 +29,12 @@ type Dependencies struct {
 	ExtraLinkTargets []LinkTarget
 	// MemberErasers run for every band that a deleted user is or was in, with that user as the actor.
 	MemberErasers []changefeed.Hook
-	// ErasePhoto removes the photo of a deleted user, whose lock is held.
-	ErasePhoto func(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error
+	// UserErasers run once for a deleted user.
+	UserErasers []UserEraser
 }
+
+// UserEraser deletes a feature's data of userID that belongs to no band. The lock of userID is held.
+type UserEraser func(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error
 
 // AccountHandler serves the /auth and /me routes.
 type AccountHandler struct{ service *service }
@@ -38,7 +42,8 @@ type AccountHandler struct{ service *service }
 // NewHandler returns the feature's handler and registers its jobs.
 func NewHandler(dependencies Dependencies) *AccountHandler {
 	accounts := &service{dependencies}
-	accounts.registerLinkJobs()
+	jobs.RegisterWorker(dependencies.Jobs, accounts.sendLink)
+	jobs.RegisterPeriodicWorker(dependencies.Jobs, time.Hour, accounts.purgeLinks)
 	jobs.RegisterWorker(dependencies.Jobs, accounts.eraseAccount)
 	return &AccountHandler{service: accounts}
 }

@@ -5,14 +5,11 @@ import (
 	"crypto/rand"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/riverqueue/river"
 
 	"gigbag/server/internal/db"
-	"gigbag/server/internal/jobs"
 	"gigbag/server/internal/mail"
 )
 
@@ -44,17 +41,8 @@ type purgeLinksArgs struct{}
 
 func (purgeLinksArgs) Kind() string { return "purge_email_links" }
 
-func (s *service) registerLinkJobs() {
-	jobs.RegisterWorker(s.Jobs, s.sendLink)
-	jobs.RegisterWorker(s.Jobs, func(ctx context.Context, _ purgeLinksArgs) error {
-		return s.Feed.Queries.DeleteStaleEmailLinks(ctx)
-	})
-	// RunOnStart keeps a server that restarts more often than the interval from never purging.
-	s.Jobs.PeriodicJobs().Add(river.NewPeriodicJob(
-		river.PeriodicInterval(time.Hour),
-		func() (river.JobArgs, *river.InsertOpts) { return purgeLinksArgs{}, nil },
-		&river.PeriodicJobOpts{RunOnStart: true},
-	))
+func (s *service) purgeLinks(ctx context.Context, _ purgeLinksArgs) error {
+	return s.Feed.Queries.DeleteStaleEmailLinks(ctx)
 }
 
 // sendLink generates the token and mails it. Each attempt replaces the token of the previous one.

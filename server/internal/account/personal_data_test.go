@@ -56,7 +56,9 @@ func createContributor(t *testing.T) contributor {
 	}
 
 	messagePath := "/channels/" + band.PullChanges(user, "").Channels[0].ID.String() + "/messages"
-	createRecord(messagePath, apptest.JSON{"text": "hi"})
+	messageID := createRecord(messagePath, apptest.JSON{"text": "hi"})
+	user.Put(band.Path+messagePath+"/"+messageID+"/reactions/fire", nil).RequireStatus(http.StatusOK)
+	turnOffMentions(user)
 	createRecord("/practice-logs", apptest.JSON{"date": "2020-01-01", "minutes": 30, "note": privateMarker})
 	createRecord("/unavailabilities", apptest.JSON{"from": "2030-01-01", "to": "2030-01-02", "reason": privateMarker})
 	createRecord("/announcements", apptest.JSON{"text": "Load-in at six"})
@@ -70,11 +72,18 @@ func createContributor(t *testing.T) contributor {
 	})
 	user.Put(band.Path+"/polls/"+pollID+"/vote", apptest.JSON{"optionIds": []uuid.UUID{optionID}}).RequireStatus(http.StatusOK)
 	directChannelID := createRecord("/channels", apptest.JSON{"kind": "dm", "memberIds": []uuid.UUID{band.Admin.User.ID}})
+	user.Put(band.Path+"/channels/"+directChannelID+"/mute", apptest.JSON{"muted": true}).RequireStatus(http.StatusOK)
 	uploadPath := "/files?bandId=" + band.ID.String() + "&id="
 	uploadFile(http.MethodPost, uploadPath+uuid.NewString(), "shared file")
 	uploadFile(http.MethodPost, uploadPath+uuid.NewString()+"&channelId="+directChannelID, privateMarker)
 	uploadFile(http.MethodPut, "/me/photo", "\x89PNG\r\n\x1a\n"+privateMarker)
 	return contributor{Client: user, server: server, band: band, messagePath: band.Path + messagePath}
+}
+
+func turnOffMentions(user *apptest.Client) {
+	settings := apptest.Decode[apptest.JSON](user.Get("/me/notification-settings"), http.StatusOK)
+	settings["mentions"] = false
+	user.Put("/me/notification-settings", settings).RequireStatus(http.StatusOK)
 }
 
 func (c contributor) deleteAndWaitForErasure(t *testing.T) {
@@ -113,6 +122,17 @@ func TestOnlySharedFileIsStoredAfterErasure(t *testing.T) {
 	}, time.Minute, 20*time.Millisecond)
 }
 
+func TestErasureDeletesNotificationSettingsOfUserWithoutBand(t *testing.T) {
+	server := newServerWithJobs(t)
+	user := server.SignUp("Nia")
+	turnOffMentions(user)
+
+	deleteAccount(user).RequireStatus(http.StatusNoContent)
+	waitForRow(t, server, "SELECT FROM deletion_requests WHERE status = 'done'")
+
+	assert.NotContains(t, findTablesContaining(t, server, user.User.ID.String()), "notification_settings")
+}
+
 func TestErasureKeepsMessagesAndLedgerEntries(t *testing.T) {
 	user := createContributor(t)
 
@@ -128,11 +148,26 @@ func TestExportHoldsCallersRecordsFromFormerBand(t *testing.T) {
 
 	records := exportRecords(t, user.Client)
 
-	for _, kind := range []string{"memberships", "messages", "practiceLogs", "unavailabilities", "kittyEntries", "announcements"} {
+	for _, kind := range []string{"memberships", "messages", "practiceLogs", "unavailabilities", "kittyEntries", "announcements", "mutedChannels"} {
 		assert.Len(t, records[kind], 1, kind)
 	}
 	assert.Len(t, records["files"], 2)
 	assert.Equal(t, []any{"Yes"}, records["votes"][0]["answers"])
+}
+
+func TestExportHoldsReactions(t *testing.T) {
+	reactions := exportRecords(t, createContributor(t).Client)["reactions"]
+
+	require.Len(t, reactions, 1)
+	assert.Equal(t, "fire", reactions[0]["kind"])
+}
+
+func TestExportHoldsNotificationSettings(t *testing.T) {
+	user := apptest.NewServer(t).SignUp("Nia")
+	turnOffMentions(user)
+
+	expectedSettings := apptest.Decode[apptest.JSON](user.Get("/me/notification-settings"), http.StatusOK)
+	assert.Equal(t, []apptest.JSON{expectedSettings}, exportRecords(t, user)["notificationSettings"])
 }
 
 func TestExportOmitsOtherMembersRecords(t *testing.T) {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -12,25 +11,24 @@ import (
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/changefeed"
+	"gigbag/server/internal/convert"
 	"gigbag/server/internal/db"
 )
 
 func (s *service) updateProfile(ctx context.Context, userID uuid.UUID, request api.UpdateMeRequest) (user db.User, err error) {
 	params := db.UpdateUserProfileParams{
-		ID:          userID,
-		Instruments: normalizeInstruments(request.Instruments),
-		ThemeID:     request.ThemeID,
-		DarkMode:    (*string)(request.DarkMode),
+		ID:       userID,
+		ThemeID:  request.ThemeID,
+		DarkMode: (*string)(request.DarkMode),
 	}
 	if request.Bio != nil {
 		params.Bio = new(strings.TrimSpace(*request.Bio))
 	}
 	if request.DisplayName != nil {
-		displayName, err := normalizeDisplayName(*request.DisplayName)
-		if err != nil {
-			return user, err
-		}
-		params.DisplayName = &displayName
+		params.DisplayName = new(convert.CollapseSpaces(*request.DisplayName))
+	}
+	if request.Instruments != nil {
+		params.Instruments = convert.NormalizeLabels(request.Instruments)
 	}
 	isVisibleToBands := params.DisplayName != nil || params.Instruments != nil || params.Bio != nil
 
@@ -87,32 +85,4 @@ func markMemberChanged(ctx context.Context, tx *changefeed.Transaction) error {
 	}
 	tx.MarkChanged(changefeed.Members, tx.Member.UserID)
 	return nil
-}
-
-func normalizeDisplayName(typedName string) (string, error) {
-	displayName := collapseSpaces(typedName)
-	if displayName == "" {
-		return "", apierror.NewFieldError("displayName", "must not be blank")
-	}
-	return displayName, nil
-}
-
-// normalizeInstruments drops blank and repeated entries. It returns nil only for nil, which means unchanged.
-func normalizeInstruments(typedInstruments []string) []string {
-	if typedInstruments == nil {
-		return nil
-	}
-	instruments := []string{}
-	for _, typed := range typedInstruments {
-		instrument := collapseSpaces(typed)
-		isRepeated := slices.ContainsFunc(instruments, func(other string) bool { return strings.EqualFold(other, instrument) })
-		if instrument != "" && !isRepeated {
-			instruments = append(instruments, instrument)
-		}
-	}
-	return instruments
-}
-
-func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

@@ -31,10 +31,7 @@ func (s *service) signUp(ctx context.Context, request api.SignUpRequest) (result
 	if err != nil {
 		return result, err
 	}
-	displayName, err := normalizeDisplayName(request.DisplayName)
-	if err != nil {
-		return result, err
-	}
+	displayName := convert.CollapseSpaces(request.DisplayName)
 	passwordHash, err := hashPassword(request.Password)
 	if err != nil {
 		return result, err

@@ -71,19 +71,17 @@ func (s *service) setPinned(ctx context.Context, member changefeed.Member, annou
 }
 
 func (s *service) deleteAnnouncement(ctx context.Context, member changefeed.Member, announcementID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (deletion api.DeletedJSONResponse, err error) {
-		if err := tx.Member.RequireAdmin(); err != nil {
-			return deletion, err
-		}
-		// IsDeleted returns ErrNotFound for an ID that the band never had.
-		if _, err := tx.IsDeleted(ctx, changefeed.Announcements, announcementID); err != nil {
-			return deletion, err
-		}
-		if err := tx.Queries.DeleteAnnouncement(ctx, db.DeleteAnnouncementParams{BandID: member.BandID, ID: announcementID}); err != nil {
-			return deletion, fmt.Errorf("delete announcement %s: %w", announcementID, err)
-		}
-		return tx.RecordDeletion(changefeed.Announcements, announcementID), nil
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.Announcements, announcementID, deleteAnnouncementRow)
+}
+
+func deleteAnnouncementRow(ctx context.Context, tx *changefeed.Transaction, announcementID uuid.UUID) error {
+	if err := tx.Member.RequireAdmin(); err != nil {
+		return err
+	}
+	if err := tx.Queries.DeleteAnnouncement(ctx, db.DeleteAnnouncementParams{BandID: tx.Member.BandID, ID: announcementID}); err != nil {
+		return fmt.Errorf("delete announcement %s: %w", announcementID, err)
+	}
+	return nil
 }
 
 func loadAnnouncements(ctx context.Context, queries *db.Queries, member changefeed.Member, ids []uuid.UUID, resources *api.ChangedResources) error {

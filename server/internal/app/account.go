@@ -18,7 +18,7 @@ func (a *App) newAccountHandler(files *file.FileHandler) *account.AccountHandler
 		Mail:             a.mail,
 		PublicURL:        a.config.PublicURL,
 		ExtraLinkTargets: a.options.ExtraLinkTargets,
-		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData, notification.EraseMemberData, files.EraseDirectUploads},
-		ErasePhoto:       files.ErasePhoto,
+		MemberErasers:    []changefeed.Hook{practice.EraseLogs, calendar.EraseMemberData, notification.EraseMemberData, files.ErasePrivateUploads},
+		UserErasers:      []account.UserEraser{files.ErasePhoto, notification.EraseSettings},
 	})
 }

@@ -44,7 +44,7 @@ func (a *App) newHandlers(_ context.Context) (*handlers, error) {
 		return nil, err
 	}
 	attachments := chat.Attachments{
-		Require: files.RequireAttachments, Delete: files.DeleteAttachments, DeleteOfChannel: files.DeleteChannelAttachments,
+		Attach: files.AttachFiles, Delete: files.DeleteAttachments, DeleteOfChannel: files.DeleteChannelAttachments,
 	}
 	return &handlers{
 		AccountHandler:      a.newAccountHandler(files),

@@ -70,6 +70,9 @@ func activateMembership(ctx context.Context, tx *changefeed.Transaction, role ap
 	}
 	tx.AddMember(userID, role)
 	tx.MarkChanged(changefeed.Members, userID)
+	if err := tx.RunMembershipHooks(ctx, userID, true); err != nil {
+		return err
+	}
 	return tx.AddTimelineItem(ctx, changefeed.TimelineItem{Kind: api.TimelineKindJoined, RefID: userID})
 }
 
@@ -81,14 +84,7 @@ func updateMembership(ctx context.Context, tx *changefeed.Transaction, userID uu
 	if role != api.RoleAdmin && tx.IsLastAdmin(userID) {
 		return errLastAdmin
 	}
-	err := tx.Queries.UpdateMembership(ctx, db.UpdateMembershipParams{
-		BandID: tx.Member.BandID, UserID: userID, Role: string(role), Status: string(status), Version: tx.Version,
-	})
-	if err != nil {
-		return fmt.Errorf("update membership of user %s: %w", userID, err)
-	}
-	tx.MarkChanged(changefeed.Members, userID)
-	return nil
+	return tx.UpdateMembership(ctx, userID, role, status)
 }
 
 func loadMembers(ctx context.Context, queries *db.Queries, member changefeed.Member, userIDs []uuid.UUID, resources *api.ChangedResources) error {

@@ -28,9 +28,6 @@ INSERT INTO memberships (band_id, user_id, role, status, version) VALUES ($1, $2
 ON CONFLICT (band_id, user_id) DO UPDATE
 SET role = excluded.role, status = 'active', joined_at = clock_timestamp(), version = excluded.version;
 
--- name: UpdateMembership :exec
-UPDATE memberships SET role = $3, status = $4, version = $5 WHERE band_id = $1 AND user_id = $2;
-
 -- name: ListMembersByID :many
 SELECT sqlc.embed(memberships), users.display_name, users.photo_url, users.instruments, users.bio
 FROM memberships JOIN users ON users.id = memberships.user_id

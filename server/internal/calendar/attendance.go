@@ -22,7 +22,7 @@ var (
 
 func (s *service) setAnswer(ctx context.Context, member changefeed.Member, eventID uuid.UUID, answer api.RsvpAnswer) (db.Rsvp, error) {
 	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (db.Rsvp, error) {
-		if err := requireNotDeleted(ctx, tx, changefeed.Events, eventID); err != nil {
+		if err := tx.RequireExisting(ctx, changefeed.Events, eventID); err != nil {
 			return db.Rsvp{}, err
 		}
 		return saveRsvp(ctx, tx, db.SaveRsvpParams{EventID: eventID, UserID: member.UserID, Answer: new(string(answer))})
@@ -73,7 +73,7 @@ func (s *service) setAttendanceClosed(ctx context.Context, member changefeed.Mem
 }
 
 func requireStarted(tx *changefeed.Transaction, event db.Event) error {
-	if api.EventStatus(event.Status) == api.EventStatusCancelled {
+	if isCancelled(event) {
 		return errEventCancelled
 	}
 	if tx.Now.Before(event.StartsAt) {

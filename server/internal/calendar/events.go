@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -28,17 +29,16 @@ func (s *service) createEvent(ctx context.Context, member changefeed.Member, req
 		if err != nil {
 			return db.Event{}, err
 		}
-		if err := notifyOfEvent(ctx, tx, api.NotificationKindEventAdded, first); err != nil {
+		events := []db.Event{first}
+		if request.Repeat != nil {
+			if events, err = expandSeries(first, *request.Repeat); err != nil {
+				return db.Event{}, err
+			}
+		}
+		if err := notifyOfNextEvent(ctx, tx, api.NotificationKindEventAdded, events...); err != nil {
 			return db.Event{}, err
 		}
-		if request.Repeat == nil {
-			return saveEvents(ctx, tx, first)
-		}
-		series, err := expandSeries(first, *request.Repeat)
-		if err != nil {
-			return db.Event{}, err
-		}
-		return saveEvents(ctx, tx, series...)
+		return saveEvents(ctx, tx, events...)
 	})
 	return event, isReplay, err
 }
@@ -60,9 +60,6 @@ func (s *service) updateEvent(ctx context.Context, member changefeed.Member, eve
 		if err != nil {
 			return db.Event{}, err
 		}
-		if err := notifyOfEdit(ctx, tx, stored, edited); err != nil {
-			return db.Event{}, err
-		}
 		events := []db.Event{edited}
 		for _, later := range laterEvents {
 			if later, err = applySeriesEdit(later, stored, edited); err != nil {
@@ -70,41 +67,40 @@ func (s *service) updateEvent(ctx context.Context, member changefeed.Member, eve
 			}
 			events = append(events, later)
 		}
+		if err := notifyOfEdit(ctx, tx, append([]db.Event{stored}, laterEvents...), events); err != nil {
+			return db.Event{}, err
+		}
 		return saveEvents(ctx, tx, events...)
 	})
 }
 
 func (s *service) deleteEvent(ctx context.Context, member changefeed.Member, eventID uuid.UUID, scope api.SeriesScope) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.DeletedJSONResponse, error) {
+	return s.feed.DeleteResource(ctx, member, changefeed.Events, eventID, func(ctx context.Context, tx *changefeed.Transaction, eventID uuid.UUID) error {
 		stored, err := getManagedEvent(ctx, tx, eventID)
-		if errors.Is(err, apierror.ErrResourceDeleted) {
-			return tx.RecordDeletion(changefeed.Events, eventID), nil
-		}
 		if err != nil {
-			return api.DeletedJSONResponse{}, err
+			return err
 		}
 		laterEvents, err := listLaterEvents(ctx, tx, stored, scope)
 		if err != nil {
-			return api.DeletedJSONResponse{}, err
+			return err
 		}
-		laterIDs := convert.MapSlice(laterEvents, func(event db.Event) uuid.UUID { return event.ID })
-		eventIDs := append([]uuid.UUID{eventID}, laterIDs...)
-		rsvpIDs, err := tx.Queries.DeleteRsvpsOfEvents(ctx, db.DeleteRsvpsOfEventsParams{BandID: member.BandID, EventIds: eventIDs})
-		if err != nil {
-			return api.DeletedJSONResponse{}, fmt.Errorf("delete RSVPs of event %s: %w", eventID, err)
-		}
-		if err := tx.Queries.DeleteEvents(ctx, db.DeleteEventsParams{BandID: member.BandID, Ids: eventIDs}); err != nil {
-			return api.DeletedJSONResponse{}, fmt.Errorf("delete event %s: %w", eventID, err)
-		}
-		if stored.Status != string(api.EventStatusCancelled) {
-			if err := notifyOfEvent(ctx, tx, api.NotificationKindEventCancelled, stored); err != nil {
-				return api.DeletedJSONResponse{}, err
-			}
-		}
-		tx.MarkDeleted(changefeed.Rsvps, rsvpIDs...)
-		tx.MarkDeleted(changefeed.Events, laterIDs...)
-		return tx.RecordDeletion(changefeed.Events, eventID), nil
+		return deleteEventRows(ctx, tx, append([]db.Event{stored}, laterEvents...))
 	})
+}
+
+// deleteEventRows deletes events with their RSVPs, and notifies of that as a cancellation.
+func deleteEventRows(ctx context.Context, tx *changefeed.Transaction, events []db.Event) error {
+	eventIDs := convert.MapSlice(events, func(event db.Event) uuid.UUID { return event.ID })
+	rsvpIDs, err := tx.Queries.DeleteRsvpsOfEvents(ctx, db.DeleteRsvpsOfEventsParams{BandID: tx.Member.BandID, EventIds: eventIDs})
+	if err != nil {
+		return fmt.Errorf("delete RSVPs of %d events: %w", len(events), err)
+	}
+	if err := tx.Queries.DeleteEvents(ctx, db.DeleteEventsParams{BandID: tx.Member.BandID, Ids: eventIDs}); err != nil {
+		return fmt.Errorf("delete %d events: %w", len(events), err)
+	}
+	tx.MarkDeleted(changefeed.Rsvps, rsvpIDs...)
+	tx.MarkDeleted(changefeed.Events, eventIDs...)
+	return notifyOfNextEvent(ctx, tx, api.NotificationKindEventCancelled, slices.DeleteFunc(events, isCancelled)...)
 }
 
 // saveEvents stores events as the work of tx's actor, in one round trip, and returns the first.
@@ -153,18 +149,10 @@ func getManagedEvent(ctx context.Context, tx *changefeed.Transaction, eventID uu
 
 // getExistingEvent returns ErrResourceDeleted when eventID is deleted.
 func getExistingEvent(ctx context.Context, tx *changefeed.Transaction, eventID uuid.UUID) (db.Event, error) {
-	if err := requireNotDeleted(ctx, tx, changefeed.Events, eventID); err != nil {
+	if err := tx.RequireExisting(ctx, changefeed.Events, eventID); err != nil {
 		return db.Event{}, err
 	}
 	return getEvent(ctx, tx.Queries, tx.Member.BandID, eventID)
-}
-
-func requireNotDeleted(ctx context.Context, tx *changefeed.Transaction, resourceType changefeed.ResourceType, id uuid.UUID) error {
-	isDeleted, err := tx.IsDeleted(ctx, resourceType, id)
-	if isDeleted {
-		return apierror.ErrResourceDeleted
-	}
-	return err
 }
 
 func getEvent(ctx context.Context, queries *db.Queries, bandID, eventID uuid.UUID) (db.Event, error) {

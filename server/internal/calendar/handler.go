@@ -20,6 +20,7 @@ func NewHandler(feed *changefeed.Feed) *CalendarHandler {
 	feed.RegisterLoader(changefeed.Events, loadEvents)
 	feed.RegisterLoader(changefeed.Rsvps, loadRsvps)
 	feed.RegisterLoader(changefeed.Unavailabilities, loadUnavailabilities)
+	feed.RegisterMembershipHook(updateUnavailabilityVisibility)
 	return &CalendarHandler{service: &service{feed: feed}}
 }
 

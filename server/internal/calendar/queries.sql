@@ -44,7 +44,12 @@ RETURNING *;
 DELETE FROM rsvps WHERE band_id = @band_id AND event_id = ANY (@event_ids::uuid[]) RETURNING id;
 
 -- name: ListUnavailabilities :many
-SELECT * FROM unavailabilities WHERE band_id = $1 ORDER BY from_date, id;
+SELECT unavailabilities.* FROM unavailabilities JOIN memberships USING (band_id, user_id)
+WHERE unavailabilities.band_id = $1 AND memberships.status = 'active'
+ORDER BY from_date, id;
+
+-- name: ListUnavailabilityIDsOfUser :many
+SELECT id FROM unavailabilities WHERE band_id = $1 AND user_id = $2;
 
 -- name: ListUnavailabilitiesByID :many
 SELECT * FROM unavailabilities WHERE band_id = @band_id AND id = ANY (@ids::uuid[]);

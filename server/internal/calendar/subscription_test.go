@@ -47,6 +47,13 @@ func TestFeedKeepsLineBreaksInsideText(t *testing.T) {
 	assert.Contains(t, band.readFeedLines(), `SUMMARY:a\nEND:VEVENT\nb\;c\,d`)
 }
 
+func TestFeedKeepsLineBreaksInsideBandName(t *testing.T) {
+	band := newFixture(t)
+	band.Admin.Patch(band.Path, JSON{"name": "a\r\nBEGIN:VEVENT"}).RequireStatus(http.StatusOK)
+
+	assert.Subset(t, band.readFeedLines(), []string{`NAME:a\nBEGIN:VEVENT`, `X-WR-CALNAME:a\nBEGIN:VEVENT`})
+}
+
 func TestFeedFoldsLinesBetweenCharacters(t *testing.T) {
 	band := newFixture(t)
 	band.createEvent(band.Admin, JSON{"title": strings.Repeat("🎸", 100)})

@@ -2,7 +2,6 @@ package calendar
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -74,18 +73,34 @@ func (s *service) updateUnavailability(ctx context.Context, member changefeed.Me
 }
 
 func (s *service) deleteUnavailability(ctx context.Context, member changefeed.Member, id uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.DeletedJSONResponse, error) {
-		if _, err := getOwnUnavailability(ctx, tx, id); err != nil && !errors.Is(err, apierror.ErrResourceDeleted) {
-			return api.DeletedJSONResponse{}, err
-		}
-		err := tx.Queries.DeleteUnavailability(ctx, db.DeleteUnavailabilityParams{BandID: member.BandID, ID: id})
-		return tx.RecordDeletion(changefeed.Unavailabilities, id), err
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.Unavailabilities, id, deleteUnavailabilityRow)
+}
+
+func deleteUnavailabilityRow(ctx context.Context, tx *changefeed.Transaction, id uuid.UUID) error {
+	if _, err := getOwnUnavailability(ctx, tx, id); err != nil {
+		return err
+	}
+	return tx.Queries.DeleteUnavailability(ctx, db.DeleteUnavailabilityParams{BandID: tx.Member.BandID, ID: id})
+}
+
+// updateUnavailabilityVisibility shows the blocked dates of userID to the band only while isActive,
+// because they are part of the profile.
+func updateUnavailabilityVisibility(ctx context.Context, tx *changefeed.Transaction, userID uuid.UUID, isActive bool) error {
+	ids, err := tx.Queries.ListUnavailabilityIDsOfUser(ctx, db.ListUnavailabilityIDsOfUserParams{BandID: tx.Member.BandID, UserID: userID})
+	if err != nil {
+		return fmt.Errorf("list unavailabilities of user %s: %w", userID, err)
+	}
+	if isActive {
+		tx.MarkChanged(changefeed.Unavailabilities, ids...)
+	} else {
+		tx.MarkChangedFor([]uuid.UUID{userID}, changefeed.Unavailabilities, ids...)
+	}
+	return nil
 }
 
 // getOwnUnavailability returns ErrForbidden for another member's range, also to an admin.
 func getOwnUnavailability(ctx context.Context, tx *changefeed.Transaction, id uuid.UUID) (db.Unavailability, error) {
-	if err := requireNotDeleted(ctx, tx, changefeed.Unavailabilities, id); err != nil {
+	if err := tx.RequireExisting(ctx, changefeed.Unavailabilities, id); err != nil {
 		return db.Unavailability{}, err
 	}
 	row, err := tx.Queries.GetUnavailability(ctx, db.GetUnavailabilityParams{BandID: tx.Member.BandID, ID: id})

@@ -32,6 +32,7 @@ type Feed struct {
 	summaryLoaders    []SummaryLoader
 	bandCreationHooks []Hook
 	bandDeletionHooks []Hook
+	membershipHooks   []MembershipHook
 	notifier          Notifier
 }
 

@@ -7,6 +7,9 @@ SELECT user_id, role FROM memberships WHERE band_id = $1 AND status = 'active';
 -- name: GetActiveMemberRole :one
 SELECT role FROM memberships WHERE band_id = $1 AND user_id = $2 AND status = 'active';
 
+-- name: UpdateMembership :exec
+UPDATE memberships SET role = $3, status = $4, version = $5 WHERE band_id = $1 AND user_id = $2;
+
 -- name: LockUser :one
 SELECT (deleted_at IS NOT NULL)::boolean AS is_deleted FROM users WHERE id = $1 FOR NO KEY UPDATE;
 
@@ -14,7 +17,10 @@ SELECT (deleted_at IS NOT NULL)::boolean AS is_deleted FROM users WHERE id = $1 
 INSERT INTO band_changes (band_id, resource_type, resource_id, version, deleted, created_by, visible_to)
 SELECT @band_id, @resource_type, unnest(@resource_ids::uuid[]), @version, @deleted, sqlc.narg(created_by),
     sqlc.narg(visible_to)::uuid[]
-ON CONFLICT (band_id, resource_type, resource_id) DO UPDATE SET version = excluded.version, deleted = excluded.deleted;
+ON CONFLICT (band_id, resource_type, resource_id) DO UPDATE
+SET version = excluded.version, deleted = excluded.deleted,
+    visible_to = CASE WHEN excluded.deleted THEN band_changes.visible_to ELSE excluded.visible_to END,
+    was_public = band_changes.was_public OR band_changes.visible_to IS NULL;
 
 -- name: ListBandChangesByID :many
 SELECT * FROM band_changes
@@ -25,8 +31,11 @@ SELECT bands.version, sync_epoch.id AS epoch FROM bands, sync_epoch WHERE bands.
 
 -- name: ListBandChanges :many
 -- WITH TIES extends the page to the end of its last version.
-SELECT resource_type, resource_id, version, deleted FROM band_changes
-WHERE band_id = @band_id AND version > @after_version AND (visible_to IS NULL OR @user_id::uuid = ANY (visible_to))
+SELECT resource_type, resource_id, version,
+    (deleted OR (visible_to IS NOT NULL AND @user_id::uuid <> ALL (visible_to)))::boolean AS deleted
+FROM band_changes
+WHERE band_id = @band_id AND version > @after_version
+    AND (visible_to IS NULL OR was_public OR @user_id::uuid = ANY (visible_to))
 ORDER BY version
 FETCH FIRST (@page_size::integer) ROWS WITH TIES;
 

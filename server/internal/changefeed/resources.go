@@ -2,6 +2,7 @@ package changefeed
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 
@@ -47,17 +48,39 @@ func (t *Transaction) IsReplay(ctx context.Context, resourceType ResourceType, i
 	return true, nil
 }
 
-// IsDeleted reports whether the record id is deleted. It returns ErrNotFound when the band never had it
-// or the actor may not see it.
-func (t *Transaction) IsDeleted(ctx context.Context, resourceType ResourceType, id uuid.UUID) (bool, error) {
+// RequireExisting returns ErrResourceDeleted when the record id is deleted, and ErrNotFound when the band
+// never had it or the actor may not see it.
+func (t *Transaction) RequireExisting(ctx context.Context, resourceType ResourceType, id uuid.UUID) error {
 	stored, err := t.findChange(ctx, resourceType, id)
-	if err != nil {
-		return false, err
+	switch {
+	case err != nil:
+		return err
+	case stored == nil || !t.canSee(*stored):
+		return apierror.ErrNotFound
+	case stored.Deleted:
+		return apierror.ErrResourceDeleted
 	}
-	if stored == nil || !t.canSee(*stored) {
-		return false, apierror.ErrNotFound
-	}
-	return stored.Deleted, nil
+	return nil
+}
+
+// DeleteResource serves the DELETE route of the record id. deleteRow checks the actor's permission and deletes
+// the row. It is not called for a record that is already deleted, so the request is safe to repeat.
+func (f *Feed) DeleteResource(
+	ctx context.Context, member Member, resourceType ResourceType, id uuid.UUID,
+	deleteRow func(ctx context.Context, tx *Transaction, id uuid.UUID) error,
+) (api.DeletedJSONResponse, error) {
+	return RunBandTransaction(ctx, f, member, func(tx *Transaction) (api.DeletedJSONResponse, error) {
+		deletion := api.DeletedJSONResponse{ResourceType: string(resourceType), ID: id, Version: tx.Version}
+		err := tx.RequireExisting(ctx, resourceType, id)
+		if errors.Is(err, apierror.ErrResourceDeleted) {
+			return deletion, nil
+		}
+		if err != nil {
+			return deletion, err
+		}
+		tx.MarkDeleted(resourceType, id)
+		return deletion, deleteRow(ctx, tx, id)
+	})
 }
 
 // RequireReferences returns a 400 for field unless each of ids belongs to the band and is visible to the actor.
@@ -79,39 +102,6 @@ func (t *Transaction) RequireReferences(ctx context.Context, field string, resou
 			return apierror.NewFieldError(field, fmt.Sprintf("%s is not among the band's %s", id, resourceType))
 		}
 	}
-	return nil
-}
-
-// TimelineItem describes an addition to the timeline.
-type TimelineItem struct {
-	Kind  api.TimelineKind
-	RefID uuid.UUID
-	// GroupID, when set, makes additions with the same value share one row and add up their ItemCount.
-	GroupID uuid.UUID
-	// ItemCount is 1 when unset.
-	ItemCount int32
-}
-
-// AddTimelineItem adds item to the band's timeline.
-func (t *Transaction) AddTimelineItem(ctx context.Context, item TimelineItem) error {
-	id := uuid.New()
-	if item.GroupID != uuid.Nil {
-		// GroupID may come from a client. Hashing it with the band keeps it from naming another band's row.
-		id = uuid.NewSHA1(t.Member.BandID, item.GroupID[:])
-	}
-	err := t.Queries.UpsertTimelineItem(ctx, db.UpsertTimelineItemParams{
-		ID:        id,
-		BandID:    t.Member.BandID,
-		Kind:      string(item.Kind),
-		RefID:     item.RefID,
-		ActorID:   t.getActorID(),
-		ItemCount: max(item.ItemCount, 1),
-		Version:   t.Version,
-	})
-	if err != nil {
-		return fmt.Errorf("add %s timeline item for %s: %w", item.Kind, item.RefID, err)
-	}
-	t.MarkChanged(TimelineItems, id)
 	return nil
 }
 

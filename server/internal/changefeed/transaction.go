@@ -79,7 +79,7 @@ func (t *Transaction) MarkChanged(resourceType ResourceType, ids ...uuid.UUID) {
 }
 
 // MarkChangedFor is MarkChanged for records that only the users visibleTo may see.
-// A record's first change fixes its visibility.
+// Members who could see a record until now get its deletion.
 func (t *Transaction) MarkChangedFor(visibleTo []uuid.UUID, resourceType ResourceType, ids ...uuid.UUID) {
 	t.addChange(change{resourceType: resourceType, ids: ids, visibleTo: visibleTo})
 }
@@ -87,12 +87,6 @@ func (t *Transaction) MarkChangedFor(visibleTo []uuid.UUID, resourceType Resourc
 // MarkDeleted makes clients drop the records ids, which can then never be created again.
 func (t *Transaction) MarkDeleted(resourceType ResourceType, ids ...uuid.UUID) {
 	t.addChange(change{resourceType: resourceType, ids: ids, isDeleted: true})
-}
-
-// RecordDeletion is MarkDeleted for one record, and returns the response body of its DELETE route.
-func (t *Transaction) RecordDeletion(resourceType ResourceType, id uuid.UUID) api.DeletedJSONResponse {
-	t.MarkDeleted(resourceType, id)
-	return api.DeletedJSONResponse{ResourceType: string(resourceType), ID: id, Version: t.Version}
 }
 
 // RequestPull sends band.changed to userIDs after the commit.

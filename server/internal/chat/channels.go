@@ -111,7 +111,7 @@ func normalizeParticipants(tx *changefeed.Transaction, userIDs []uuid.UUID) ([]u
 
 // normalizeChannelName drops a leading "#" and surplus white space. It refuses the name of any channel but channelID.
 func normalizeChannelName(name string, channelID uuid.UUID, bandChannels []db.Channel) (string, error) {
-	name = strings.TrimLeft(strings.Join(strings.Fields(name), " "), "# ")
+	name = strings.TrimLeft(convert.CollapseSpaces(name), "# ")
 	if name == "" {
 		return "", apierror.NewFieldError("name", "must not be blank")
 	}

@@ -13,8 +13,8 @@ import (
 
 // Attachments is the part of the file feature that messages use.
 type Attachments struct {
-	// Require returns a 400 unless the actor uploaded each of fileIDs to channelID.
-	Require         func(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID, fileIDs []uuid.UUID) error
+	// Attach makes fileIDs visible to the readers of channelID. It returns a 400 unless they are the actor's unsent uploads.
+	Attach          func(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID, fileIDs []uuid.UUID) error
 	Delete          func(ctx context.Context, tx *changefeed.Transaction, fileIDs []uuid.UUID) error
 	DeleteOfChannel func(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID) error
 }

@@ -19,7 +19,6 @@ import (
 const (
 	defaultPageSize = 50
 	changesPageSize = 200
-	searchPageSize  = 30
 )
 
 // readChannel runs read on one snapshot, after checking that member may read channelID.
@@ -146,22 +145,6 @@ func (s *service) listMessageChanges(ctx context.Context, member changefeed.Memb
 		return nil
 	})
 	return changes, err
-}
-
-func (s *service) searchMessages(ctx context.Context, member changefeed.Member, params api.SearchMessagesParams) (api.MessageSearchResults, error) {
-	rows, err := s.feed.Queries.SearchMessages(ctx, db.SearchMessagesParams{
-		BandID:         member.BandID,
-		UserID:         member.UserID,
-		ChannelID:      params.ChannelID,
-		Query:          params.Query,
-		BeforeSequence: parseCursor(params.Cursor),
-		RowLimit:       searchPageSize + 1,
-	})
-	if err != nil {
-		return api.MessageSearchResults{}, fmt.Errorf("search messages of band %s: %w", member.BandID, err)
-	}
-	items, nextCursor := splitPage(rows, searchPageSize)
-	return api.MessageSearchResults{Items: items, NextCursor: nextCursor}, nil
 }
 
 // splitPage returns the first pageSize rows, and a cursor when rows holds more.

@@ -16,7 +16,7 @@ func notifyOfMessage(ctx context.Context, tx *changefeed.Transaction, channel db
 	notifyUsers := func(kind api.NotificationKind, userIDs ...uuid.UUID) error {
 		return tx.Notify(ctx, changefeed.Notice{Kind: kind, UserIDs: userIDs, SubjectID: message.ID, ChannelID: &channel.ID})
 	}
-	if channel.Kind == string(api.ChannelKindDm) {
+	if isDM(channel) {
 		return notifyUsers(api.NotificationKindDirectMessage, channel.MemberIds...)
 	}
 	if err := notifyUsers(api.NotificationKindMention, message.MentionedUserIds...); err != nil || message.ParentID == nil {

@@ -41,7 +41,10 @@ func (s *service) sendMessage(ctx context.Context, member changefeed.Member, cha
 		if isReplay = !isInserted; isReplay {
 			return getReplayedMessage(ctx, tx, row)
 		}
-		if err := s.validateMessage(ctx, tx, row); err != nil {
+		if err := validateMessage(ctx, tx, row); err != nil {
+			return api.Message{}, err
+		}
+		if err := s.attachments.Attach(ctx, tx, channelID, row.AttachmentIds); err != nil {
 			return api.Message{}, err
 		}
 		sent := toAPIMessage(row)
@@ -113,7 +116,7 @@ func getReplayedMessage(ctx context.Context, tx *changefeed.Transaction, replaye
 	return toAPIMessage(stored), nil
 }
 
-func (s *service) validateMessage(ctx context.Context, tx *changefeed.Transaction, message db.Message) error {
+func validateMessage(ctx context.Context, tx *changefeed.Transaction, message db.Message) error {
 	if err := requireContent(message); err != nil {
 		return err
 	}
@@ -121,9 +124,6 @@ func (s *service) validateMessage(ctx context.Context, tx *changefeed.Transactio
 		if err := tx.RequireReferences(ctx, "card.id", resourceTypeByCardType[card.Type], card.ID); err != nil {
 			return err
 		}
-	}
-	if err := s.attachments.Require(ctx, tx, message.ChannelID, message.AttachmentIds); err != nil {
-		return err
 	}
 	if message.ParentID == nil {
 		return nil

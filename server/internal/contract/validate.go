@@ -19,6 +19,7 @@ import (
 
 const (
 	rootField         = "body"
+	nonBlankPattern   = `\S`
 	invalidTextReason = "must be valid UTF-8 without NUL characters"
 )
 
@@ -61,12 +62,17 @@ func ValidateJSON(schema *openapi3.Schema, data []byte) ([]byte, error) {
 	return json.Marshal(value)
 }
 
-// sanitizeValue removes unknown properties, treats null as absent, and refuses text that PostgreSQL cannot store.
+// sanitizeValue removes unknown properties, treats null as absent, and refuses text that
+// PostgreSQL cannot store or that is blank where schema forbids it.
 func sanitizeValue(schema *openapi3.Schema, value any, path []string) error {
 	switch typed := value.(type) {
 	case string:
 		if !isStorableText(typed) {
 			return apierror.NewFieldError(formatPath(path), invalidTextReason)
+		}
+		// In OpenAPI's dialect the pattern excludes all Unicode white space, but in Go's only that of ASCII.
+		if schema.Pattern == nonBlankPattern && strings.TrimSpace(typed) == "" {
+			return apierror.NewFieldError(formatPath(path), "must not be blank")
 		}
 	case []any:
 		if schema.Items == nil {

@@ -13,9 +13,9 @@ import (
 
 const attachmentsField = "attachmentIds"
 
-// RequireAttachments returns a 400 unless the actor uploaded each of fileIDs to channelID, so that deleting
-// a message deletes nobody else's file. A deleted file passes: its message may have waited in an outbox.
-func (h *FileHandler) RequireAttachments(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID, fileIDs []uuid.UUID) error {
+// AttachFiles makes fileIDs the attachments of a new message in channelID, visible to whoever may read that channel.
+// A deleted file is skipped: its message may have waited in an outbox.
+func (h *FileHandler) AttachFiles(ctx context.Context, tx *changefeed.Transaction, channelID uuid.UUID, fileIDs []uuid.UUID) error {
 	if len(fileIDs) == 0 {
 		return nil
 	}
@@ -27,11 +27,31 @@ func (h *FileHandler) RequireAttachments(ctx context.Context, tx *changefeed.Tra
 		return fmt.Errorf("load %d attachments: %w", len(fileIDs), err)
 	}
 	for _, row := range rows {
-		if row.UploaderID != tx.Member.UserID || row.ChannelID == nil || *row.ChannelID != channelID {
-			return apierror.NewFieldError(attachmentsField, fmt.Sprintf("%s is not the caller's upload to channel %s", row.ID, channelID))
+		if !isAttachable(row, tx.Member.UserID, channelID) {
+			return apierror.NewFieldError(attachmentsField, fmt.Sprintf("%s is not the caller's unsent upload for channel %s", row.ID, channelID))
 		}
 	}
+	audience, err := h.service.GetChannelAudience(ctx, tx.Queries, tx.Member, channelID)
+	if err != nil {
+		return err
+	}
+	err = tx.Queries.AttachFiles(ctx, db.AttachFilesParams{
+		BandID: tx.Member.BandID, Ids: fileIDs, ChannelID: channelID, VisibleTo: audience, Version: tx.Version,
+	})
+	if err != nil {
+		return fmt.Errorf("attach %d files in channel %s: %w", len(fileIDs), channelID, err)
+	}
+	tx.MarkChangedFor(audience, changefeed.Files, listFileIDs(rows)...)
 	return nil
+}
+
+// isAttachable reports whether row is an upload of authorID that no song, message or other channel holds.
+// Deleting the message therefore deletes no file that is in use elsewhere.
+func isAttachable(row db.File, authorID, channelID uuid.UUID) bool {
+	if row.UploaderID != authorID || row.SongID != nil {
+		return false
+	}
+	return row.ChannelID == nil || (row.IsDraft && *row.ChannelID == channelID)
 }
 
 // DeleteAttachments deletes those of fileIDs that still exist.
@@ -48,12 +68,12 @@ func (h *FileHandler) DeleteChannelAttachments(ctx context.Context, tx *changefe
 	return h.service.recordDeletions(ctx, tx, rows)
 }
 
-// EraseDirectUploads deletes what the actor of tx uploaded to direct messages in its band.
-func (h *FileHandler) EraseDirectUploads(ctx context.Context, tx *changefeed.Transaction) error {
+// ErasePrivateUploads deletes the drafts and direct message attachments of the actor of tx in its band.
+func (h *FileHandler) ErasePrivateUploads(ctx context.Context, tx *changefeed.Transaction) error {
 	userID := tx.Member.UserID
-	rows, err := tx.Queries.DeleteDirectFilesOfUser(ctx, db.DeleteDirectFilesOfUserParams{BandID: tx.Member.BandID, UploaderID: userID})
+	rows, err := tx.Queries.DeletePrivateFilesOfUser(ctx, db.DeletePrivateFilesOfUserParams{BandID: tx.Member.BandID, UploaderID: userID})
 	if err != nil {
-		return fmt.Errorf("delete direct message uploads of user %s: %w", userID, err)
+		return fmt.Errorf("delete private uploads of user %s: %w", userID, err)
 	}
 	return h.service.recordDeletions(ctx, tx, rows)
 }

@@ -30,11 +30,12 @@ type Dependencies struct {
 	MarkProfileChanged func(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error
 }
 
-// NewHandler registers the feature's loader, hook and job, and returns its handler.
+// NewHandler registers the feature's loader, hook and jobs, and returns its handler.
 func NewHandler(dependencies Dependencies) *FileHandler {
 	objects := &objectManager{store: dependencies.Store, queries: dependencies.Feed.Queries, queue: dependencies.Jobs}
 	files := &service{Dependencies: dependencies, objects: objects}
 	jobs.RegisterWorker(files.Jobs, objects.deleteUnreferenced)
+	jobs.RegisterPeriodicWorker(files.Jobs, draftCleanupInterval, files.deleteExpiredDrafts)
 	files.Feed.RegisterLoader(changefeed.Files, loadFiles)
 	files.Feed.RegisterBandDeletionHook(files.deleteBandFiles)
 	return &FileHandler{service: files}

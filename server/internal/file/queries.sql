@@ -1,6 +1,6 @@
 -- name: CreateFile :one
-INSERT INTO files (id, band_id, uploader_id, name, mime, size_bytes, storage_key, channel_id, song_id, visible_to, version)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+INSERT INTO files (id, band_id, uploader_id, name, mime, size_bytes, storage_key, channel_id, song_id, is_draft, visible_to, version)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
 RETURNING *;
 
 -- name: GetFile :one
@@ -23,13 +23,23 @@ SELECT * FROM files WHERE band_id = @band_id AND id = ANY (@ids::uuid[]);
 -- name: SumBandFileBytes :one
 SELECT coalesce(sum(size_bytes), 0)::bigint FROM files WHERE band_id = $1;
 
+-- name: AttachFiles :exec
+UPDATE files SET channel_id = @channel_id::uuid, is_draft = false, visible_to = sqlc.narg(visible_to)::uuid[], version = @version
+WHERE band_id = @band_id AND id = ANY (@ids::uuid[]);
+
+-- name: ListBandsWithDraftFiles :many
+SELECT DISTINCT band_id FROM files WHERE is_draft AND created_at < @created_before;
+
+-- name: DeleteDraftFiles :many
+DELETE FROM files WHERE band_id = @band_id AND is_draft AND created_at < @created_before RETURNING *;
+
 -- name: DeleteFilesByID :many
 DELETE FROM files WHERE band_id = @band_id AND id = ANY (@ids::uuid[]) RETURNING *;
 
 -- name: DeleteChannelFiles :many
 DELETE FROM files WHERE band_id = @band_id AND channel_id = @channel_id::uuid RETURNING *;
 
--- name: DeleteDirectFilesOfUser :many
+-- name: DeletePrivateFilesOfUser :many
 DELETE FROM files WHERE band_id = $1 AND uploader_id = $2 AND visible_to IS NOT NULL RETURNING *;
 
 -- name: DeleteBandFiles :many

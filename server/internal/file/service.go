@@ -70,9 +70,10 @@ func (s *service) createFile(ctx context.Context, tx *changefeed.Transaction, pa
 		if params.SongID != nil {
 			return db.File{}, apierror.NewFieldError("songId", "cannot be combined with channelId")
 		}
-		if params.VisibleTo, err = s.GetChannelAudience(ctx, tx.Queries, tx.Member, *params.ChannelID); err != nil {
+		if _, err := s.GetChannelAudience(ctx, tx.Queries, tx.Member, *params.ChannelID); err != nil {
 			return db.File{}, err
 		}
+		params.IsDraft, params.VisibleTo = true, []uuid.UUID{params.UploaderID}
 	}
 	if err := tx.RequireReferences(ctx, "songId", changefeed.Songs, convert.ListOptional(params.SongID)...); err != nil {
 		return db.File{}, err
@@ -113,61 +114,6 @@ func (s *service) openFile(ctx context.Context, userID, fileID uuid.UUID) (*down
 	return s.objects.openDownload(ctx, row.StorageKey, row.Name, row.Mime)
 }
 
-func (s *service) deleteFile(ctx context.Context, userID, fileID uuid.UUID) (api.DeletedJSONResponse, error) {
-	bandID, err := s.Feed.Queries.FindBandOfFile(ctx, db.FindBandOfFileParams{FileID: fileID, UserID: userID})
-	if err != nil {
-		return api.DeletedJSONResponse{}, fmt.Errorf("find band of file %s: %w", fileID, err)
-	}
-	member, err := changefeed.LoadMember(ctx, s.Feed.Queries, bandID, userID)
-	if err != nil {
-		return api.DeletedJSONResponse{}, err
-	}
-	return changefeed.RunBandTransaction(ctx, s.Feed, member, func(tx *changefeed.Transaction) (api.DeletedJSONResponse, error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.Files, fileID)
-		if err == nil && !isDeleted {
-			err = s.deleteOwnedFile(ctx, tx, fileID)
-		}
-		return api.DeletedJSONResponse{ResourceType: string(changefeed.Files), ID: fileID, Version: tx.Version}, err
-	})
-}
-
-// deleteOwnedFile returns ErrForbidden unless the actor uploaded fileID, or is an admin and it is a band file.
-func (s *service) deleteOwnedFile(ctx context.Context, tx *changefeed.Transaction, fileID uuid.UUID) error {
-	row, err := tx.Queries.GetFile(ctx, fileID)
-	if err != nil {
-		return fmt.Errorf("load file %s: %w", fileID, err)
-	}
-	if row.VisibleTo != nil && row.UploaderID != tx.Member.UserID {
-		return apierror.ErrForbidden
-	}
-	if err := tx.Member.RequireOwnerOrAdmin(row.UploaderID); err != nil {
-		return err
-	}
-	return s.deleteFilesByID(ctx, tx, []uuid.UUID{fileID})
-}
-
-func (s *service) deleteFilesByID(ctx context.Context, tx *changefeed.Transaction, fileIDs []uuid.UUID) error {
-	rows, err := tx.Queries.DeleteFilesByID(ctx, db.DeleteFilesByIDParams{BandID: tx.Member.BandID, Ids: fileIDs})
-	if err != nil {
-		return fmt.Errorf("delete %d files: %w", len(fileIDs), err)
-	}
-	return s.recordDeletions(ctx, tx, rows)
-}
-
-func (s *service) deleteBandFiles(ctx context.Context, tx *changefeed.Transaction) error {
-	rows, err := tx.Queries.DeleteBandFiles(ctx, tx.Member.BandID)
-	if err != nil {
-		return fmt.Errorf("delete files of band %s: %w", tx.Member.BandID, err)
-	}
-	return s.recordDeletions(ctx, tx, rows)
-}
-
-// recordDeletions makes clients drop deletedRows, and deletes their objects after the commit.
-func (s *service) recordDeletions(ctx context.Context, tx *changefeed.Transaction, deletedRows []db.File) error {
-	tx.MarkDeleted(changefeed.Files, convert.MapSlice(deletedRows, func(row db.File) uuid.UUID { return row.ID })...)
-	return s.objects.enqueueDeletion(ctx, tx.Tx, convert.MapSlice(deletedRows, func(row db.File) uuid.UUID { return row.StorageKey }))
-}
-
 func (s *service) listFiles(ctx context.Context, bandID uuid.UUID) ([]api.FileItem, error) {
 	rows, err := s.Feed.Queries.ListBandFiles(ctx, bandID)
 	if err != nil {
@@ -182,6 +128,10 @@ func loadFiles(ctx context.Context, queries *db.Queries, member changefeed.Membe
 	return err
 }
 
+func listFileIDs(rows []db.File) []uuid.UUID {
+	return convert.MapSlice(rows, func(row db.File) uuid.UUID { return row.ID })
+}
+
 func toAPIFile(row db.File) api.FileItem {
 	return api.FileItem{
 		ID:         row.ID,
@@ -192,7 +142,7 @@ func toAPIFile(row db.File) api.FileItem {
 		SizeBytes:  row.SizeBytes,
 		ChannelID:  row.ChannelID,
 		SongID:     row.SongID,
-		IsDirect:   row.VisibleTo != nil,
+		IsPrivate:  row.VisibleTo != nil,
 		CreatedAt:  row.CreatedAt,
 		Version:    row.Version,
 	}

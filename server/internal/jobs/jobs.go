@@ -3,6 +3,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -50,7 +51,7 @@ func NewQueue(pool *pgxpool.Pool) (*Queue, error) {
 func RegisterWorker[Args river.JobArgs](queue *Queue, work func(context.Context, Args) error) {
 	river.AddWorker(queue.workers, river.WorkFunc(func(ctx context.Context, job *river.Job[Args]) error {
 		err := work(ctx, job.Args)
-		if err != nil {
+		if _, isSnoozed := errors.AsType[*river.JobSnoozeError](err); err != nil && !isSnoozed {
 			telemetry.JobFailures.WithLabelValues(job.Kind).Inc()
 			slog.WarnContext(ctx, "job failed", "kind", job.Kind, "attempt", job.Attempt, "error", err)
 		}
@@ -59,10 +60,11 @@ func RegisterWorker[Args river.JobArgs](queue *Queue, work func(context.Context,
 }
 
 // RegisterPeriodicWorker is RegisterWorker for a job that one node enqueues, with zero Args, every interval.
+// It also runs at the start, so that a server that restarts more often than interval does not skip it.
 func RegisterPeriodicWorker[Args river.JobArgs](queue *Queue, interval time.Duration, work func(context.Context, Args) error) {
 	RegisterWorker(queue, work)
 	queue.PeriodicJobs().Add(river.NewPeriodicJob(river.PeriodicInterval(interval), func() (river.JobArgs, *river.InsertOpts) {
 		var args Args
 		return args, nil
-	}, nil))
+	}, &river.PeriodicJobOpts{RunOnStart: true}))
 }

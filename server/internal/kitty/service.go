@@ -80,16 +80,7 @@ func (s *service) setEntryStatus(ctx context.Context, member changefeed.Member, 
 }
 
 func (s *service) deleteEntry(ctx context.Context, member changefeed.Member, entryID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (deletion api.DeletedJSONResponse, err error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.KittyEntries, entryID)
-		if err != nil {
-			return deletion, err
-		}
-		if !isDeleted {
-			err = deletePendingEntry(ctx, tx, entryID)
-		}
-		return tx.RecordDeletion(changefeed.KittyEntries, entryID), err
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.KittyEntries, entryID, deletePendingEntry)
 }
 
 // insertEntry stores request as confirmed when the actor is an admin, and otherwise as pending.

@@ -211,6 +211,25 @@ func TestPastEventNotifiesNobody(t *testing.T) {
 	assert.Empty(t, f.listKinds(f.member))
 }
 
+func TestSeriesWriteFromAPastEventNotifiesOfTheNextEvent(t *testing.T) {
+	f := newFixture(t)
+	start := time.Now().UTC().AddDate(0, 0, -3)
+	fields := apptest.JSON{
+		"id": uuid.New(), "type": "rehearsal", "title": "Weekly", "start": start, "end": start.Add(time.Hour),
+		"repeat": apptest.JSON{"intervalWeeks": 1, "until": start.AddDate(0, 0, 14).Format(time.DateOnly)},
+	}
+
+	event := apptest.Decode[api.Event](f.Admin.Post(f.Path+"/events", fields), http.StatusCreated)
+	path := f.Path + "/events/" + event.ID.String() + "?scope=following"
+	fields["version"], fields["venue"] = event.Version, "Garage"
+	f.Admin.Put(path, fields).RequireStatus(http.StatusOK)
+	f.Admin.Delete(path).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []api.NotificationKind{
+		api.NotificationKindEventAdded, api.NotificationKindEventChanged, api.NotificationKindEventCancelled,
+	}, f.listKinds(f.member))
+}
+
 func TestChangesCarryTheVersionOfTheLastNotification(t *testing.T) {
 	f := newFixture(t)
 

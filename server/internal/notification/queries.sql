@@ -37,9 +37,11 @@ SELECT coalesce(max(version), 0)::bigint FROM notifications WHERE band_id = $1 A
 -- name: DeleteExpiredNotifications :exec
 DELETE FROM notifications WHERE created_at < now() - interval '7 days';
 
--- name: DeleteNotificationDataOfUser :exec
-WITH settings AS (DELETE FROM notification_settings WHERE notification_settings.user_id = @user_id)
-DELETE FROM notifications WHERE band_id = @band_id AND notifications.user_id = @user_id;
+-- name: DeleteNotificationsOfMember :exec
+DELETE FROM notifications WHERE band_id = $1 AND user_id = $2;
+
+-- name: DeleteNotificationSettings :exec
+DELETE FROM notification_settings WHERE user_id = $1;
 
 -- name: GetNotificationSettings :one
 SELECT * FROM notification_settings WHERE user_id = $1;

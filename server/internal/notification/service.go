@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
 	"gigbag/server/internal/api"
@@ -87,7 +88,12 @@ func loadLastVersion(ctx context.Context, queries *db.Queries, member changefeed
 	return err
 }
 
-// EraseMemberData deletes the notifications and settings of the actor of tx, whose account is being erased.
+// EraseMemberData deletes the notifications of the actor of tx, whose account is deleted.
 func EraseMemberData(ctx context.Context, tx *changefeed.Transaction) error {
-	return tx.Queries.DeleteNotificationDataOfUser(ctx, db.DeleteNotificationDataOfUserParams{BandID: tx.Member.BandID, UserID: tx.Member.UserID})
+	return tx.Queries.DeleteNotificationsOfMember(ctx, db.DeleteNotificationsOfMemberParams{BandID: tx.Member.BandID, UserID: tx.Member.UserID})
+}
+
+// EraseSettings deletes the notification settings of userID, whose account is deleted.
+func EraseSettings(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) error {
+	return outer.Queries.DeleteNotificationSettings(ctx, userID)
 }

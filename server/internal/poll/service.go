@@ -98,16 +98,7 @@ func (s *service) setVote(ctx context.Context, member changefeed.Member, pollID 
 }
 
 func (s *service) deletePoll(ctx context.Context, member changefeed.Member, pollID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (deletion api.DeletedJSONResponse, err error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.Polls, pollID)
-		if err != nil {
-			return deletion, err
-		}
-		if !isDeleted {
-			err = deleteStoredPoll(ctx, tx, pollID)
-		}
-		return tx.RecordDeletion(changefeed.Polls, pollID), err
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.Polls, pollID, deleteStoredPoll)
 }
 
 // modifyPoll runs modify on pollID under the band's lock, and returns the poll as member then sees it.

@@ -81,17 +81,15 @@ func (s *service) updateLog(ctx context.Context, member changefeed.Member, logID
 }
 
 func (s *service) deleteLog(ctx context.Context, member changefeed.Member, logID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (deletion api.DeletedJSONResponse, err error) {
-		// IsDeleted returns ErrNotFound for another member's log.
-		if _, err := tx.IsDeleted(ctx, changefeed.PracticeLogs, logID); err != nil {
-			return deletion, err
-		}
-		err = tx.Queries.DeletePracticeLog(ctx, db.DeletePracticeLogParams{BandID: member.BandID, UserID: member.UserID, ID: logID})
-		if err != nil {
-			return deletion, fmt.Errorf("delete practice log %s: %w", logID, err)
-		}
-		return tx.RecordDeletion(changefeed.PracticeLogs, logID), nil
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.PracticeLogs, logID, deleteLogRow)
+}
+
+func deleteLogRow(ctx context.Context, tx *changefeed.Transaction, logID uuid.UUID) error {
+	err := tx.Queries.DeletePracticeLog(ctx, db.DeletePracticeLogParams{BandID: tx.Member.BandID, UserID: tx.Member.UserID, ID: logID})
+	if err != nil {
+		return fmt.Errorf("delete practice log %s: %w", logID, err)
+	}
+	return nil
 }
 
 // validateLog refuses a date that has begun in no time zone. The app applies the device's zone.

@@ -67,12 +67,8 @@ func (s *service) updateSetlist(
 	ctx context.Context, member changefeed.Member, setlistID uuid.UUID, request api.UpdateSetlistRequest,
 ) (api.Setlist, error) {
 	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.Setlist, error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.Setlists, setlistID)
-		if err != nil {
+		if err := tx.RequireExisting(ctx, changefeed.Setlists, setlistID); err != nil {
 			return api.Setlist{}, err
-		}
-		if isDeleted {
-			return api.Setlist{}, apierror.ErrResourceDeleted
 		}
 		stored, err := getSetlist(ctx, tx.Queries, member.BandID, setlistID)
 		if err != nil {
@@ -103,16 +99,7 @@ func (s *service) updateSetlist(
 }
 
 func (s *service) deleteSetlist(ctx context.Context, member changefeed.Member, setlistID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.DeletedJSONResponse, error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.Setlists, setlistID)
-		if err == nil && !isDeleted {
-			err = deleteSetlistRow(ctx, tx, setlistID)
-		}
-		if err != nil {
-			return api.DeletedJSONResponse{}, err
-		}
-		return tx.RecordDeletion(changefeed.Setlists, setlistID), nil
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.Setlists, setlistID, deleteSetlistRow)
 }
 
 func deleteSetlistRow(ctx context.Context, tx *changefeed.Transaction, setlistID uuid.UUID) error {

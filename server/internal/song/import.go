@@ -34,10 +34,7 @@ func (s *service) importSongs(ctx context.Context, member changefeed.Member, req
 		}
 		var newSongs []db.UpdateSongParams
 		for _, song := range request.Songs {
-			params, err := newWriteParams(tx, song)
-			if err != nil {
-				return nil, err
-			}
+			params := newWriteParams(tx, song)
 			songIdentity := newIdentity(params.Title, params.Artist)
 			if !isUsedID[song.ID] && !isUsedIdentity[songIdentity] {
 				isUsedID[song.ID], isUsedIdentity[songIdentity] = true, true

@@ -3,7 +3,6 @@ package song
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -33,11 +32,7 @@ func (s *service) createSong(ctx context.Context, member changefeed.Member, requ
 		if isReplay {
 			return getSong(ctx, tx.Queries, member.BandID, request.ID)
 		}
-		params, err := newWriteParams(tx, request)
-		if err != nil {
-			return api.Song{}, err
-		}
-		if err := insertSongs(ctx, tx, []db.UpdateSongParams{params}, uuid.Nil); err != nil {
+		if err := insertSongs(ctx, tx, []db.UpdateSongParams{newWriteParams(tx, request)}, uuid.Nil); err != nil {
 			return api.Song{}, err
 		}
 		return getSong(ctx, tx.Queries, member.BandID, request.ID)
@@ -47,12 +42,8 @@ func (s *service) createSong(ctx context.Context, member changefeed.Member, requ
 
 func (s *service) updateSong(ctx context.Context, member changefeed.Member, songID uuid.UUID, request api.UpdateSongRequest) (api.Song, error) {
 	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.Song, error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.Songs, songID)
-		if err != nil {
+		if err := tx.RequireExisting(ctx, changefeed.Songs, songID); err != nil {
 			return api.Song{}, err
-		}
-		if isDeleted {
-			return api.Song{}, apierror.ErrResourceDeleted
 		}
 		stored, err := getSong(ctx, tx.Queries, member.BandID, songID)
 		if err != nil {
@@ -61,13 +52,10 @@ func (s *service) updateSong(ctx context.Context, member changefeed.Member, song
 		if stored.Version != request.Version {
 			return api.Song{}, apierror.ErrVersionConflict
 		}
-		params, err := newWriteParams(tx, api.CreateSongRequest{
+		params := newWriteParams(tx, api.CreateSongRequest{
 			ID: songID, Title: request.Title, Artist: request.Artist, Key: request.Key, Tempo: request.Tempo,
 			DurationSec: request.DurationSec, Lyrics: request.Lyrics, Notes: request.Notes, Tags: request.Tags,
 		})
-		if err != nil {
-			return api.Song{}, err
-		}
 		row, err := tx.Queries.UpdateSong(ctx, params)
 		if err != nil {
 			return api.Song{}, fmt.Errorf("update song %s: %w", songID, err)
@@ -78,16 +66,7 @@ func (s *service) updateSong(ctx context.Context, member changefeed.Member, song
 }
 
 func (s *service) deleteSong(ctx context.Context, member changefeed.Member, songID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.DeletedJSONResponse, error) {
-		isDeleted, err := tx.IsDeleted(ctx, changefeed.Songs, songID)
-		if err == nil && !isDeleted {
-			err = deleteSongRow(ctx, tx, songID)
-		}
-		if err != nil {
-			return api.DeletedJSONResponse{}, err
-		}
-		return tx.RecordDeletion(changefeed.Songs, songID), nil
-	})
+	return s.feed.DeleteResource(ctx, member, changefeed.Songs, songID, deleteSongRow)
 }
 
 func deleteSongRow(ctx context.Context, tx *changefeed.Transaction, songID uuid.UUID) error {
@@ -105,44 +84,22 @@ func deleteSongRow(ctx context.Context, tx *changefeed.Transaction, songID uuid.
 }
 
 // newWriteParams returns the columns that an insert or an update of request sets.
-func newWriteParams(tx *changefeed.Transaction, request api.CreateSongRequest) (db.UpdateSongParams, error) {
-	title := collapseSpaces(request.Title)
-	// The contract's pattern knows only ASCII white space.
-	if title == "" {
-		return db.UpdateSongParams{}, apierror.NewFieldError("title", "must not be blank")
-	}
+func newWriteParams(tx *changefeed.Transaction, request api.CreateSongRequest) db.UpdateSongParams {
 	return db.UpdateSongParams{
 		ID:          request.ID,
 		BandID:      tx.Member.BandID,
-		Title:       title,
-		Artist:      convert.TrimOptional(new(collapseSpaces(convert.GetOrDefault(request.Artist, "")))),
+		Title:       convert.CollapseSpaces(request.Title),
+		Artist:      convert.TrimOptional(new(convert.CollapseSpaces(convert.GetOrDefault(request.Artist, "")))),
 		Key:         request.Key,
 		Tempo:       request.Tempo,
 		DurationSec: request.DurationSec,
 		Lyrics:      convert.GetOrDefault(request.Lyrics, ""),
 		Notes:       strings.TrimSpace(convert.GetOrDefault(request.Notes, "")),
-		Tags:        normalizeTags(request.Tags),
+		Tags:        convert.NormalizeLabels(request.Tags),
 		UpdatedBy:   tx.Member.UserID,
 		UpdatedAt:   tx.Now,
 		Version:     tx.Version,
-	}, nil
-}
-
-// collapseSpaces returns text as one line with single spaces.
-func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
-}
-
-// normalizeTags drops blank tags, and tags that differ from an earlier one only in case.
-func normalizeTags(tags []string) []string {
-	normalized := []string{}
-	for _, tag := range convert.MapSlice(tags, collapseSpaces) {
-		isRepeated := slices.ContainsFunc(normalized, func(other string) bool { return strings.EqualFold(other, tag) })
-		if tag != "" && !isRepeated {
-			normalized = append(normalized, tag)
-		}
 	}
-	return normalized
 }
 
 func getSong(ctx context.Context, queries *db.Queries, bandID, songID uuid.UUID) (api.Song, error) {

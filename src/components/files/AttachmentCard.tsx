@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {getFileSource} from '../../core/files/downloadThunks';
+import {selectSyncedVersion} from '../../core/resources/resourceSelectors';
 import {formatFileSize, isInlineImage} from '../../domain/files';
-import {useDownload, useRecord} from '../../hooks';
+import {useAppSelector, useDownload, useRecord} from '../../hooks';
 import type {FileItem} from '../../services/api';
 import {createStyles, shapes, useTheme} from '../../theme';
 import {Touchable} from '../controls/Touchable';
@@ -46,23 +47,26 @@ function InlineImage({file}: {file: FileItem}) {
 
 interface AttachmentCardProps {
   fileId: string;
+  /** The band version that sent the message. The file's record arrives with the pull of that version. */
+  sentVersion: number;
   onLongPress?(): void;
 }
 
 /** A message's attachment: an image in a frame of fixed shape, so that the list never jumps, or a card. */
-export function AttachmentCard({fileId, onLongPress}: AttachmentCardProps) {
+export function AttachmentCard({fileId, sentVersion, onLongPress}: AttachmentCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {openFile} = useFileActions();
   const file = useRecord('files', fileId);
   const percent = useDownloadPercent(fileId);
+  const isAwaitingPull = useAppSelector(state => selectSyncedVersion(state) < sentVersion);
 
   if (!file) {
     return (
       <View style={styles.card}>
-        <IconTile icon="file-hidden" tone="neutral" />
+        <IconTile icon={isAwaitingPull ? 'paperclip' : 'file-hidden'} tone="neutral" />
         <Text variant="label" color="textMuted" style={flexStyles.fill}>
-          {t('files.unavailable')}
+          {t(isAwaitingPull ? 'files.attachmentLoading' : 'files.unavailable')}
         </Text>
       </View>
     );

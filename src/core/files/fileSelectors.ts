@@ -6,10 +6,10 @@ import {createRecordListSelector} from '../resources/resourceSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
 
-/** The active band's files, newest first, without the attachments of direct messages. */
+/** The active band's files, newest first, without unsent attachments and those of direct messages. */
 export const selectBandFiles = createSelector([createRecordListSelector('files')], files =>
   sortBy(
-    files.filter(file => !file.isDirect),
+    files.filter(file => !file.isPrivate),
     file => -Date.parse(file.createdAt),
   ),
 );
@@ -20,7 +20,7 @@ export const selectSongFiles = createSelector(
 );
 
 export const selectCanDeleteFile = (state: RootState, file: FileItem) =>
-  file.uploaderId === selectUserId(state) || (selectIsAdmin(state) && !file.isDirect);
+  file.uploaderId === selectUserId(state) || (selectIsAdmin(state) && !file.isPrivate);
 
 /** Uploads run one at a time, because iOS holds the whole request body in memory. */
 export const selectNextUpload = ({uploads: {items}}: RootState) =>

@@ -141,7 +141,7 @@ describe('downloads', () => {
 describe('selectBandFiles', () => {
   it('excludes the attachments of direct messages', async () => {
     const {store} = await startOfflineBand({
-      files: [storedFile, buildFile('file-2', {isDirect: true})],
+      files: [storedFile, buildFile('file-2', {isPrivate: true})],
     });
 
     expect(selectBandFiles(store.getState())).toEqual([storedFile]);

@@ -35,3 +35,7 @@ export function createRecordListSelector<Type extends ResourceType>(
 
 export const selectIsActiveBandSynced = (state: RootState) =>
   selectActiveBandId(state) in state.resources.cursors;
+
+/** The version of the active band that the cached records cover. */
+export const selectSyncedVersion = (state: RootState) =>
+  state.resources.cursors[selectActiveBandId(state)]?.version ?? 0;

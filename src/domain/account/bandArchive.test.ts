@@ -38,7 +38,7 @@ describe('listArchiveFiles', () => {
   it('omits direct messages, their files and practice logs', () => {
     const files = listArchiveFiles({
       resources: {
-        files: [{name: 'private', isDirect: true} as FileItem],
+        files: [{name: 'private', isPrivate: true} as FileItem],
         practiceLogs: [{note: 'private'} as PracticeLog],
       },
       histories: [createHistory('dm', 'private')],

@@ -36,7 +36,7 @@ export function listArchiveFiles({
     'polls.json': resources.polls ?? [],
     'announcements.json': resources.announcements ?? [],
     'timeline.json': resources.timelineItems ?? [],
-    'files.json': (resources.files ?? []).filter(file => !file.isDirect),
+    'files.json': (resources.files ?? []).filter(file => !file.isPrivate),
   };
   const files: Record<string, string> = mapValues(recordsByPath, formatJson);
 

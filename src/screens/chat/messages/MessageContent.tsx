@@ -79,7 +79,12 @@ export function MessageAttachments({
     <>
       {message.card && <SharedCard card={message.card} onLongPress={onLongPress} />}
       {message.attachmentIds.map(fileId => (
-        <AttachmentCard key={fileId} fileId={fileId} onLongPress={onLongPress} />
+        <AttachmentCard
+          key={fileId}
+          fileId={fileId}
+          sentVersion={message.sequence}
+          onLongPress={onLongPress}
+        />
       ))}
     </>
   );
