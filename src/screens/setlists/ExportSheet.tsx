@@ -23,8 +23,6 @@ const LAYOUTS: {layout: PdfLayout; icon: IconName}[] = [
 const PAPER_SIZES: PaperSize[] = ['A4', 'Letter'];
 const LETTER_REGION_PATTERN = /-(US|CA|MX|PH)\b/;
 const MAX_LISTED_CHARACTER_COUNT = 12;
-/** Keeps a name of four-byte characters below the file system's limit of 255 bytes. */
-const MAX_FILE_NAME_LENGTH = 55;
 
 type Progress =
   {step: 'choosing' | 'building' | 'failed'} | {step: 'warning' | 'sharing'; pdf: SetlistPdf};
@@ -72,8 +70,7 @@ export function ExportSheet({isOpen, onClose, ...subject}: ExportSheetProps) {
 
   function finishExport() {
     if (progress.step === 'sharing') {
-      const baseName = [...subject.setlistName].slice(0, MAX_FILE_NAME_LENGTH).join('');
-      const name = `${baseName} - ${t(`setlists.pdf.${options.layout}`)}.pdf`;
+      const name = `${subject.setlistName} - ${t(`setlists.pdf.${options.layout}`)}.pdf`;
       runAction(() =>
         sharing.shareBytes({name, mime: 'application/pdf', bytes: progress.pdf.bytes}),
       );

@@ -26,6 +26,12 @@ it('writes bytes under a name without path or URI syntax', async () => {
   expect(writeFile).toHaveBeenCalledWith('/cache/shared/AC_DC _1_.pdf', 'AQID', 'base64');
 });
 
+it('shortens a name to the 255 bytes that a file system takes', async () => {
+  await sharePdf(`${'歌'.repeat(100)}.pdf`);
+
+  expect(jest.mocked(writeFile).mock.calls[0][0]).toBe(`/cache/shared/${'歌'.repeat(56)}.pdf`);
+});
+
 it('shares the file by its encoded URI', async () => {
   await sharePdf('Café set.pdf');
 

@@ -1,6 +1,7 @@
 import {CachesDirectoryPath, mkdir, writeFile} from '@dr.pogodin/react-native-fs';
 import {toBase64} from '@exodus/bytes/base64.js';
 import Share from 'react-native-share';
+import {toLocalFileName} from '../../domain/files';
 import type {Sharing} from './types';
 
 export const SHARED_FILE_DIRECTORY = `${CachesDirectoryPath}/shared`;
@@ -10,7 +11,7 @@ export const sharing: Sharing = {
     await Share.open({message: text, failOnCancel: false});
   },
   async shareBytes({name, mime, bytes}) {
-    const fileName = name.replace(/[\\/:*?"<>|%#]/g, '_');
+    const fileName = toLocalFileName(name);
     await mkdir(SHARED_FILE_DIRECTORY);
     await writeFile(`${SHARED_FILE_DIRECTORY}/${fileName}`, toBase64(bytes), 'base64');
     const url = `file://${SHARED_FILE_DIRECTORY}/${encodeURIComponent(fileName)}`;
