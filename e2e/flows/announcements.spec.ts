@@ -1,3 +1,4 @@
+import type {Route} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {
   createTestBand,
@@ -39,4 +40,26 @@ test('unpinning the newest announcement puts the earlier pinned one on Home', as
   await getButton(page, 'Back').click();
 
   await expect(getButton(page, /Earlier post/)).toBeVisible();
+});
+
+test('a slow save closes no other screen after the editor was left', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Announcements');
+  const heldRoute = new Promise<Route>(resolve =>
+    page.route('**/announcements', resolve, {times: 1}),
+  );
+  await getButton(page, 'New announcement').click();
+  await getField(page, 'Message').fill('Slow post');
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await expect(getField(page, 'Message')).toHaveCount(0);
+
+  const response = page.waitForResponse('**/announcements');
+  await (await heldRoute).continue();
+  await response;
+
+  await expect(getText(page, 'Slow post')).toBeVisible();
+  await expect(getButton(page, 'New announcement')).toBeVisible();
 });

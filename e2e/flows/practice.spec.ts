@@ -8,6 +8,7 @@ import {
   getText,
   openMoreItem,
   restartApp,
+  setOffline,
   test,
 } from '../support/test';
 import type {OpenApp} from '../support/test';
@@ -67,4 +68,22 @@ test('deleting a log recalculates the streak', async ({openApp}) => {
 
   await expect(getStreak(page, 0)).toBeVisible();
   await expect(getText(page, 'Arpeggios')).toHaveCount(0);
+});
+
+test('a log that is edited while queued arrives with the edit', async ({openApp}) => {
+  const page = await openPracticeWithLogs(openApp);
+  await setOffline(page, true);
+  await getButton(page, 'Log practice').click();
+  await getField(page, 'Minutes').fill('30');
+  await getField(page, 'Note').fill('Timing');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, /Timing/).click();
+  await getField(page, 'Minutes').fill('55');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /Timing/)).toContainText('Pending');
+  await setOffline(page, false);
+
+  await expect(getButton(page, /Timing/)).not.toContainText('Pending');
+  await expect(getButton(page, /Timing/)).toContainText('55 min');
 });
