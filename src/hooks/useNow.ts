@@ -4,15 +4,18 @@ import {useAppSelector} from './useStore';
 
 /** Returns the current time in milliseconds, renewed at each multiple of intervalMs and on foreground. */
 export function useNow(intervalMs = MINUTE_MS): number {
-  const [now, setNow] = useState(Date.now);
+  const [nowMs, setNowMs] = useState(Date.now);
   const isInForeground = useAppSelector(state => state.connection.isInForeground);
   useEffect(() => {
     if (!isInForeground) {
       return;
     }
-    const nextTick = now - (now % intervalMs) + intervalMs;
-    const timer = setTimeout(() => setNow(Math.max(Date.now(), nextTick)), nextTick - Date.now());
+    const nextTickMs = nowMs - (nowMs % intervalMs) + intervalMs;
+    const timer = setTimeout(
+      () => setNowMs(Math.max(Date.now(), nextTickMs)),
+      nextTickMs - Date.now(),
+    );
     return () => clearTimeout(timer);
-  }, [now, intervalMs, isInForeground]);
-  return now;
+  }, [nowMs, intervalMs, isInForeground]);
+  return nowMs;
 }

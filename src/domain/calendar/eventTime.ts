@@ -44,7 +44,7 @@ export function getOverlappedDates({start, end, timeZone}: EventPeriod): DateRan
   };
 }
 
-/** The dates that period takes up in a diary: a gig from 22:00 to 02:00 leaves the next date free. */
+/** The dates that period counts as booked: a gig from 22:00 to 02:00 leaves the next date free. */
 export function getBookedDates({start, end, timeZone}: EventPeriod): DateRange {
   const from = toWallClock(start, timeZone).date;
   const to = toWallClock(Date.parse(end) - OVERNIGHT_END_HOUR * HOUR_MS - 1, timeZone).date;

@@ -29,7 +29,7 @@ export function StageChart({row}: {row: SetlistRow}) {
         (row.song ? (
           <SongChart song={row.song} rowKey={row.key} />
         ) : (
-          <Absence text={t('gig.removedSongText')} />
+          <ChartPlaceholder text={t('gig.removedSongText')} />
         ))}
     </>
   );
@@ -44,7 +44,7 @@ function SongChart({song, rowKey}: {song: Song; rowKey: string | undefined}) {
   const shapeKey = bandKey && shiftKey(bandKey, semitoneCount - capoFret);
   const hasPersonalChords = !areChordsHidden && !!shapeKey && (semitoneCount !== 0 || capoFret > 0);
   if (!song.lyrics.trim()) {
-    return <Absence text={song.notes || t('gig.noLyrics')} />;
+    return <ChartPlaceholder text={song.notes || t('gig.noLyrics')} />;
   }
   return (
     <>
@@ -85,7 +85,7 @@ function StageNote({icon, text}: {icon: IconName; text: string}) {
   );
 }
 
-function Absence({text}: {text: string}) {
+function ChartPlaceholder({text}: {text: string}) {
   return (
     <View style={styles.centered}>
       <Text variant="title" weight="medium" color="textMuted" align="center">

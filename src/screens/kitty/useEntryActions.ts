@@ -10,7 +10,7 @@ export function useEntryActions() {
   const confirm = useConfirm();
   const {runAction, isRunning} = useAction();
 
-  const askUser = (action: 'reject' | 'withdraw', {description}: KittyEntry) =>
+  const confirmAction = (action: 'reject' | 'withdraw', {description}: KittyEntry) =>
     confirm({
       title: t(`kitty.${action}Title`),
       text: t(`kitty.${action}Text`, {description}),
@@ -22,9 +22,10 @@ export function useEntryActions() {
     confirmEntry: (entry: KittyEntry) =>
       runAction(() => dispatch(setKittyEntryStatus(entry, 'confirmed'))),
     rejectEntry: async (entry: KittyEntry) =>
-      (await askUser('reject', entry)) &&
+      (await confirmAction('reject', entry)) &&
       runAction(() => dispatch(setKittyEntryStatus(entry, 'rejected'))),
     withdrawEntry: async (entry: KittyEntry) =>
-      (await askUser('withdraw', entry)) && runAction(() => dispatch(withdrawKittyEntry(entry))),
+      (await confirmAction('withdraw', entry)) &&
+      runAction(() => dispatch(withdrawKittyEntry(entry))),
   };
 }

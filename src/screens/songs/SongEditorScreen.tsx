@@ -7,8 +7,8 @@ import {KeyPickerSheet} from '../../components/music';
 import {addTap, calculateTempo} from '../../domain/tapTempo';
 import {useDraft, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
-import {ConflictSheet} from './ConflictSheet';
 import {LyricsField} from './LyricsField';
+import {SongConflictSheet} from './SongConflictSheet';
 import {useSongEditor} from './useSongEditor';
 import type {SongDraft} from './useSongEditor';
 
@@ -63,7 +63,7 @@ export function SongEditorScreen({route}: ScreenProps<'SongEditor'>) {
         autoCapitalize="words"
       />
       {editor.conflictingSong && (
-        <ConflictSheet editor={editor} storedSong={editor.conflictingSong} />
+        <SongConflictSheet editor={editor} storedSong={editor.conflictingSong} />
       )}
     </EditorScreen>
   );

@@ -18,7 +18,7 @@ import type {IconName} from '../../components';
 import {SongRow, useSongSearch} from '../../components/music';
 import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {selectSongKeys, selectSortedSongs} from '../../core/songs/songSelectors';
-import {exportSongs} from '../../core/songs/songThunks';
+import {exportSongs} from '../../core/songs/songFileThunks';
 import {songViewOptionsChanged} from '../../core/songs/songViewsSlice';
 import {filterSongsByKey, SONG_SORT_ORDERS} from '../../domain/songSearch';
 import type {SongSortOrder} from '../../domain/songSearch';

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '../../components';
 import {selectCanManage} from '../../core/bands/bandSelectors';
+import {exportSongs} from '../../core/songs/songFileThunks';
 import {selectSetlistNamesOfSong} from '../../core/songs/songSelectors';
-import {deleteSong, exportSongs} from '../../core/songs/songThunks';
+import {deleteSong} from '../../core/songs/songThunks';
 import {
   showToast,
   useAction,

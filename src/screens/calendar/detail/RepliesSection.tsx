@@ -74,16 +74,16 @@ export function RepliesSection({event, hasChecklist}: RepliesSectionProps) {
     }))
     .filter(({count}) => count > 0)
     .map(values => t('calendar.detail.answerCount', values));
-  const waitingNames = replies
+  const unansweredNames = replies
     .filter(reply => !reply.answer)
     .map(reply => getShortNameOrYou(reply.member.userId));
   const attendedText = t('calendar.detail.attendedCount', {
     count: replies.filter(reply => reply.attended).length,
     total: replies.length,
   });
-  const isWaiting = !hasChecklist && event.status !== 'cancelled' && waitingNames.length > 0;
+  const isWaiting = !hasChecklist && event.status !== 'cancelled' && unansweredNames.length > 0;
   const waitingText = isWaiting
-    ? t('calendar.detail.waitingFor', {names: waitingNames.join(', ')})
+    ? t('calendar.detail.waitingFor', {names: unansweredNames.join(', ')})
     : undefined;
 
   return (

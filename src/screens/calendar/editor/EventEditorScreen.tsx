@@ -15,7 +15,7 @@ import {useDevice} from '../../../hooks';
 import type {ScreenProps} from '../../../navigation/routes';
 import {DeviceSyncCard} from '../sync/DeviceSync';
 import {ClashWarning} from './ClashWarning';
-import {ConflictSheet} from './ConflictSheet';
+import {EventConflictSheet} from './EventConflictSheet';
 import {PeriodFields, RepeatFields, TimeZoneField} from './PeriodFields';
 import {ScheduleFields} from './ScheduleFields';
 import {SetlistField} from './SetlistField';
@@ -126,7 +126,7 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
         ]}
       />
       {event && (
-        <ConflictSheet
+        <EventConflictSheet
           saved={event}
           edited={fields}
           isOpen={question === 'conflict'}

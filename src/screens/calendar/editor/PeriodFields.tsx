@@ -11,7 +11,7 @@ import {
 import type {EventFormValues} from '../../../domain/calendar/eventForm';
 import {addDays} from '../../../domain/calendar/plainDate';
 import {formatZoneOffset, getZoneCity, searchTimeZones} from '../../../domain/calendar/timeZones';
-import {ChoiceField} from './ChoiceField';
+import {SearchableChoiceField} from './SearchableChoiceField';
 
 const DEFAULT_REPEAT_DAYS = 12 * 7;
 
@@ -67,7 +67,7 @@ export function TimeZoneField() {
   const {t} = useTranslation();
   const {values, errors, setFieldValue} = useFormikContext<EventFormValues>();
   return (
-    <ChoiceField
+    <SearchableChoiceField
       label={t('calendar.fields.timeZone')}
       icon="earth"
       value={values.timeZone}

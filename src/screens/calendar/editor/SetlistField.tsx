@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {selectTable} from '../../../core/resources/resourceSelectors';
 import {createTextMatcher} from '../../../domain/searchText';
 import {useAppSelector} from '../../../hooks';
-import {ChoiceField} from './ChoiceField';
+import {SearchableChoiceField} from './SearchableChoiceField';
 
 export function SetlistField() {
   const {t} = useTranslation();
@@ -21,7 +21,7 @@ export function SetlistField() {
   }
 
   return (
-    <ChoiceField
+    <SearchableChoiceField
       label={t('calendar.fields.setlistId')}
       icon="playlist-music-outline"
       value={value}

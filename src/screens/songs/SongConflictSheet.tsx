@@ -19,7 +19,7 @@ function listDifferingLines(text: string, otherText: string): string {
 }
 
 /** Offers both versions of each field that differs between the draft and storedSong. */
-export function ConflictSheet({editor, storedSong}: {editor: SongEditor; storedSong: Song}) {
+export function SongConflictSheet({editor, storedSong}: {editor: SongEditor; storedSong: Song}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const name = useMemberNames().getShortName(storedSong.updatedBy);

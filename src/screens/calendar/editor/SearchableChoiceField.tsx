@@ -10,7 +10,7 @@ interface Choice {
   subtitle?: string;
 }
 
-interface ChoiceFieldProps extends Omit<PickerFieldProps, 'onPress'> {
+interface SearchableChoiceFieldProps extends Omit<PickerFieldProps, 'onPress'> {
   value: string;
   searchPlaceholder: string;
   searchChoices(query: string): Choice[];
@@ -18,13 +18,13 @@ interface ChoiceFieldProps extends Omit<PickerFieldProps, 'onPress'> {
 }
 
 /** A field whose value comes from a searchable list. */
-export function ChoiceField({
+export function SearchableChoiceField({
   value,
   searchPlaceholder,
   searchChoices,
   onChange,
   ...fieldProps
-}: ChoiceFieldProps) {
+}: SearchableChoiceFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
 
   function openSheet() {
@@ -57,7 +57,7 @@ function ChoiceList({
   searchPlaceholder,
   searchChoices,
   onChange,
-}: Pick<ChoiceFieldProps, 'value' | 'searchPlaceholder' | 'searchChoices' | 'onChange'>) {
+}: Pick<SearchableChoiceFieldProps, 'value' | 'searchPlaceholder' | 'searchChoices' | 'onChange'>) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   return (

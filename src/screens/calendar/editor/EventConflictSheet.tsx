@@ -10,7 +10,7 @@ import {useAppSelector, useDevice, useMemberNames} from '../../../hooks';
 import type {Event, EventFields} from '../../../services/api';
 import {createStyles, radii} from '../../../theme';
 
-interface ConflictSheetProps {
+interface EventConflictSheetProps {
   saved: Event;
   edited: EventFields;
   isOpen: boolean;
@@ -20,14 +20,14 @@ interface ConflictSheetProps {
 }
 
 /** Shows the fields in which the user's edit and a newer saved version differ. */
-export function ConflictSheet({
+export function EventConflictSheet({
   saved,
   edited,
   isOpen,
   onKeepEdited,
   onUseSaved,
   onClose,
-}: ConflictSheetProps) {
+}: EventConflictSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {locale} = useDevice();
