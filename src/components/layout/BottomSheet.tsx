@@ -93,6 +93,7 @@ export function BottomSheet({
       dragStartY.current = event.nativeEvent.pageY;
     },
     onResponderMove: event => progress.setValue(1 - getDragDistance(event) / slideDistance),
+    onResponderTerminationRequest: () => false,
     onResponderTerminate: () => slideTo(progress, true).start(),
     onResponderRelease(event) {
       // The owner may refuse to close.
