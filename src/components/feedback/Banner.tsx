@@ -11,6 +11,9 @@ import {tones} from '../display/tones';
 import type {Tone} from '../display/tones';
 import {useAnnouncement} from './useAnnouncement';
 
+/** A banner can be pinned above a list, so it must leave room for the list. */
+const MAX_BANNER_SCALE = 1.5;
+
 interface BannerProps {
   tone: Exclude<Tone, 'solid'>;
   icon: IconName;
@@ -30,14 +33,14 @@ export function Banner({tone, icon, title, text, isCompact = false, action}: Ban
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.texts}>
         {!!title && !isCompact && (
-          <Text variant="label" weight="semiBold">
+          <Text variant="label" maxFontSizeMultiplier={MAX_BANNER_SCALE} weight="semiBold">
             {title}
           </Text>
         )}
         {!!text && (
-          <Text variant="caption">
+          <Text variant="caption" maxFontSizeMultiplier={MAX_BANNER_SCALE}>
             {!!title && isCompact && (
-              <Text variant="caption" weight="semiBold">
+              <Text variant="caption" maxFontSizeMultiplier={MAX_BANNER_SCALE} weight="semiBold">
                 {title}{' '}
               </Text>
             )}
@@ -46,7 +49,11 @@ export function Banner({tone, icon, title, text, isCompact = false, action}: Ban
         )}
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" weight="semiBold" color={foreground}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_BANNER_SCALE}
+              weight="semiBold"
+              color={foreground}>
               {action.label}
             </Text>
           </Touchable>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {flexStyles, Icon, Row, Text} from '../../components';
+import {flexStyles, Icon, Row, Text, useFontScale} from '../../components';
 import type {IconName} from '../../components';
 import {ChordSheet} from '../../components/music';
 import {selectSongView} from '../../core/songs/songViewsSlice';
@@ -40,6 +40,8 @@ function SongChart({song, rowKey}: {song: Song; rowKey: string | undefined}) {
   const {t} = useTranslation();
   const {lyricSize, areChordsHidden} = useAppSelector(state => state.gig.display);
   const {semitoneCount, capoFret} = useAppSelector(state => selectSongView(state, song.id));
+  // The reader chooses lyricSize on stage, so the phone's text size must not multiply it.
+  const fontSize = lyricSize / useFontScale();
   const bandKey = rowKey ?? inferKey(song.lyrics);
   const shapeKey = bandKey && shiftKey(bandKey, semitoneCount - capoFret);
   const hasPersonalChords = !areChordsHidden && !!shapeKey && (semitoneCount !== 0 || capoFret > 0);
@@ -63,7 +65,7 @@ function SongChart({song, rowKey}: {song: Song; rowKey: string | undefined}) {
         sourceKey={song.key}
         targetKey={shapeKey}
         areChordsHidden={areChordsHidden}
-        fontSize={lyricSize}
+        fontSize={fontSize}
       />
     </>
   );
