@@ -16,6 +16,7 @@ import {waitUntilPasses} from './waitUntil';
 
 export const PASSWORD = 'correct horse battery';
 export const OUTBOX_KINDS = ['message', 'practiceLog', 'kittyEntry'] satisfies OutboxKind[];
+type QueuedKind = (typeof OUTBOX_KINDS)[number];
 
 /** The app's real core on a fake device, signed in to one band. */
 export class Phone {
@@ -59,11 +60,11 @@ export class Phone {
   }
 
   /** Resolves when the item is stored on the device. Its text is unique. */
-  async queueItem(kind: OutboxKind): Promise<void> {
+  async queueItem(kind: QueuedKind): Promise<void> {
     const text = `${this.client.user.displayName} item ${this.queuedTexts.length}`;
     const {bandId, channelId} = this;
     const [id, date, payerId] = [randomUUID(), '2026-01-01', this.client.user.id];
-    const items: {[Kind in OutboxKind]: NewOutboxItem<Kind>} = {
+    const items: {[Kind in QueuedKind]: NewOutboxItem<Kind>} = {
       message: {kind: 'message', bandId, payload: {id, channelId, text}},
       practiceLog: {kind: 'practiceLog', bandId, payload: {id, date, minutes: 30, note: text}},
       kittyEntry: {
