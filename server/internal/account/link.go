@@ -62,7 +62,7 @@ func (s *service) verifyLink(ctx context.Context, caller session.Session, token 
 		if err != nil {
 			return err
 		}
-		// Anyone can sign up with an address. Its first link takes the account from whoever that was.
+		// Anyone can sign up with an address. Its first verified link therefore revokes all earlier credentials.
 		if user.EmailVerifiedAt == nil && linkSession != caller {
 			result.IsPasswordCleared = user.PasswordHash != nil
 			if _, revokedIDs, err = replacePassword(ctx, tx, linkSession, nil); err != nil {

@@ -68,15 +68,15 @@ func lockCaller(ctx context.Context, tx *changefeed.OuterTransaction, caller ses
 	return err
 }
 
-// replacePassword stores passwordHash, which is nil for no password, and revokes every session except kept.
+// replacePassword stores passwordHash, which is nil for no password, and revokes every session except keptSession.
 func replacePassword(
-	ctx context.Context, tx *changefeed.OuterTransaction, kept session.Session, passwordHash *string,
+	ctx context.Context, tx *changefeed.OuterTransaction, keptSession session.Session, passwordHash *string,
 ) (user db.User, revokedIDs []uuid.UUID, err error) {
-	user, err = tx.Queries.SetUserPasswordHash(ctx, db.SetUserPasswordHashParams{ID: kept.UserID, PasswordHash: passwordHash})
+	user, err = tx.Queries.SetUserPasswordHash(ctx, db.SetUserPasswordHashParams{ID: keptSession.UserID, PasswordHash: passwordHash})
 	if err != nil {
-		return user, nil, fmt.Errorf("set password of user %s: %w", kept.UserID, err)
+		return user, nil, fmt.Errorf("set password of user %s: %w", keptSession.UserID, err)
 	}
-	revokedIDs, err = deleteSessions(ctx, tx.Queries, kept.UserID, kept.ID)
+	revokedIDs, err = deleteSessions(ctx, tx.Queries, keptSession.UserID, keptSession.ID)
 	return user, revokedIDs, err
 }
 

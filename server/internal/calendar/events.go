@@ -103,7 +103,7 @@ func deleteEventRows(ctx context.Context, tx *changefeed.Transaction, events []d
 	return notifyOfNextEvent(ctx, tx, api.NotificationKindEventCancelled, slices.DeleteFunc(events, isCancelled)...)
 }
 
-// saveEvents stores events as the work of tx's actor, in one round trip, and returns the first.
+// saveEvents stores events with tx's actor as UpdatedBy, in one round trip, and returns the first.
 func saveEvents(ctx context.Context, tx *changefeed.Transaction, events ...db.Event) (db.Event, error) {
 	rows := convert.MapSlice(events, func(event db.Event) db.SaveEventsParams {
 		event.UpdatedBy, event.UpdatedAt, event.Version = tx.Member.UserID, tx.Now, tx.Version

@@ -56,7 +56,7 @@ func (f *Feed) RegisterBandCreationHook(hook Hook) {
 	f.bandCreationHooks = append(f.bandCreationHooks, hook)
 }
 
-// RegisterBandDeletionHook makes hook run in the transaction that deletes a band, before its rows go.
+// RegisterBandDeletionHook makes hook run in the transaction that deletes a band, before its rows are deleted.
 func (f *Feed) RegisterBandDeletionHook(hook Hook) {
 	f.bandDeletionHooks = append(f.bandDeletionHooks, hook)
 }

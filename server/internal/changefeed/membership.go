@@ -33,7 +33,7 @@ func (t *Transaction) UpdateMembership(ctx context.Context, userID uuid.UUID, ro
 	return t.RunMembershipHooks(ctx, userID, false)
 }
 
-// RunMembershipHooks tells each feature that the membership of userID has started or ended.
+// RunMembershipHooks runs every MembershipHook for userID.
 func (t *Transaction) RunMembershipHooks(ctx context.Context, userID uuid.UUID, isActive bool) error {
 	for _, hook := range t.feed.membershipHooks {
 		if err := hook(ctx, t, userID, isActive); err != nil {

@@ -9,7 +9,7 @@ import (
 	"gigbag/server/internal/api"
 )
 
-// Notice describes a write that UserIDs should hear of.
+// Notice describes a write to notify UserIDs of.
 type Notice struct {
 	Kind    api.NotificationKind
 	UserIDs []uuid.UUID

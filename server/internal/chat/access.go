@@ -15,7 +15,7 @@ import (
 
 func isDM(channel db.Channel) bool { return channel.Kind == string(api.ChannelKindDm) }
 
-// getChannel gives a 404 for a deleted channel and for a DM without member, whatever member's role.
+// getChannel returns a 404 for a deleted channel and for a DM without member, whatever member's role.
 func getChannel(ctx context.Context, queries *db.Queries, member changefeed.Member, channelID uuid.UUID) (db.Channel, error) {
 	channel, err := getChannelOrTombstone(ctx, queries, member, channelID)
 	if channel.Deleted {
@@ -71,7 +71,7 @@ func (s *service) loadRecipients(ctx context.Context, member changefeed.Member, 
 }
 
 // GetChannelAudience returns the participants of a DM, or nil for a channel, which every member may read.
-// It gives a 404 unless member may read channelID.
+// It returns a 404 unless member may read channelID.
 func GetChannelAudience(ctx context.Context, queries *db.Queries, member changefeed.Member, channelID uuid.UUID) ([]uuid.UUID, error) {
 	channel, err := getChannel(ctx, queries, member, channelID)
 	if err != nil || !isDM(channel) {

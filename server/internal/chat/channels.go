@@ -38,16 +38,16 @@ func (s *service) createChannel(ctx context.Context, member changefeed.Member, r
 		if err != nil {
 			return api.Channel{}, err
 		}
-		created, err := buildChannel(tx, request, bandChannels)
-		if err != nil {
-			return api.Channel{}, err
-		}
-		stored, err := findStoredChannel(bandChannels, created)
+		stored, err := findStoredChannel(tx, request, bandChannels)
 		if err != nil {
 			return api.Channel{}, err
 		}
 		if isReplay = stored != nil; isReplay {
 			return getChannelSummary(ctx, tx, stored.ID)
+		}
+		created, err := buildChannel(tx, request, bandChannels)
+		if err != nil {
+			return api.Channel{}, err
 		}
 		if err := insertChannel(ctx, tx, created); err != nil {
 			return api.Channel{}, err
@@ -60,12 +60,10 @@ func (s *service) createChannel(ctx context.Context, member changefeed.Member, r
 }
 
 func buildChannel(tx *changefeed.Transaction, request api.CreateChannelRequest, bandChannels []db.Channel) (channel db.Channel, err error) {
-	channel = db.Channel{
-		ID: request.ID, Kind: string(convert.GetOrDefault(request.Kind, api.ChannelKindChannel)), CreatedBy: tx.Member.UserID,
-	}
+	channel = db.Channel{ID: request.ID, Kind: string(convert.GetOrDefault(request.Kind, api.ChannelKindChannel))}
 	if isDM(channel) {
-		channel.MemberIds, err = normalizeParticipants(tx, request.MemberIds)
-		return channel, err
+		channel.MemberIds = listParticipants(tx.Member.UserID, request.MemberIds)
+		return channel, validateParticipants(tx, channel.MemberIds)
 	}
 	if err := tx.Member.RequireAdmin(); err != nil {
 		return db.Channel{}, err
@@ -74,15 +72,17 @@ func buildChannel(tx *changefeed.Transaction, request api.CreateChannelRequest, 
 	return channel, err
 }
 
-// findStoredChannel returns the channel that created repeats, or nil.
-func findStoredChannel(bandChannels []db.Channel, created db.Channel) (*db.Channel, error) {
+// findStoredChannel returns the channel that request repeats, or nil.
+func findStoredChannel(tx *changefeed.Transaction, request api.CreateChannelRequest, bandChannels []db.Channel) (*db.Channel, error) {
+	isDMRequest := convert.GetOrDefault(request.Kind, api.ChannelKindChannel) == api.ChannelKindDm
+	participantIDs := listParticipants(tx.Member.UserID, request.MemberIds)
 	for _, stored := range bandChannels {
 		switch {
-		case isDM(created) && slices.Equal(stored.MemberIds, created.MemberIds):
+		case isDMRequest && slices.Equal(stored.MemberIds, participantIDs):
 			return &stored, nil
-		case stored.ID != created.ID:
+		case stored.ID != request.ID:
 			continue
-		case stored.CreatedBy != created.CreatedBy:
+		case stored.CreatedBy != tx.Member.UserID:
 			return nil, apierror.ErrIDConflict
 		case stored.Deleted:
 			return nil, apierror.ErrResourceDeleted
@@ -93,20 +93,23 @@ func findStoredChannel(bandChannels []db.Channel, created db.Channel) (*db.Chann
 	return nil, nil
 }
 
-// normalizeParticipants returns the actor and userIDs, sorted and distinct, so that equal sets compare equal.
-func normalizeParticipants(tx *changefeed.Transaction, userIDs []uuid.UUID) ([]uuid.UUID, error) {
-	participantIDs := append(slices.Clone(userIDs), tx.Member.UserID)
+// listParticipants returns actorID and userIDs, sorted and distinct, so that equal sets compare equal.
+func listParticipants(actorID uuid.UUID, userIDs []uuid.UUID) []uuid.UUID {
+	participantIDs := append(slices.Clone(userIDs), actorID)
 	slices.SortFunc(participantIDs, func(left, right uuid.UUID) int { return bytes.Compare(left[:], right[:]) })
-	participantIDs = slices.Compact(participantIDs)
+	return slices.Compact(participantIDs)
+}
+
+func validateParticipants(tx *changefeed.Transaction, participantIDs []uuid.UUID) error {
 	if len(participantIDs) < 2 {
-		return nil, apierror.NewFieldError("memberIds", "must name another member")
+		return apierror.NewFieldError("memberIds", "must name another member")
 	}
 	for _, userID := range participantIDs {
 		if !tx.HasMember(userID) {
-			return nil, apierror.NewFieldError("memberIds", fmt.Sprintf("%s is not an active member", userID))
+			return apierror.NewFieldError("memberIds", fmt.Sprintf("%s is not an active member", userID))
 		}
 	}
-	return participantIDs, nil
+	return nil
 }
 
 // normalizeChannelName drops a leading "#" and surplus white space. It refuses the name of any channel but channelID.

@@ -60,6 +60,15 @@ func TestCreateChannelReplayReturnsStoredChannel(t *testing.T) {
 	f.Admin.Post(f.Path+"/channels", apptest.JSON{"id": channel.id, "name": "gear"}).RequireStatus(http.StatusOK)
 }
 
+func TestCreateChannelReplayIgnoresThatAnotherChannelTookItsName(t *testing.T) {
+	f := newFixture(t)
+	channel := f.createChannel("gear")
+	f.Admin.Patch(channel.path, apptest.JSON{"name": "pedals"}).RequireStatus(http.StatusOK)
+	f.createChannel("gear")
+
+	f.Admin.Post(f.Path+"/channels", apptest.JSON{"id": channel.id, "name": "gear"}).RequireStatus(http.StatusOK)
+}
+
 func TestRenameChannelReachesOtherMembers(t *testing.T) {
 	f := newFixture(t)
 	channel := f.createChannel("gear")

@@ -35,7 +35,7 @@ type deleteObjectsArgs struct {
 
 func (deleteObjectsArgs) Kind() string { return "delete_objects" }
 
-// objectManager keeps the store in step with the database: an object lasts only while a row refers to it.
+// objectManager keeps the store consistent with the database: an object exists only while a row refers to it.
 type objectManager struct {
 	store   storage.Store
 	queries *db.Queries

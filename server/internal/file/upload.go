@@ -63,7 +63,7 @@ func (u *upload) Read(buffer []byte) (int, error) {
 }
 
 // normalizeName returns the last path element of name, in NFC, without control characters.
-// Bidirectional controls go too, because they can disguise the extension.
+// Bidirectional controls are removed too, because they can disguise the extension.
 func normalizeName(name string) (string, error) {
 	name = name[strings.LastIndexAny(name, `/\`)+1:]
 	name = strings.Map(func(character rune) rune {

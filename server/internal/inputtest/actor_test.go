@@ -82,6 +82,9 @@ func newActor(t *testing.T, server *apptest.Server, endpoints map[string]endpoin
 }
 
 func (a *actor) getReferenceID(field string) string {
+	if field == "attachmentIds" { // A file belongs to one message, so each example needs a new one.
+		delete(a.records, creatorsByField[field])
+	}
 	referenced := a.getRecord(creatorsByField[field])
 	switch field {
 	case "optionIds":

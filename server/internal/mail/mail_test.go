@@ -43,3 +43,14 @@ func TestSendEscapesTextInHTMLPart(t *testing.T) {
 	assert.Contains(t, received.Text, "<b>Café</b>")
 	assert.Contains(t, received.HTML, "&lt;b&gt;Café&lt;/b&gt;")
 }
+
+func TestSendKeepsLineBreakInsideSubject(t *testing.T) {
+	inbox := apptest.NewInbox(t)
+	sender, err := mail.NewSender(inbox.URL, senderAddress)
+	require.NoError(t, err)
+
+	require.NoError(t, sender.Send(t.Context(), mail.Message{To: "nia@example.com", Subject: "News\r\nX-Added: 1", Text: "Hi"}))
+
+	require.Len(t, inbox.ListUnreadSubjects(), 1)
+	assert.Contains(t, inbox.ListUnreadSubjects()[0], "X-Added")
+}

@@ -1,4 +1,4 @@
-// Package notification decides who hears of a write, and delivers that by socket, pull, push and mail.
+// Package notification selects the recipients of a notification, and delivers it by socket, pull, push and mail.
 package notification
 
 import (

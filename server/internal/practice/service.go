@@ -124,7 +124,7 @@ func toAPILog(row db.PracticeLog) api.PracticeLog {
 	}
 }
 
-// EraseLogs deletes the actor's logs in the band of tx. No client is told: only the actor could see them.
+// EraseLogs deletes the actor's logs in the band of tx. It marks no change, because only the actor could see them.
 func EraseLogs(ctx context.Context, tx *changefeed.Transaction) error {
 	err := tx.Queries.DeletePracticeLogsOfMember(ctx, db.DeletePracticeLogsOfMemberParams{BandID: tx.Member.BandID, UserID: tx.Member.UserID})
 	if err != nil {
