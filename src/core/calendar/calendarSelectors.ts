@@ -15,13 +15,17 @@ export interface MemberReply extends Reply {
 
 const noUnavailabilities: Unavailability[] = [];
 
+const selectUnorderedEvents = createRecordListSelector('events');
+
 /** The active band's events, by start. */
-export const selectEvents = createSelector([createRecordListSelector('events')], events =>
+export const selectEvents = createSelector([selectUnorderedEvents], events =>
   sortBy(events, event => Date.parse(event.start)),
 );
 
-export const selectNextEvent = (state: RootState, nowMs: number) =>
-  findNextEvent(selectEvents(state), nowMs);
+export const selectNextEvent = createSelector(
+  [selectUnorderedEvents, (_state: RootState, nowMs: number) => nowMs],
+  findNextEvent,
+);
 
 export const selectRsvpsByEventId = createSelector(
   [createRecordListSelector('rsvps')],

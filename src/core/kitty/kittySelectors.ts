@@ -15,11 +15,11 @@ export type LedgerRow = KittyEntry & {outboxItem?: OutboxItem<'kittyEntry'>};
 /** The fallback applies only while the band closes. */
 export const selectCurrency = (state: RootState) => selectActiveBand(state)?.currency ?? 'USD';
 
+const selectUnorderedEntries = createRecordListSelector('kittyEntries');
+
 /** The entries that the server has, newest first. */
-export const selectKittyEntries = createSelector(
-  [createRecordListSelector('kittyEntries')],
-  entries =>
-    orderBy(entries, [entry => entry.date, entry => Date.parse(entry.createdAt)], ['desc', 'desc']),
+export const selectKittyEntries = createSelector([selectUnorderedEntries], entries =>
+  orderBy(entries, [entry => entry.date, entry => Date.parse(entry.createdAt)], ['desc', 'desc']),
 );
 
 /** The queued entries, newest first, and then the stored ones. */
@@ -48,13 +48,13 @@ export const selectLedgerRows = createSelector(
 );
 
 export const selectKittyBalance = createSelector(
-  [selectKittyEntries],
+  [selectUnorderedEntries],
   entries => calculateTotals(entries).balanceMinor,
 );
 
 /** The number of entries that wait for an admin. */
 export const selectPendingEntryCount = createSelector(
-  [selectKittyEntries],
+  [selectUnorderedEntries],
   entries => entries.filter(entry => entry.status === 'pending').length,
 );
 

@@ -1,5 +1,6 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
+import {isEqual} from 'lodash';
 import type {Changes, Deletion} from '../../services/api';
 import type {BandTables, Resource, ResourceType} from './types';
 
@@ -36,8 +37,10 @@ function applyChanges(
     (copiedTables[resourceType] ??= {...tables[resourceType]});
   for (const [resourceType, records] of Object.entries(resources)) {
     for (const record of records) {
+      const cached = tables[resourceType]?.[record.id];
       // The response to the app's own write can be newer than a pull that was already under way.
-      if (record.version >= (tables[resourceType]?.[record.id]?.version ?? 0)) {
+      // The next pull repeats that response, and keeping the cached object saves a render and a write.
+      if (record.version >= (cached?.version ?? 0) && !isEqual(record, cached)) {
         getTable(resourceType)[record.id] = record;
       }
     }

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import {Note} from 'tonal';
 
 export const SEMITONE_COUNT = 12;
@@ -50,10 +51,11 @@ export function shiftKey(key: string, semitoneCount: number): string {
   return semitoneCount % SEMITONE_COUNT === 0 ? key : spellKey(key, semitoneCount);
 }
 
-/** Returns one spelling for enharmonic keys: "A#" and "Bb" both give "Bb". */
-export function getCanonicalKey(key: string): string {
-  return spellKey(key, 0);
-}
+/**
+ * Returns one spelling for enharmonic keys: "A#" and "Bb" both give "Bb".
+ * It is memoized, because sorting and filtering call it for every song.
+ */
+export const getCanonicalKey = memoize((key: string): string => spellKey(key, 0));
 
 function spellKey(key: string, semitoneCount: number): string {
   const keys = isMinorKey(key) ? MINOR_KEYS : MAJOR_KEYS;

@@ -1,8 +1,14 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupBy} from 'lodash';
 import {useCallback} from 'react';
 import {selectEvents} from '../../core/calendar/calendarSelectors';
 import {hasEnded, toWallClock} from '../../domain/calendar/eventTime';
 import {findLinkedEvent} from '../../domain/setlists';
 import {useAppSelector, useNow} from '../../hooks';
+
+const selectEventsBySetlistId = createSelector([selectEvents], events =>
+  groupBy(events, event => event.setlistId ?? ''),
+);
 
 export interface LinkedEvent {
   startMs: number;
@@ -13,11 +19,11 @@ export interface LinkedEvent {
 
 /** Returns a function that gives the event of a setlist: its next, else its latest. */
 export function useLinkedEvents(): (setlistId: string) => LinkedEvent | undefined {
-  const events = useAppSelector(selectEvents);
+  const eventsBySetlistId = useAppSelector(selectEventsBySetlistId);
   const nowMs = useNow();
   return useCallback(
     setlistId => {
-      const event = findLinkedEvent(setlistId, events, nowMs);
+      const event = findLinkedEvent(setlistId, eventsBySetlistId[setlistId] ?? [], nowMs);
       return (
         event && {
           startMs: Date.parse(event.start),
@@ -26,6 +32,6 @@ export function useLinkedEvents(): (setlistId: string) => LinkedEvent | undefine
         }
       );
     },
-    [events, nowMs],
+    [eventsBySetlistId, nowMs],
   );
 }
