@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
@@ -18,11 +19,21 @@ import (
 func RunBandTransaction[Result any](
 	ctx context.Context, feed *Feed, member Member, write func(tx *Transaction) (Result, error),
 ) (Result, error) {
+	return RunBandTransactionWithBatch(ctx, feed, member, &pgx.Batch{}, write)
+}
+
+// RunBandTransactionWithBatch also runs batch under the lock, before write and in the lock's round trip.
+// batch runs before the membership check, whose refusal rolls it back, so only write may act on its results.
+func RunBandTransactionWithBatch[Result any](
+	ctx context.Context, feed *Feed, member Member, batch *pgx.Batch, write func(tx *Transaction) (Result, error),
+) (Result, error) {
 	var result Result
-	err := feed.RunTransaction(ctx, func(outer *OuterTransaction) error {
-		tx, err := outer.LockBand(ctx, member.BandID, member.UserID)
+	err := feed.runAndCommit(ctx, func(outer *OuterTransaction) error {
+		tx, lockBatch := outer.prepareLock(member.BandID, member.UserID)
+		lockBatch.QueuedQueries = append(lockBatch.QueuedQueries, batch.QueuedQueries...)
+		err := outer.pipeline.beginWith(ctx, lockBatch)
 		if err != nil {
-			return err
+			return fmt.Errorf("lock band %s: %w", member.BandID, err)
 		}
 		if tx.Member.Role == "" {
 			return apierror.ErrMembershipRequired
@@ -40,19 +51,32 @@ type OuterTransaction struct {
 	Queries *db.Queries
 
 	feed             *Feed
+	pipeline         pipelinedTx
 	bandTransactions []*Transaction
 }
 
 // RunTransaction is RunBandTransaction without the membership check. It serves jobs, joining,
 // and writes that span bands.
 func (f *Feed) RunTransaction(ctx context.Context, write func(outer *OuterTransaction) error) error {
+	return f.runAndCommit(ctx, func(outer *OuterTransaction) error {
+		if err := outer.pipeline.beginWith(ctx, &pgx.Batch{}); err != nil {
+			return fmt.Errorf("begin transaction: %w", err)
+		}
+		return write(outer)
+	})
+}
+
+// runAndCommit calls beginAndWrite, commits with the changes that it marked, and publishes its events.
+func (f *Feed) runAndCommit(ctx context.Context, beginAndWrite func(outer *OuterTransaction) error) error {
 	outer := &OuterTransaction{feed: f}
-	err := pgx.BeginFunc(ctx, f.pool, func(tx pgx.Tx) error {
-		outer.Tx, outer.Queries = tx, db.New(tx)
-		if err := write(outer); err != nil {
+	err := f.pool.AcquireFunc(ctx, func(conn *pgxpool.Conn) error {
+		outer.pipeline = pipelinedTx{conn}
+		outer.Tx, outer.Queries = outer.pipeline, db.New(conn)
+		defer func() { _ = outer.pipeline.Rollback(ctx) }()
+		if err := beginAndWrite(outer); err != nil {
 			return err
 		}
-		return outer.storeChanges(ctx)
+		return outer.commitChanges(ctx)
 	})
 	if err != nil {
 		return err
@@ -79,12 +103,26 @@ func (o *OuterTransaction) LockUser(ctx context.Context, userID uuid.UUID) error
 // LockBand increments the version of bandID and loads its active members. actorID is uuid.Nil in a job.
 // It returns ErrMembershipRequired when the band does not exist.
 func (o *OuterTransaction) LockBand(ctx context.Context, bandID, actorID uuid.UUID) (*Transaction, error) {
+	tx, batch := o.prepareLock(bandID, actorID)
+	if err := o.Tx.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, fmt.Errorf("lock band %s: %w", bandID, err)
+	}
+	return tx, nil
+}
+
+// prepareLock returns a transaction that is usable once the returned batch has run.
+func (o *OuterTransaction) prepareLock(bandID, actorID uuid.UUID) (*Transaction, *pgx.Batch) {
 	tx := &Transaction{OuterTransaction: o, Member: Member{BandID: bandID, UserID: actorID}}
-	// The members are read by a second statement, whose snapshot is taken after the wait for the lock.
+	o.bandTransactions = append(o.bandTransactions, tx)
 	batch := &pgx.Batch{}
 	batch.Queue(db.IncrementBandVersion, bandID).QueryRow(func(row pgx.Row) error {
-		return row.Scan(&tx.Version, &tx.Now)
+		err := row.Scan(&tx.Version, &tx.Now)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return apierror.ErrMembershipRequired
+		}
+		return err
 	})
+	// The members are read by a second statement, whose snapshot is taken after the wait for the lock.
 	batch.Queue(db.ListActiveMemberRoles, bandID).Query(func(rows pgx.Rows) error {
 		var userID uuid.UUID
 		var role api.Role
@@ -94,27 +132,16 @@ func (o *OuterTransaction) LockBand(ctx context.Context, bandID, actorID uuid.UU
 		})
 		return err
 	})
-	err := o.Tx.SendBatch(ctx, batch).Close()
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, apierror.ErrMembershipRequired
-	}
-	if err != nil {
-		return nil, fmt.Errorf("lock band %s: %w", bandID, err)
-	}
-	o.bandTransactions = append(o.bandTransactions, tx)
-	return tx, nil
+	return tx, batch
 }
 
-func (o *OuterTransaction) storeChanges(ctx context.Context) error {
+func (o *OuterTransaction) commitChanges(ctx context.Context) error {
 	batch := &pgx.Batch{}
 	for _, tx := range o.bandTransactions {
 		tx.queueChanges(batch)
 	}
-	if batch.Len() == 0 {
-		return nil
-	}
-	if err := o.Tx.SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("store band changes: %w", err)
+	if err := o.pipeline.commitWith(ctx, batch); err != nil {
+		return fmt.Errorf("store band changes and commit: %w", err)
 	}
 	return nil
 }

@@ -64,7 +64,7 @@ func (t *Transaction) ListMemberIDs() []uuid.UUID {
 
 // HasMember reports whether userID is in Members.
 func (t *Transaction) HasMember(userID uuid.UUID) bool {
-	return slices.Contains(t.ListMemberIDs(), userID)
+	return slices.ContainsFunc(t.Members, func(member Member) bool { return member.UserID == userID })
 }
 
 // IsLastAdmin reports whether userID is the only admin in Members.

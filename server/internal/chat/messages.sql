@@ -1,17 +1,13 @@
 -- name: InsertMessage :one
--- Checks the channel and inserts in one round trip. Returns no row unless the author may see the channel.
-WITH inserted AS (
-    INSERT INTO messages (id, band_id, channel_id, author_id, parent_id, text, mentioned_user_ids, attachment_ids,
-        card_type, card_id, created_at, sequence, version)
-    SELECT @id, @band_id, @channel_id, @author_id::uuid, sqlc.narg(parent_id), @text, @mentioned_user_ids::uuid[],
-        @attachment_ids::uuid[], sqlc.narg(card_type), sqlc.narg(card_id), @created_at, @version::bigint, @version::bigint
-    FROM channels AS target WHERE target.band_id = @band_id AND target.id = @channel_id
-    ON CONFLICT (id) DO NOTHING
-    RETURNING messages.id
-)
-SELECT sqlc.embed(channels), EXISTS (SELECT FROM inserted) AS is_inserted FROM channels
-WHERE channels.band_id = @band_id AND channels.id = @channel_id
-    AND (channels.kind = 'channel' OR @author_id::uuid = ANY (channels.member_ids));
+-- Runs under the band's lock, and takes the version that the lock has set. Returns no row when id is in use.
+INSERT INTO messages (id, band_id, channel_id, author_id, parent_id, text, attachment_ids, card_type, card_id, sequence, version)
+SELECT $1, bands.id, channels.id, $4, $5, $6, $7, $8, $9, bands.version, bands.version
+FROM bands JOIN channels ON channels.band_id = bands.id WHERE bands.id = $2 AND channels.id = $3
+ON CONFLICT (id) DO NOTHING
+RETURNING created_at;
+
+-- name: SetMessageMentions :exec
+UPDATE messages SET mentioned_user_ids = $3 WHERE band_id = $1 AND id = $2;
 
 -- name: GetMessage :one
 SELECT * FROM messages WHERE band_id = $1 AND channel_id = $2 AND id = $3;

@@ -7,6 +7,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -29,49 +30,39 @@ var (
 	}
 )
 
-// sendMessage inserts first and validates references after, so that a plain message costs one statement
-// and a replay is answered whatever has become of its references. A refusal rolls the insert back.
+// sendMessage inserts first and validates after, so that a plain message costs two round trips, the lock's and
+// the commit's, and a replay is answered whatever has become of its references. A refusal rolls the insert back.
 func (s *service) sendMessage(ctx context.Context, member changefeed.Member, channelID uuid.UUID, request api.SendMessageRequest) (message api.Message, isReplay bool, err error) {
-	message, err = changefeed.RunBandTransaction(ctx, s.feed, member, func(tx *changefeed.Transaction) (api.Message, error) {
-		row := buildMessage(tx, channelID, request)
-		channel, isInserted, err := insertMessage(ctx, tx, row)
-		if err != nil {
-			return api.Message{}, err
+	row := buildMessage(member, channelID, request)
+	batch, inserted := prepareInsert(row)
+	message, err = changefeed.RunBandTransactionWithBatch(ctx, s.feed, member, batch, func(tx *changefeed.Transaction) (api.Message, error) {
+		if len(inserted.channels) == 0 {
+			return api.Message{}, apierror.ErrNotFound
 		}
-		if isReplay = !isInserted; isReplay {
+		channel := inserted.channels[0]
+		if channel.Deleted {
+			return api.Message{}, errChannelDeleted
+		}
+		if isReplay = len(inserted.creationTimes) == 0; isReplay {
 			return getReplayedMessage(ctx, tx, row)
 		}
-		if err := validateMessage(ctx, tx, row); err != nil {
-			return api.Message{}, err
-		}
-		if err := s.attachments.Attach(ctx, tx, channelID, row.AttachmentIds); err != nil {
-			return api.Message{}, err
-		}
-		sent := toAPIMessage(row)
-		tx.Publish(listRecipients(tx, channel), realtime.Event{Type: "message.new", Payload: sent})
-		if err := notifyOfMessage(ctx, tx, channel, row); err != nil {
-			return api.Message{}, err
-		}
-		return sent, updateReplySummary(ctx, tx, channel, row.ParentID)
+		row.CreatedAt, row.Sequence, row.Version = inserted.creationTimes[0], tx.Version, tx.Version
+		return s.completeMessage(ctx, tx, channel, row)
 	})
 	return message, isReplay, err
 }
 
-func buildMessage(tx *changefeed.Transaction, channelID uuid.UUID, request api.SendMessageRequest) db.Message {
+func buildMessage(author changefeed.Member, channelID uuid.UUID, request api.SendMessageRequest) db.Message {
 	message := db.Message{
-		ID:               request.ID,
-		BandID:           tx.Member.BandID,
-		ChannelID:        channelID,
-		AuthorID:         tx.Member.UserID,
-		ParentID:         request.ParentID,
-		Text:             request.Text,
-		MentionedUserIds: listMentionedMembers(tx, request.Text),
-		AttachmentIds:    append([]uuid.UUID{}, request.AttachmentIds...),
-		Reactions:        []api.MessageReaction{},
-		ReplyAuthorIds:   []uuid.UUID{},
-		CreatedAt:        tx.Now,
-		Sequence:         tx.Version,
-		Version:          tx.Version,
+		ID:             request.ID,
+		BandID:         author.BandID,
+		ChannelID:      channelID,
+		AuthorID:       author.UserID,
+		ParentID:       request.ParentID,
+		Text:           request.Text,
+		AttachmentIds:  append([]uuid.UUID{}, request.AttachmentIds...),
+		Reactions:      []api.MessageReaction{},
+		ReplyAuthorIds: []uuid.UUID{},
 	}
 	if request.Card != nil {
 		message.CardType, message.CardID = new(string(request.Card.Type)), &request.Card.ID
@@ -79,28 +70,49 @@ func buildMessage(tx *changefeed.Transaction, channelID uuid.UUID, request api.S
 	return message
 }
 
-func insertMessage(ctx context.Context, tx *changefeed.Transaction, message db.Message) (channel db.Channel, isInserted bool, err error) {
-	result, err := tx.Queries.InsertMessage(ctx, db.InsertMessageParams{
-		ID:               message.ID,
-		BandID:           message.BandID,
-		ChannelID:        message.ChannelID,
-		AuthorID:         message.AuthorID,
-		ParentID:         message.ParentID,
-		Text:             message.Text,
-		MentionedUserIds: message.MentionedUserIds,
-		AttachmentIds:    message.AttachmentIds,
-		CardType:         message.CardType,
-		CardID:           message.CardID,
-		CreatedAt:        message.CreatedAt,
-		Version:          message.Version,
+// insertResult holds the rows, at most one each, of the statements of prepareInsert.
+type insertResult struct {
+	// channels is empty unless the author may see the channel.
+	channels []db.Channel
+	// creationTimes is empty when the message's ID is in use.
+	creationTimes []time.Time
+}
+
+// prepareInsert returns the statements that load the channel and insert message, and the result that they will fill.
+func prepareInsert(message db.Message) (*pgx.Batch, *insertResult) {
+	batch, result := &pgx.Batch{}, &insertResult{}
+	batch.Queue(db.GetVisibleChannel, message.BandID, message.ChannelID, message.AuthorID).Query(func(rows pgx.Rows) (err error) {
+		result.channels, err = pgx.CollectRows(rows, pgx.RowToStructByPos[db.Channel])
+		return err
 	})
-	if err != nil {
-		return db.Channel{}, false, fmt.Errorf("insert message %s into channel %s: %w", message.ID, message.ChannelID, err)
+	batch.Queue(db.InsertMessage, message.ID, message.BandID, message.ChannelID, message.AuthorID, message.ParentID,
+		message.Text, message.AttachmentIds, message.CardType, message.CardID).Query(func(rows pgx.Rows) (err error) {
+		result.creationTimes, err = pgx.CollectRows(rows, pgx.RowTo[time.Time])
+		return err
+	})
+	return batch, result
+}
+
+// completeMessage validates the inserted message, stores its attachments and mentions, and tells its recipients.
+func (s *service) completeMessage(ctx context.Context, tx *changefeed.Transaction, channel db.Channel, message db.Message) (api.Message, error) {
+	if err := validateMessage(ctx, tx, message); err != nil {
+		return api.Message{}, err
 	}
-	if result.Channel.Deleted {
-		return db.Channel{}, false, errChannelDeleted
+	if err := s.attachments.Attach(ctx, tx, channel.ID, message.AttachmentIds); err != nil {
+		return api.Message{}, err
 	}
-	return result.Channel, result.IsInserted, nil
+	if message.MentionedUserIds = listMentionedMembers(tx, message.Text); len(message.MentionedUserIds) > 0 {
+		params := db.SetMessageMentionsParams{BandID: message.BandID, ID: message.ID, MentionedUserIds: message.MentionedUserIds}
+		if err := tx.Queries.SetMessageMentions(ctx, params); err != nil {
+			return api.Message{}, fmt.Errorf("store mentions of message %s: %w", message.ID, err)
+		}
+	}
+	sent := toAPIMessage(message)
+	tx.Publish(listRecipients(tx, channel), realtime.Event{Type: "message.new", Payload: sent})
+	if err := notifyOfMessage(ctx, tx, channel, message); err != nil {
+		return api.Message{}, err
+	}
+	return sent, updateReplySummary(ctx, tx, channel, message.ParentID)
 }
 
 func getReplayedMessage(ctx context.Context, tx *changefeed.Transaction, replayed db.Message) (api.Message, error) {

@@ -58,6 +58,34 @@ func TestRemovedMemberFramesAreRefused(t *testing.T) {
 	}
 }
 
+func TestRemovedMemberFrameStoresNoMessage(t *testing.T) {
+	f := newFixture(t)
+	socket := f.carl.OpenSocket()
+	f.RemoveMember(f.carl)
+
+	socket.Send("message.send", f.general.buildFrame("hi"))
+	apptest.ReadEvent[api.ErrorEvent](socket, "error")
+
+	assert.Empty(t, f.general.listMessages(f.bea, "").Items)
+}
+
+func TestSendToDMOfOthersStoresNoMessage(t *testing.T) {
+	f := newFixture(t)
+	dm := f.createDM(f.bea, f.carl)
+
+	dm.post(f.Admin, apptest.JSON{"text": "hi"}).RequireStatus(http.StatusNotFound)
+
+	assert.Empty(t, dm.listMessages(f.bea, "").Items)
+}
+
+func TestSendReturnsTheMessageAsStored(t *testing.T) {
+	f := newFixture(t)
+
+	message := f.general.send(f.bea, fmt.Sprintf("<@%s> hi", f.carl.User.ID))
+
+	assert.Equal(t, []api.Message{message}, f.general.listMessages(f.carl, "").Items)
+}
+
 func TestConcurrentReplaysStoreOneRow(t *testing.T) {
 	f := newFixture(t)
 	body := apptest.JSON{"id": uuid.New(), "text": "once"}
