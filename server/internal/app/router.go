@@ -7,8 +7,9 @@ import (
 	"net/http"
 	"strings"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
@@ -23,7 +24,7 @@ const (
 	statusClientClosedRequest = 499
 )
 
-func (a *App) newRouter(handlers api.StrictServerInterface) (*gin.Engine, error) {
+func (a *App) newRouter(handlers api.StrictServerInterface) (http.Handler, error) {
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
 	router.ContextWithFallback = true
@@ -34,7 +35,6 @@ func (a *App) newRouter(handlers api.StrictServerInterface) (*gin.Engine, error)
 	router.Use(a.newRouteResolver(), a.observeRequest, gin.CustomRecoveryWithWriter(nil, writePanic))
 	router.Use(a.options.Middleware...)
 	router.Use(forbidCaching, a.requireTLS, a.guardRequest, a.limitAttempts)
-	router.Use(gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)))
 	router.NoRoute(func(c *gin.Context) { writeError(c, apierror.ErrNotFound) })
 
 	router.GET("/ws", func(c *gin.Context) {
@@ -51,7 +51,21 @@ func (a *App) newRouter(handlers api.StrictServerInterface) (*gin.Engine, error)
 	api.RegisterHandlersWithOptions(router, strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodeError(c, err) },
 	})
-	return router, nil
+	return compressResponses(router)
+}
+
+// compressResponses takes a compressor, of about 1 MB, only while it writes. A request that waits for the database holds none.
+func compressResponses(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json", "text/calendar"}),
+		gzhttp.MinSize(minCompressedBytes),
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrap(handler), nil
 }
 
 // forbidCaching keeps responses out of HTTP caches unless a handler sets Cache-Control itself.
@@ -63,8 +77,7 @@ func forbidCaching(c *gin.Context) {
 // route is the operation of the contract that a request matches.
 type route struct {
 	contract.Operation
-	isTransfer      bool
-	hasJSONResponse bool
+	isTransfer bool
 }
 
 type routeKey struct{}
@@ -73,20 +86,13 @@ func (a *App) newRouteResolver() gin.HandlerFunc {
 	toGinPath := strings.NewReplacer("{", ":", "}", "")
 	routes := map[string]*route{}
 	for _, operation := range a.contract.Operations {
-		routes[operation.Method+toGinPath.Replace(operation.Path)] = &route{
-			Operation: operation, isTransfer: operation.IsTransfer(), hasJSONResponse: operation.HasJSONResponse(),
-		}
+		routes[operation.Method+toGinPath.Replace(operation.Path)] = &route{Operation: operation, isTransfer: operation.IsTransfer()}
 	}
 	return func(c *gin.Context) { c.Set(routeKey{}, routes[c.Request.Method+c.FullPath()]) }
 }
 
 // getRoute returns nil when the request matches no operation.
 func getRoute(c *gin.Context) *route { return c.MustGet(routeKey{}).(*route) }
-
-func shouldCompress(c *gin.Context) bool {
-	route := getRoute(c)
-	return route != nil && route.hasJSONResponse && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
-}
 
 // copyContext gives handlers a context that outlives the request. Gin reuses the original,
 // while pgxpool may still read it when it finishes opening a connection.

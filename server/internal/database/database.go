@@ -43,6 +43,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*pgxpo
 		return nil, err
 	}
 	poolConfig.MaxConns = maxConnections
+	poolConfig.AfterConnect = registerUUIDCodec
 	connConfig.Tracer = queryCounter{}
 	connConfig.RuntimeParams["statement_timeout"] = statementTimeout
 	connConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout

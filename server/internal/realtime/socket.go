@@ -75,7 +75,10 @@ func (h *Hub) readFrames(ctx context.Context, connection *connection, socket *we
 			return
 		}
 		if connection.isOpen() {
-			h.handleFrame(ctx, connection, frame)
+			// A handler's deep stack ends with its own goroutine. On this one, it would stay allocated to an idle socket.
+			var handler sync.WaitGroup
+			handler.Go(func() { h.handleFrame(ctx, connection, frame) })
+			handler.Wait()
 		}
 	}
 }
