@@ -5,18 +5,20 @@ import (
 	"context"
 	"net/http"
 	"net/http/httptest"
+	"sync"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/app"
 	"gigbag/server/internal/config"
 )
 
-// Password is the password of every user that SignUp creates.
+// Password is the password of every user that SignUp or CreateUser creates.
 const Password = "correct horse battery"
 
 // JSON is a request body.
@@ -93,6 +95,22 @@ func (s *Server) SignUp(displayName string) *Client {
 	return &Client{Token: result.Token, User: result.User, server: s}
 }
 
+var getPasswordHash = sync.OnceValues(func() ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+})
+
+// CreateUser is SignUp without the confirmation mail and with a cheap password hash, which saves most of a test's CPU time.
+func (s *Server) CreateUser(displayName string) *Client {
+	s.t.Helper()
+	passwordHash, err := getPasswordHash()
+	require.NoError(s.t, err)
+	email := uuid.NewString() + "@example.com"
+	_, err = s.DB.Exec(s.t.Context(), "INSERT INTO users (email, password_hash, display_name) VALUES ($1, $2, $3)", email, string(passwordHash), displayName)
+	require.NoError(s.t, err)
+	result := Decode[api.AuthResult](s.NewClient("").Post("/auth/login", JSON{"email": email, "password": Password}), http.StatusOK)
+	return &Client{Token: result.Token, User: result.User, server: s}
+}
+
 // Band is a band with its creator.
 type Band struct {
 	ID uuid.UUID
@@ -101,10 +119,10 @@ type Band struct {
 	Admin *Client
 }
 
-// CreateBand signs up a user, who creates a band.
+// CreateBand creates a user, who creates a band.
 func (s *Server) CreateBand() *Band {
 	s.t.Helper()
-	admin := s.SignUp("Admin")
+	admin := s.CreateUser("Admin")
 	band := Decode[api.Band](admin.Post("/bands", JSON{"name": "Test Band"}), http.StatusCreated)
 	return &Band{ID: band.ID, Path: "/bands/" + band.ID.String(), Admin: admin}
 }
@@ -119,9 +137,9 @@ func (b *Band) GetMemberPath(member *Client) string {
 	return b.Path + "/members/" + member.User.ID.String()
 }
 
-// AddMember signs up a user, who joins the band.
+// AddMember creates a user, who joins the band.
 func (b *Band) AddMember(displayName string) *Client {
-	member := b.Admin.server.SignUp(displayName)
+	member := b.Admin.server.CreateUser(displayName)
 	member.Post("/bands/join", JSON{"inviteCode": b.GetInviteCode()}).RequireStatus(http.StatusOK)
 	return member
 }

@@ -4,12 +4,9 @@ import (
 	"encoding/json"
 	"net/http"
 	"path"
-	"sync"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apptest"
@@ -63,22 +60,8 @@ type actor struct {
 	t *testing.T
 }
 
-var getPasswordHash = sync.OnceValues(func() ([]byte, error) {
-	return bcrypt.GenerateFromPassword([]byte(apptest.Password), bcrypt.MinCost)
-})
-
-// newActor inserts the user with a cheap password hash, because thousands of sign-ups would take minutes.
 func newActor(t *testing.T, server *apptest.Server, endpoints map[string]endpoint, text string) *actor {
-	passwordHash, err := getPasswordHash()
-	require.NoError(t, err)
-	user := api.User{ID: uuid.New(), Email: uuid.NewString() + "@example.com"}
-	_, err = server.DB.Exec(t.Context(), "INSERT INTO users (id, email, password_hash, display_name) VALUES ($1, $2, $3, $4)",
-		user.ID, user.Email, string(passwordHash), text)
-	require.NoError(t, err)
-	response := server.NewClient("").Post("/auth/login", apptest.JSON{"email": user.Email, "password": apptest.Password})
-	client := server.NewClient(apptest.Decode[api.AuthResult](response, http.StatusOK).Token)
-	client.User = user
-	return &actor{server: server, endpoints: endpoints, client: client, text: text, records: map[string]record{}, t: t}
+	return &actor{server: server, endpoints: endpoints, client: server.CreateUser(text), text: text, records: map[string]record{}, t: t}
 }
 
 func (a *actor) getReferenceID(field string) string {
