@@ -54,10 +54,13 @@ function findControlDefect(control: HTMLElement): string | undefined {
 function isOutsideAncestor(text: HTMLElement): boolean {
   const box = text.getBoundingClientRect();
   for (let child = text; child.parentElement; child = child.parentElement) {
-    const {overflowX, overflowY} = getComputedStyle(child.parentElement);
+    const {display, overflowX, overflowY} = getComputedStyle(child.parentElement);
     const {position, margin} = getComputedStyle(child);
-    if (position === 'absolute' || margin.includes('-') || overflowX === 'auto') {
+    if (['absolute', 'fixed'].includes(position) || margin.includes('-') || overflowX === 'auto') {
       return false;
+    }
+    if (display === 'contents') {
+      continue;
     }
     const bounds = child.parentElement.getBoundingClientRect();
     const horizontalExcess = Math.max(bounds.left - box.left, box.right - bounds.right);

@@ -46,14 +46,16 @@ function scaleText(): void {
 const observer = new MutationObserver(scaleText);
 
 /** Emulates the phone's text size setting, with allowFontScaling and maxFontSizeMultiplier. */
-export function setFontScale(scale: number): void {
+export async function setFontScale(scale: number): Promise<void> {
   fontScale = scale;
+  window.visualViewport?.dispatchEvent(new Event('resize'));
   if (scale === 1) {
     observer.disconnect();
     clearScaledText();
-  } else {
-    observer.observe(document.body, {childList: true, subtree: true});
-    scaleText();
+    return;
   }
-  window.visualViewport?.dispatchEvent(new Event('resize'));
+  // Components that read the scale render again first, since they may change their font sizes.
+  await new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+  observer.observe(document.body, {childList: true, subtree: true});
+  scaleText();
 }

@@ -39,8 +39,9 @@
         display: flex !important;
         visibility: hidden;
       }
-      /* As on a phone, text breaks inside a word that is wider than its container. */
+      /* As on a phone, text shrinks only with flexShrink, and breaks a word that does not fit. */
       :where([dir='auto']) {
+        flex-shrink: 0;
         min-width: 0;
         max-width: 100%;
       }

@@ -15,10 +15,13 @@ export type OpenApp = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
-/** Prints the page's warnings and errors, except failed requests, which tests cause on purpose. */
+/** Prints the page's warnings and errors, except failed requests and the browser's lack of a native driver. */
 function printWarning(message: ConsoleMessage): void {
-  const isNetworkError = /^(Failed to load resource|WebSocket connection)/.test(message.text());
-  const isWarning = ['warning', 'error'].includes(message.type()) && !isNetworkError;
+  const isExpected =
+    /^(Failed to load resource|WebSocket connection|Animated: `useNativeDriver`)/.test(
+      message.text(),
+    );
+  const isWarning = ['warning', 'error'].includes(message.type()) && !isExpected;
   if (isWarning && process.env.PREVIEW_MODE === 'development') {
     process.stderr.write(`console.${message.type()}: ${message.text()}\n`);
   }

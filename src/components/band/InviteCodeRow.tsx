@@ -38,6 +38,6 @@ export function InviteCodeRow({inviteCode, shareInviteCode}: InviteCode) {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: 12},
-  texts: {flexGrow: 1},
+  texts: {flexGrow: 1, flexShrink: 1},
   code: {letterSpacing: 2},
 });
