@@ -16,7 +16,8 @@ import type {Device} from './services/device/types';
 import {getTheme, ThemeContext} from './theme';
 
 function ThemedApp() {
-  const {themeId, darkMode} = useAppSelector(state => state.preferences);
+  const themeId = useAppSelector(state => state.preferences.themeId);
+  const darkMode = useAppSelector(state => state.preferences.darkMode);
   const {appearance} = useDevice();
   useEffect(() => appearance.setColorScheme(darkMode), [appearance, darkMode]);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
