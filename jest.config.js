@@ -11,5 +11,6 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     './dev/testing/setupJest.js',
   ],
-  testTimeout: 60000,
+  // With a cold cache, the first test of a screen also compiles the modules that it loads.
+  testTimeout: 240000,
 };

@@ -53,12 +53,12 @@ ON CONFLICT (user_id) DO UPDATE SET announcements = excluded.announcements, dire
     mentions = excluded.mentions, replies = excluded.replies, event_changes = excluded.event_changes,
     announcement_emails = excluded.announcement_emails;
 
--- name: DeletePushToken :exec
-DELETE FROM push_tokens WHERE token = $1;
+-- name: DeletePushTokenOfSession :exec
+DELETE FROM push_tokens WHERE session_id = $1;
 
 -- name: SetPushToken :exec
 INSERT INTO push_tokens (session_id, token) VALUES ($1, $2)
-ON CONFLICT (session_id) DO UPDATE SET token = excluded.token;
+ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id;
 
 -- name: ListPushTokensOfMember :many
 SELECT token FROM push_tokens

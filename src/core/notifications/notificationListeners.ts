@@ -3,10 +3,10 @@ import {bandOpened} from '../bands/bandsSlice';
 import {foregroundChanged, frameReceived, socketOpened} from '../connection/connectionSlice';
 import {bandDropped, bandSynced, recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import {selectIsSignedIn, signedOut} from '../session/sessionSlice';
-import {syncBand} from '../sync/syncThunks';
+import {runPull, syncBand} from '../sync/syncThunks';
 import type {RootState, StartListening} from '../types';
 import {permissionAsked, reminderLeadChanged} from './notificationsSlice';
-import {pullNotifications, requestNotificationPermission} from './notificationThunks';
+import {loadNotificationSettings, pullNotifications, requestNotificationPermission} from './notificationThunks';
 import {scheduleReminders} from './reminderThunks';
 
 const isReminderTrigger = isAnyOf(bandDropped, signedOut, reminderLeadChanged, permissionAsked);
@@ -57,6 +57,15 @@ export function addNotificationListeners(startListening: StartListening): void {
     effect: async (_action, {dispatch, getState}) => {
       if (!getState().notifications.hasAskedPermission) {
         await dispatch(requestNotificationPermission());
+      }
+    },
+  });
+  // The settings screen then has them without waiting.
+  startListening({
+    actionCreator: socketOpened,
+    effect: async (_action, {dispatch, getState}) => {
+      if (!getState().notifications.settings) {
+        await dispatch(runPull('notificationSettings', loadNotificationSettings()));
       }
     },
   });

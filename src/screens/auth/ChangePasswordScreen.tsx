@@ -6,13 +6,12 @@ import {Banner, EditorScreen, useForm} from '../../components';
 import {setPassword} from '../../core/account/accountThunks';
 import {requestEmailLink} from '../../core/session/emailLinkThunks';
 import {selectUser} from '../../core/session/sessionSlice';
-import {showToast, useAction, useAppDispatch, useAppSelector, useGoBack} from '../../hooks';
+import {showToast, useAction, useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
 import {AuthLink, AuthText} from './AuthScreen';
 import {currentPasswordSchema, newPasswordSchema, PasswordField} from './fields';
 
 export function ChangePasswordScreen() {
   const {t} = useTranslation();
-  const goBack = useGoBack();
   const dispatch = useAppDispatch();
   const {runAction} = useAction();
   const {email = '', hasPassword = false} = useAppSelector(selectUser) ?? {};
@@ -27,9 +26,10 @@ export function ChangePasswordScreen() {
     async onSubmit(setPasswordRequest) {
       await dispatch(setPassword(setPasswordRequest));
       showToast(t('auth.passwordSaved'));
-      goBack();
+      closeEditor();
     },
   });
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   async function requestResetLink() {
     setIsLinkSent(await runAction(() => dispatch(requestEmailLink(email, true))));
   }

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import * as yup from 'yup';
 import {EditorScreen, FormTextField, useForm} from '../../components';
 import {joinBand} from '../../core/bands/bandThunks';
-import {useAppDispatch, useGoBack} from '../../hooks';
+import {useAppDispatch, useUnsavedChangesGuard} from '../../hooks';
 import {i18n} from '../../locales/i18n';
 import {fonts} from '../../theme';
 
@@ -23,7 +23,6 @@ const schema = yup.object({
 
 export function JoinBandScreen() {
   const {t} = useTranslation();
-  const goBack = useGoBack();
   const dispatch = useAppDispatch();
   const form = useForm({
     initialValues: {inviteCode: ''},
@@ -32,10 +31,11 @@ export function JoinBandScreen() {
       const isAnotherBand = await dispatch(joinBand(removeSeparators(inviteCode)));
       // Opening another band closes this screen by itself.
       if (!isAnotherBand) {
-        goBack();
+        closeEditor();
       }
     },
   });
+  const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   return (
     <EditorScreen
       title={t('band.joinTitle')}
