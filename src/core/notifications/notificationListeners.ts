@@ -6,7 +6,11 @@ import {selectIsSignedIn, signedOut} from '../session/sessionSlice';
 import {runPull, syncBand} from '../sync/syncThunks';
 import type {RootState, StartListening} from '../types';
 import {permissionAsked, reminderLeadChanged} from './notificationsSlice';
-import {loadNotificationSettings, pullNotifications, requestNotificationPermission} from './notificationThunks';
+import {
+  loadNotificationSettings,
+  pullNotifications,
+  requestNotificationPermission,
+} from './notificationThunks';
 import {scheduleReminders} from './reminderThunks';
 
 const isReminderTrigger = isAnyOf(bandDropped, signedOut, reminderLeadChanged, permissionAsked);

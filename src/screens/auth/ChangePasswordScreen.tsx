@@ -6,7 +6,13 @@ import {Banner, EditorScreen, useForm} from '../../components';
 import {setPassword} from '../../core/account/accountThunks';
 import {requestEmailLink} from '../../core/session/emailLinkThunks';
 import {selectUser} from '../../core/session/sessionSlice';
-import {showToast, useAction, useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
+import {
+  showToast,
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  useUnsavedChangesGuard,
+} from '../../hooks';
 import {AuthLink, AuthText} from './AuthScreen';
 import {currentPasswordSchema, newPasswordSchema, PasswordField} from './fields';
 
