@@ -16,6 +16,8 @@ export default defineConfig({
   expect: {timeout: 20_000},
   fullyParallel: true,
   forbidOnly: true,
+  // A test that passes only on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: Math.min(3, Math.ceil(os.availableParallelism() / 2)),
   reporter: 'list',
   use: {

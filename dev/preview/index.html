@@ -53,6 +53,10 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        background-color: #f7f8fa !important;
+      }
     </style>
   </head>
   <body>

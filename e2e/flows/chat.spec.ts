@@ -2,6 +2,7 @@ import {times} from 'lodash';
 import {
   getGeneralChannelId,
   LONG_PRESS,
+  openLongPressSheet,
   openConversation,
   postMessages,
   searchMessages,
@@ -123,17 +124,17 @@ test('an edit, a reaction and a deletion reach the other member', async ({openAp
   const author = await openConversation(await openApp(admin, bandId), 'general');
   const reader = await openConversation(await openApp(member, bandId), 'general');
 
-  await getText(reader, 'Doors at 7').click(LONG_PRESS);
+  await openLongPressSheet(getText(reader, 'Doors at 7'));
   await getButton(reader, 'Fire').click();
   await expect(getButton(author, 'Fire: Ben')).toBeVisible();
 
-  await getText(author, 'Doors at 7').click(LONG_PRESS);
+  await openLongPressSheet(getText(author, 'Doors at 7'));
   await getButton(author, 'Edit message').click();
   await author.getByRole('textbox', {name: 'Edit message'}).fill('Doors at 8');
   await getButton(author, 'Save changes').click();
   await expect(getText(reader, /^Doors at 8\s+edited$/)).toBeVisible();
 
-  await getText(author, /^Doors at 8\s+edited$/).click(LONG_PRESS);
+  await openLongPressSheet(getText(author, /^Doors at 8\s+edited$/));
   await getButton(author, 'Delete message').click();
   await getButton(author, 'Delete').click();
   await expect(getText(reader, /^Doors at 8/)).toHaveCount(0);

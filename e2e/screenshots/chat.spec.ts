@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
-  LONG_PRESS,
+  openLongPressSheet,
   openConversation,
   postMessages,
   searchMessages,
@@ -62,7 +62,7 @@ test('chat screens', async ({openApp}) => {
   ).fill('I');
   await expect(getText(page, 'Priya is typing')).toBeVisible();
   await captureScreen(page, 'chat-conversation');
-  await getText(page, /^They want two sets/).click(LONG_PRESS);
+  await openLongPressSheet(getText(page, /^They want two sets/));
   await captureScreen(page, 'chat-message-actions');
   await getButton(page, 'Close').click();
   await getButton(page, 'Add to message').click();

@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={color}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={options.length > 2 ? 1.25 : 1.4}
                 style={styles.label}>
                 {option.label}
               </Text>

@@ -10,6 +10,8 @@ import {useFontScale} from '../display/useFontScale';
 /** With less width than this for the title, at normal text size, trailing moves below it. */
 const MIN_TITLE_WIDTH = 88;
 
+const VERY_LARGE_FONT_SCALE = 1.75;
+
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
@@ -34,9 +36,11 @@ export function ListRow({
 }: ListRowProps) {
   const fontScale = useFontScale();
   const lineCount = Math.round(2 * Math.max(fontScale, 1));
+  // With very large text, a row has no room for both an icon and a control beside its title.
+  const showsLeading = !accessory || fontScale < VERY_LARGE_FONT_SCALE;
   const content = (
     <>
-      {leading}
+      {showsLeading && leading}
       <View style={styles.body}>
         <View style={[styles.texts, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
           <Text variant="item" color={titleColor} numberOfLines={lineCount}>

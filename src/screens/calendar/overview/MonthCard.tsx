@@ -2,7 +2,7 @@ import {union} from 'lodash';
 import moment from 'moment';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Calendar} from 'react-native-calendars';
 import type {CalendarProps} from 'react-native-calendars';
 import {Card, IconButton, Row, Text, Touchable} from '../../../components';
@@ -17,6 +17,9 @@ import {EventDot, MonthDay, MonthMarksContext} from './MonthDay';
 import type {MonthMarks} from './MonthDay';
 
 const MONDAY = 1;
+
+const CARD_PADDING = 6;
+const MIN_SCREEN_WIDTH = 7 * sizes.touchTarget + 2 * (CARD_PADDING + sizes.screenMargin);
 
 interface MonthCardProps {
   today: string;
@@ -38,6 +41,8 @@ function getEventTypesByDate(events: Event[]) {
 const renderNoTitle = () => null;
 
 export function MonthCard({today, selectedDate, onSelect, onShowAgenda}: MonthCardProps) {
+  // On a narrow phone the card takes the screen margins, so that each day stays a full touch target.
+  const marginHorizontal = Math.min(0, (useWindowDimensions().width - MIN_SCREEN_WIDTH) / 2);
   const {t} = useTranslation();
   const {id: themeId, isDark, colors} = useTheme();
   const events = useAppSelector(selectEvents);
@@ -63,7 +68,7 @@ export function MonthCard({today, selectedDate, onSelect, onShowAgenda}: MonthCa
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, {marginHorizontal}]}>
       <Row gap={0}>
         <Touchable
           aria-label={t('calendar.overview.goToToday', {month: monthName})}
@@ -127,7 +132,7 @@ export function MonthCard({today, selectedDate, onSelect, onShowAgenda}: MonthCa
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, paddingTop: 6, paddingBottom: 12, paddingHorizontal: 6},
+  card: {gap: 0, paddingTop: 6, paddingBottom: 12, paddingHorizontal: CARD_PADDING},
   title: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: 14},
   weekdays: {marginTop: -8, marginBottom: -4},
   grid: {paddingLeft: 0, paddingRight: 0},
