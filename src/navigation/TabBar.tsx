@@ -8,6 +8,9 @@ import {useAppSelector} from '../hooks';
 import {createStyles, getBottomBarStyle, radii} from '../theme';
 import type {TabParamList} from './routes';
 
+/** Five labels share the width of the narrowest phone. */
+const MAX_LABEL_SCALE = 1.1;
+
 /** Home has no tab: the header opens it. */
 const tabs: {name: keyof TabParamList; icon: IconName; focusedIcon: IconName}[] = [
   {name: 'Chat', icon: 'chat-outline', focusedIcon: 'chat'},
@@ -33,6 +36,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             role="tab"
             aria-label={badgeCount > 0 ? t('tabs.unread', {tab: title, count: badgeCount}) : title}
             aria-selected={isFocused}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
             <View style={[styles.pill, isFocused && styles.focusedPill]}>
@@ -47,7 +52,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               weight={isFocused ? 'semiBold' : 'medium'}
               color={isFocused ? 'text' : 'textMuted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}>
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {title}
             </Text>
           </Touchable>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {isEqual} from 'lodash';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,23 +10,11 @@ import {createStyles, shapes, sizes} from '../../theme';
 import {Button} from '../controls/Button';
 import {Touchable} from '../controls/Touchable';
 import {Icon} from '../display/Icon';
-import {Text} from '../display/Text';
-import {BottomSheet} from '../layout/BottomSheet';
+import {MAX_BAR_FONT_SCALE, Text} from '../display/Text';
+import {useIsTextLarge} from '../display/useFontScale';
+import {ListSheet} from '../layout/ListSheet';
 import {flexStyles, Row} from '../layout/Row';
 import {BandRow} from './BandRow';
-
-function BandList({onSelect}: {onSelect(bandId: string): void}) {
-  const styles = useStyles();
-  const summaries = useAppSelector(selectBandSummaries);
-  const activeBand = useAppSelector(selectActiveBand);
-  return summaries.map(summary => (
-    <View
-      key={summary.band.id}
-      style={[styles.band, summary.band.id === activeBand?.id && styles.activeBand]}>
-      <BandRow summary={summary} onPress={() => onSelect(summary.band.id)} />
-    </View>
-  ));
-}
 
 /** The active band's name, which opens the sheet of the user's bands. */
 export function BandSwitcher() {
@@ -33,7 +22,9 @@ export function BandSwitcher() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const name = useAppSelector(selectActiveBand)?.name;
+  const activeBand = useAppSelector(selectActiveBand);
+  const summaries = useAppSelector(selectBandSummaries, isEqual);
+  const isTextLarge = useIsTextLarge();
   const [isOpen, setIsOpen] = useState(false);
   const nextStep = useRef<() => void>(undefined);
 
@@ -45,46 +36,56 @@ export function BandSwitcher() {
   return (
     <>
       <Touchable
-        aria-label={t('band.switchBand', {name})}
+        aria-label={t('band.switchBand', {name: activeBand?.name})}
         onPress={() => setIsOpen(true)}
         style={styles.button}>
         <Text
           variant="subtitle"
           color="onHeader"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          align="center"
+          numberOfLines={isTextLarge ? 2 : 1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={flexStyles.shrink}>
-          {name}
+          {activeBand?.name}
         </Text>
         <Icon name="chevron-down" size={20} color="onHeader" />
       </Touchable>
-      <BottomSheet
+      <ListSheet
         title={t('band.yourBands')}
         isOpen={isOpen}
         onClose={() => closeSheet()}
-        onClosed={() => nextStep.current?.()}>
-        <View>
-          <BandList onSelect={bandId => closeSheet(() => dispatch(bandOpened(bandId)))} />
-        </View>
-        <Row>
-          <Button
-            variant="neutral"
-            size="small"
-            icon="plus"
-            label={t('band.create')}
-            onPress={() => closeSheet(() => navigation.navigate('CreateBand'))}
-            style={flexStyles.fill}
-          />
-          <Button
-            variant="neutral"
-            size="small"
-            icon="ticket-confirmation-outline"
-            label={t('band.joinByCode')}
-            onPress={() => closeSheet(() => navigation.navigate('JoinBand'))}
-            style={flexStyles.fill}
-          />
-        </Row>
-      </BottomSheet>
+        onClosed={() => nextStep.current?.()}
+        items={summaries}
+        getKey={({band}) => band.id}
+        renderItem={summary => (
+          <View style={[styles.band, summary.band.id === activeBand?.id && styles.activeBand]}>
+            <BandRow
+              summary={summary}
+              onPress={() => closeSheet(() => dispatch(bandOpened(summary.band.id)))}
+            />
+          </View>
+        )}
+        footer={
+          <Row isWrapping>
+            <Button
+              variant="neutral"
+              size="small"
+              icon="plus"
+              label={t('band.create')}
+              onPress={() => closeSheet(() => navigation.navigate('CreateBand'))}
+              style={flexStyles.grow}
+            />
+            <Button
+              variant="neutral"
+              size="small"
+              icon="ticket-confirmation-outline"
+              label={t('band.joinByCode')}
+              onPress={() => closeSheet(() => navigation.navigate('JoinBand'))}
+              style={flexStyles.grow}
+            />
+          </Row>
+        }
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {selectUserId} from '../../core/session/sessionSlice';
 import {useAppSelector} from '../../hooks';
 import {createStyles, radii, sizes} from '../../theme';
@@ -10,6 +10,9 @@ import {Logo} from '../display/Logo';
 import {Text} from '../display/Text';
 import {HeaderBar} from '../layout/ScreenHeader';
 import {BandSwitcher} from './BandSwitcher';
+
+/** In a narrower window, at normal text size, the band's name gets the room of the Home label. */
+const HOME_LABEL_MIN_WIDTH = 340;
 
 /** The user's avatar, which opens Settings. */
 export function AccountButton() {
@@ -33,6 +36,7 @@ export function TabHeader() {
   const styles = useStyles();
   const navigation = useNavigation();
   const isHome = useRoute().name === 'Home';
+  const {width, fontScale} = useWindowDimensions();
   const color = isHome ? 'header' : 'onHeader';
   return (
     <HeaderBar>
@@ -43,9 +47,11 @@ export function TabHeader() {
         style={styles.target}>
         <View style={[styles.homePill, isHome && styles.selectedHomePill]}>
           <Logo size={20} color={color} />
-          <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
-            {t('tabs.Home')}
-          </Text>
+          {width / fontScale >= HOME_LABEL_MIN_WIDTH && (
+            <Text variant="label" color={color}>
+              {t('tabs.Home')}
+            </Text>
+          )}
         </View>
       </Touchable>
       <BandSwitcher />

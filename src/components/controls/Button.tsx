@@ -4,7 +4,7 @@ import {radii, sizes, useTheme} from '../../theme';
 import type {ColorName} from '../../theme';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
-import {Text} from '../display/Text';
+import {MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, Text} from '../display/Text';
 import {Touchable} from './Touchable';
 
 interface VariantColors {
@@ -93,7 +93,7 @@ export function Button({
         weight="semiBold"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={variant === 'header' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}>
         {label}
       </Text>
@@ -140,13 +140,14 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
     paddingHorizontal: 24,
     paddingVertical: 6,
-    borderRadius: radii.pill,
+    borderRadius: sizes.control / 2,
   },
   small: {minHeight: sizes.touchTarget, gap: 6, paddingHorizontal: 16},
   textButton: {paddingHorizontal: 6},

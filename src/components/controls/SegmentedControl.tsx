@@ -3,6 +3,7 @@ import {createStyles, radii, sizes} from '../../theme';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
+import {useIsTextLarge} from '../display/useFontScale';
 import {Touchable} from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       role="radiogroup"
@@ -39,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, isTextLarge ? styles.contentWidth : styles.equalWidth]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
               <Text
@@ -47,7 +49,6 @@ export function SegmentedControl<Value extends string>({
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={color}
                 align="center"
-                maxFontSizeMultiplier={options.length > 2 ? 1.25 : 1.4}
                 style={styles.label}>
                 {option.label}
               </Text>
@@ -62,13 +63,16 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({colors}) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: radii.pill,
+    flexWrap: 'wrap',
+    borderRadius: sizes.control / 2,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   trackOnCard: {borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant},
-  target: {flex: 1, minHeight: sizes.touchTarget, padding: 3},
+  target: {minHeight: sizes.touchTarget, padding: 3},
+  equalWidth: {flex: 1},
+  contentWidth: {flexGrow: 1, flexShrink: 1},
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

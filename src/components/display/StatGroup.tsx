@@ -3,31 +3,18 @@ import {Text} from './Text';
 import {useFontScale} from './useFontScale';
 
 const MIN_STAT_WIDTH = 80;
-const MAX_STAT_SCALE = 1.3;
 
 /** A row of figures for a Hero. */
 export function StatGroup({stats}: {stats: {label: string; value: string | number}[]}) {
-  const statStyle = [
-    styles.stat,
-    {flexBasis: MIN_STAT_WIDTH * Math.min(useFontScale(), MAX_STAT_SCALE)},
-  ];
+  const statStyle = [styles.stat, {flexBasis: MIN_STAT_WIDTH * useFontScale()}];
   return (
     <View style={styles.group}>
       {stats.map(({label, value}) => (
         <View key={label} accessible style={statStyle}>
-          <Text
-            variant="overline"
-            weight="medium"
-            color="onGradient"
-            align="center"
-            maxFontSizeMultiplier={MAX_STAT_SCALE}>
+          <Text variant="overline" weight="medium" color="onGradient" align="center">
             {label}
           </Text>
-          <Text
-            variant="title"
-            color="onGradient"
-            align="center"
-            maxFontSizeMultiplier={MAX_STAT_SCALE}>
+          <Text variant="title" color="onGradient" align="center">
             {value}
           </Text>
         </View>

@@ -4,6 +4,8 @@ import {fonts, typography, useTheme} from '../../theme';
 import type {ColorName} from '../../theme';
 
 export const MAX_FONT_SCALE = 2;
+/** For text in a bar that stays on screen, which must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;

@@ -7,7 +7,7 @@ import {createStyles, radii} from '../../theme';
 import {IconButton} from '../controls/Button';
 import type {IconButtonProps} from '../controls/Button';
 import {Logo} from '../display/Logo';
-import {Text} from '../display/Text';
+import {MAX_BAR_FONT_SCALE, Text} from '../display/Text';
 import {flexStyles, Row} from './Row';
 
 /** The dark bar. Content scrolls behind its rounded corners, so it overlaps what follows by their radius. */
@@ -55,8 +55,8 @@ export function ScreenHeader({
           variant="subtitle"
           color="onHeader"
           role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
         {!!subtitle && (
@@ -65,7 +65,7 @@ export function ScreenHeader({
             weight="regular"
             color="onHeaderMuted"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}>
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </Text>
         )}
@@ -86,7 +86,7 @@ export function BrandHeader({trailing}: {trailing?: ReactNode}) {
     <HeaderBar>
       <Row style={styles.brand}>
         <Logo size={28} color="onHeader" />
-        <Text variant="title" color="onHeader" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('common.appName')}
         </Text>
       </Row>
