@@ -6,6 +6,22 @@
     <link rel="icon" href="data:," />
     <title>Gigbag preview</title>
     <style>
+      /* As on a phone, Greek and Cyrillic, which Poppins lacks, fall back to a sans-serif font. */
+      @font-face {
+        font-family: Poppins-Regular;
+        src: url(/assets/src/assets/pdf-fonts/NotoSans-Regular.ttf);
+        unicode-range: U+0370-052F;
+      }
+      @font-face {
+        font-family: Poppins-Medium;
+        src: url(/assets/src/assets/pdf-fonts/NotoSans-Regular.ttf);
+        unicode-range: U+0370-052F;
+      }
+      @font-face {
+        font-family: Poppins-SemiBold;
+        src: url(/assets/src/assets/pdf-fonts/NotoSans-Bold.ttf);
+        unicode-range: U+0370-052F;
+      }
       @font-face {
         font-family: Poppins-Regular;
         src: url(/assets/src/assets/fonts/Poppins-Regular.ttf);

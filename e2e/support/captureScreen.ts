@@ -1,5 +1,5 @@
-import fs from 'node:fs';
 import path from 'node:path';
+import {expect} from '@playwright/test';
 import type {Page} from '@playwright/test';
 import {projectRoot} from '../../dev/scripts/runCommand';
 
@@ -32,7 +32,7 @@ async function applyVariant(page: Page, {colorScheme, viewport, fontScale = 1}: 
 
 /**
  * Writes screenshots/<name>-<suffix>.png for each variant of the current screen, and audits each.
- * Findings go to screenshots/<name>.txt. A page of the server has no window.gigbag, and no audit.
+ * A finding fails the test at its end. A page of the server has no window.gigbag, and no audit.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize() ?? undefined;
@@ -41,9 +41,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await applyVariant(page, {viewport, ...variant});
     await page.screenshot({path: path.join(outputDirectory, `${name}-${variant.suffix}.png`)});
     for (const defect of await page.evaluate(() => window.gigbag?.auditScreen() ?? [])) {
-      findings.set(defect, findings.get(defect) ?? `${name}-${variant.suffix}: ${defect}\n`);
+      findings.set(defect, findings.get(defect) ?? `${name}-${variant.suffix}: ${defect}`);
     }
   }
   await applyVariant(page, {...variants[0], viewport});
-  fs.writeFileSync(path.join(outputDirectory, `${name}.txt`), [...findings.values()].join(''));
+  expect.soft([...findings.values()]).toEqual([]);
 }

@@ -36,6 +36,7 @@ export function Checkbox({label, value, onChange, isDisabled}: ToggleProps) {
 }
 
 export function Switch({label, value, onChange, isDisabled}: ToggleProps) {
+  const styles = useStyles();
   const {colors} = useTheme();
   return (
     <NativeSwitch
@@ -47,6 +48,7 @@ export function Switch({label, value, onChange, isDisabled}: ToggleProps) {
       hitSlop={12}
       trackColor={{true: colors.primary, false: colors.fieldBorder}}
       thumbColor={colors.onHeader}
+      style={isDisabled && styles.disabled}
     />
   );
 }
@@ -67,6 +69,7 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 1.5,
     borderColor: colors.textMuted,
   },
+  disabled: {opacity: 0.5},
   round: {borderRadius: radii.pill},
   checked: {borderColor: colors.primary, backgroundColor: colors.primary},
 }));

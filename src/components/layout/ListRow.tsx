@@ -36,8 +36,8 @@ export function ListRow({
 }: ListRowProps) {
   const fontScale = useFontScale();
   const lineCount = Math.round(2 * Math.max(fontScale, 1));
-  // With very large text, a row has no room for both an icon and a control beside its title.
-  const showsLeading = !accessory || fontScale < VERY_LARGE_FONT_SCALE;
+  // With very large text, a row has no room for something on both sides of its title.
+  const showsLeading = !(accessory || hasChevron) || fontScale < VERY_LARGE_FONT_SCALE;
   const content = (
     <>
       {showsLeading && leading}

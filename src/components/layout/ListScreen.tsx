@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {sizes} from '../../theme';
 import {CardSegment} from './Card';
 import {SectionHeader} from './ListRow';
+import {flexStyles} from './Row';
 import {ScreenFrame} from './ScreenFrame';
 import {useScreenBody} from './useScreenBody';
 import type {ScrollingScreenProps} from './useScreenBody';
@@ -108,7 +109,12 @@ export function ListScreen<Item extends {id: string}>({
             {!placeholder && listHeader && <View style={styles.block}>{listHeader}</View>}
           </>
         }
-        ListEmptyComponent={<View style={styles.block}>{placeholder ?? emptyState}</View>}
+        contentContainerStyle={flexStyles.grow}
+        ListEmptyComponent={
+          <View style={[styles.block, !!emptyState && !listFooter && flexStyles.grow]}>
+            {placeholder ?? emptyState}
+          </View>
+        }
         ListFooterComponent={
           <View style={[styles.block, {paddingBottom}]}>{!placeholder && listFooter}</View>
         }

@@ -8,7 +8,7 @@ import {IconButton} from '../controls/Button';
 import type {IconButtonProps} from '../controls/Button';
 import {Logo} from '../display/Logo';
 import {MAX_BAR_FONT_SCALE, Text} from '../display/Text';
-import {flexStyles, Row} from './Row';
+import {Row} from './Row';
 
 /** The dark bar. Content scrolls behind its rounded corners, so it overlaps what follows by their radius. */
 export function HeaderBar({children}: {children: ReactNode}) {
@@ -50,7 +50,7 @@ export function ScreenHeader({
         label={t(isEditor ? 'common.close' : 'common.back')}
         onPress={navigation.goBack}
       />
-      <View style={flexStyles.fill}>
+      <View style={styles.titles}>
         <Text
           variant="subtitle"
           color="onHeader"
@@ -105,6 +105,7 @@ const useStyles = createStyles(({colors}) => ({
     boxShadow: `0 1.5px 0 ${colors.headerEdge}`,
   },
   content: {minHeight: 56, paddingHorizontal: 8, paddingVertical: 6},
+  titles: {flex: 1, paddingRight: 8},
   trailing: {marginRight: 6},
   brand: {flex: 1, paddingLeft: 14},
 }));
