@@ -1,5 +1,5 @@
-import {buildPeriod, createGig} from '../support/calendar';
-import {createTestBand, expect, getButton, getText, openTab, test} from '../support/test';
+import {buildPeriod, createGig, openCalendarLink} from '../support/calendar';
+import {createTestBand, expect, getButton, getText, setOffline, test} from '../support/test';
 
 test('an independent parser reads the feed back to the same events', async () => {
   const {default: ICAL} = await import('ical.js');
@@ -48,8 +48,7 @@ test('an independent parser reads the feed back to the same events', async () =>
 test('a revoked subscription link stops answering', async ({openApp}) => {
   const {member, bandId} = await createTestBand();
   const page = await openApp(member, bandId);
-  await openTab(page, 'Calendar');
-  await getButton(page, /^Sync and subscribe/).click();
+  await openCalendarLink(page, 'Sync and subscribe');
   await getButton(page, 'Create my link').click();
   const feedUrl = await getText(page, /calendar\.ics$/).innerText();
   expect((await fetch(feedUrl)).status).toBe(200);
@@ -59,4 +58,28 @@ test('a revoked subscription link stops answering', async ({openApp}) => {
 
   await expect(getButton(page, 'Create my link')).toBeVisible();
   expect((await fetch(feedUrl)).status).toBe(404);
+});
+
+test('device sync turns on while the server does not answer for the link', async ({openApp}) => {
+  const {member, bandId} = await createTestBand();
+  const page = await openApp(member, bandId);
+  await page.route('**/calendar-subscription', () => {});
+  await openCalendarLink(page, 'Sync and subscribe');
+
+  await page.getByRole('switch').click();
+
+  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(getButton(page, 'Loading your link')).toBeVisible();
+});
+
+test('the link waits for a connection, and loads when it returns', async ({openApp}) => {
+  const {member, bandId} = await createTestBand();
+  const page = await openApp(member, bandId);
+  await setOffline(page, true);
+  await openCalendarLink(page, 'Sync and subscribe');
+  await expect(getText(page, 'Your link shows here once you’re back online.')).toBeVisible();
+
+  await setOffline(page, false);
+
+  await expect(getButton(page, 'Create my link')).toBeVisible();
 });

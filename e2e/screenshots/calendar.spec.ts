@@ -1,8 +1,12 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {
+  blockDates,
+  buildPeriod,
   createGig,
+  createLargeBand,
   denyCalendarPermission,
   getDate,
+  openCalendarLink,
   openEvent,
   openNewEvent,
   pickDateOrTime,
@@ -15,6 +19,7 @@ import {
   getField,
   getText,
   openTab,
+  restartApp,
   setOffline,
   test,
 } from '../support/test';
@@ -48,6 +53,11 @@ test('event detail', async ({openApp}) => {
   await captureScreen(page, 'home-next-event');
   await openEvent(page, 'Live at the Copper Room');
   await captureScreen(page, 'event-detail');
+  await getButton(page, 'Split a fee').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-detail-scrolled');
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'event-menu');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Edit event').click();
   await getButton(page, 'Add Other').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-editor-schedule');
@@ -82,25 +92,93 @@ test('event editor', async ({openApp}) => {
   await getField(page, 'Title').fill('Harbour Lights Festival');
   await pickDateOrTime(page, 'Starts', getDate(6));
   await captureScreen(page, 'event-editor-clash');
+  await page.getByRole('radio', {name: 'Weekly'}).click();
+  await captureScreen(page, 'event-editor-repeat');
   await page.getByRole('switch').click();
   await getText(page, 'Calendar access is off').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-editor-permission-denied');
-  await page.getByRole('radio', {name: 'Weekly'}).click();
   await getField(page, 'Fee (GBP)').fill('450');
   await captureScreen(page, 'event-editor-booking');
+  await getButton(page, /^Time zone/).click();
+  await captureScreen(page, 'event-editor-time-zone');
 });
 
-test('empty calendar, subscription and conflict', async ({openApp}) => {
-  const {admin, member, bandId} = await createTestBand();
+test('an invalid event and its draft', async ({openApp}) => {
+  const {admin, bandId} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openNewEvent(page);
+  await pickDateOrTime(page, 'Ends', getDate(-1));
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'event-editor-invalid');
+  await getField(page, 'Title').fill('Spring Fair');
+  await pickDateOrTime(page, 'Ends', getDate(0));
+  await restartApp(page);
+  await openNewEvent(page);
+  await captureScreen(page, 'event-editor-draft');
+});
+
+test('tentative and cancelled events', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId);
+  await openEvent(page, 'Spring Fair');
+  await captureScreen(page, 'event-detail-tentative');
+  await goBack(page);
+  await getButton(page, /Rooftop session/).click();
+  await captureScreen(page, 'event-detail-cancelled');
+});
+
+test('an empty calendar', async ({openApp}) => {
+  const {admin, bandId} = await createTestBand();
   const page = await openApp(admin, bandId);
   await captureScreen(page, 'home-no-event');
   await openTab(page, 'Calendar');
   await captureScreen(page, 'calendar-empty');
-  await getButton(page, /^Sync and subscribe/).click();
+  await openCalendarLink(page, 'Blocked dates');
+  await captureScreen(page, 'calendar-blocked-dates-empty');
+  await goBack(page);
+  await openCalendarLink(page, 'My attendance');
+  await captureScreen(page, 'calendar-attendance-record-empty');
+  await goBack(page);
+  await getButton(page, 'Show agenda').click();
+  await captureScreen(page, 'calendar-agenda-empty');
+});
+
+test('the subscription link', async ({openApp}) => {
+  const {admin, bandId} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  const heldRoutes: Route[] = [];
+  await page.route('**/calendar-subscription', route => heldRoutes.push(route), {times: 1});
+  await openCalendarLink(page, 'Sync and subscribe');
+  await captureScreen(page, 'calendar-sync-loading');
+  await heldRoutes[0].fulfill({status: 500, json: {code: 'internal', message: 'test failure'}});
+  await getText(page, 'Couldn’t load your link').waitFor();
+  await captureScreen(page, 'calendar-sync-error');
+  await setOffline(page, true);
+  await captureScreen(page, 'calendar-sync-offline');
+  await setOffline(page, false);
   await getButton(page, 'Create my link').click();
   await getButton(page, 'Copy link').waitFor();
   await captureScreen(page, 'calendar-sync');
+});
+
+test('a large band', async ({openApp}) => {
+  const {admin, bandId, players} = await createLargeBand();
+  await Promise.all(players.map((player, index) => blockDates(player, bandId, 0, 2 * index)));
+  await createGig(admin, bandId, buildPeriod(-2));
+  const page = await openApp(admin, bandId);
+  await openTab(page, 'Calendar');
+  await getButton(page, 'Find a date').click();
+  await captureScreen(page, 'calendar-find-date-large-band');
   await goBack(page);
+  await openEvent(page, 'Spring Fair', 'Past');
+  await captureScreen(page, 'event-detail-large-band');
+  await getButton(page, 'Show all 14').click();
+  await captureScreen(page, 'event-attendance-all');
+});
+
+test('an edit conflict', async ({openApp}) => {
+  const {admin, member, bandId} = await createTestBand();
+  const page = await openApp(admin, bandId);
   const event = await createGig(member, bandId);
   await openEvent(page, 'Spring Fair');
   await getButton(page, 'Edit event').click();

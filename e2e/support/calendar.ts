@@ -1,11 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import type {FakeCalendarState} from '../../dev/fakes/FakeCalendar';
+import {addMember} from '../../dev/seed/ApiClient';
 import type {ApiClient} from '../../dev/seed/ApiClient';
 import {toInstant, toWallClock} from '../../src/domain/calendar/eventTime';
 import {addDays} from '../../src/domain/calendar/plainDate';
 import type {CreateEventRequest, Event} from '../../src/services/api';
 import {getButton, getField, openTab} from './phone';
+import {createTestBand, createUser} from './services';
+import type {TestBand} from './services';
 
 const DEVICE_CALENDAR_KEY = 'gigbag.deviceCalendar';
 const timeZone = 'Europe/London';
@@ -40,6 +43,52 @@ export function createGig(
       ...overrides,
     },
   });
+}
+
+const PLAYER_NAMES = [
+  'Cleo Marsh',
+  'Dev Rao',
+  'Edie Shaw',
+  'Femi Cole',
+  'Gus Byrne',
+  'Hana Ito',
+  'Ivo Petrov',
+  'Jo Keane',
+  'Kit Moreau',
+  'Lena Falk',
+  'Mo Haddad',
+  'Nell Price',
+];
+
+/** Creates the test band with 14 members, of whom Nell Price joins last. */
+export async function createLargeBand(): Promise<TestBand & {players: ApiClient[]}> {
+  const band = await createTestBand();
+  const players = await Promise.all(PLAYER_NAMES.map(createUser));
+  for (const player of players) {
+    await addMember(band.bandId, band.admin, player);
+  }
+  return {...band, players};
+}
+
+export async function blockDates(
+  client: ApiClient,
+  bandId: string,
+  fromOffset: number,
+  toOffset: number,
+): Promise<void> {
+  await client.call('createUnavailability', {
+    bandId,
+    createUnavailabilityRequest: {
+      id: randomUUID(),
+      from: getDate(fromOffset),
+      to: getDate(toOffset),
+    },
+  });
+}
+
+export async function openCalendarLink(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Calendar');
+  await getButton(page, new RegExp(`^${name}`)).click();
 }
 
 export async function openNewEvent(page: Page): Promise<void> {

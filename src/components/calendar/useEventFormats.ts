@@ -27,7 +27,9 @@ export function useEventFormats(): EventFormats {
   const {locale} = useDevice();
 
   return useMemo(() => {
-    const formatClockTime = (time: string) => formatTime(moment.utc(time, 'HH:mm'));
+    // A no-break space keeps "pm" on the line of its time.
+    const formatClockTime = (time: string) =>
+      formatTime(moment.utc(time, 'HH:mm')).replace(' ', '\u00a0');
     const appendZone = (time: string, period: EventPeriod) =>
       isInOtherZone(period, locale.getTimeZone())
         ? t('calendar.zoneTime', {time, city: getZoneCity(period.timeZone)})

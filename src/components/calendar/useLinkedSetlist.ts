@@ -5,8 +5,15 @@ import {useAppSelector, useRecord} from '../../hooks';
 import type {Event} from '../../services/api';
 import {formatSetlistSummary} from '../setlists';
 
-/** The setlist of event with a summary such as "10 songs · 49 min", unless it has none or it is deleted. */
-export function useLinkedSetlist(event: Event) {
+export interface LinkedSetlist {
+  id: string;
+  name: string;
+  /** "10 songs · 49 min" */
+  summary: string;
+}
+
+/** The setlist of event, unless it has none or it is deleted. */
+export function useLinkedSetlist(event: Event): LinkedSetlist | undefined {
   const setlist = useRecord('setlists', event.setlistId);
   const songs = useAppSelector(state => selectTable(state, 'songs'));
   return useMemo(

@@ -69,3 +69,16 @@ export const selectReplies = createSelector(
 
 export const selectOwnReply = (state: RootState, event: Event) =>
   selectReplies(state, event).find(reply => reply.member.userId === selectUserId(state));
+
+/** The current members who are ticked in the attendance of eventId. */
+export const selectAttendeeIds = createSelector(
+  [
+    selectActiveMembers,
+    (state: RootState, eventId: string | undefined) =>
+      eventId === undefined ? undefined : selectRsvpsByEventId(state)[eventId],
+  ],
+  (members, rsvps = []) =>
+    members
+      .map(member => member.userId)
+      .filter(userId => rsvps.some(rsvp => rsvp.userId === userId && rsvp.attended)),
+);

@@ -3,6 +3,7 @@ import {hasErrorCode} from '../../services/api';
 import type {
   CreateEventRequest,
   Event,
+  EventStatus,
   RsvpAnswer,
   SeriesScope,
   UpdateEventRequest,
@@ -62,6 +63,10 @@ export const updateEvent =
       }
     }
   };
+
+/** Changes this event only, also in a series. */
+export const setEventStatus = (event: Event, status: EventStatus) =>
+  updateEvent(event, {...event, status}, 'single');
 
 export const deleteEvent =
   ({bandId, id: eventId}: Event, scope: SeriesScope): AppThunk<Promise<void>> =>

@@ -8,7 +8,8 @@ import {listAttendanceEntries} from '../../domain/calendar/replies';
 import type {AttendanceEntry} from '../../domain/calendar/replies';
 import {useAppSelector, useNow, useRecord} from '../../hooks';
 import type {EventType} from '../../services/api';
-import {EventRow, groupByMonth} from './EventRow';
+import {EventRow} from './EventRow';
+import {groupByMonth} from './groupByMonth';
 
 const countAttended = (entries: AttendanceEntry[]) =>
   entries.filter(entry => entry.attended).length;

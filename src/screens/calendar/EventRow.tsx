@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {groupBy} from 'lodash';
 import moment from 'moment';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DateTile, ListRow, StatusTag} from '../../components';
-import type {ListSection} from '../../components';
-import {answerStyles} from '../../components/calendar/answers';
+import {DateTile, ListRow} from '../../components';
 import {useEventFormats} from '../../components/calendar/useEventFormats';
 import {getBookedDates} from '../../domain/calendar/eventTime';
-import type {Event, RsvpAnswer} from '../../services/api';
+import type {Event} from '../../services/api';
 
 interface EventRowProps {
   event: Event;
@@ -42,28 +39,5 @@ export function EventRow({event, trailing, accessory}: EventRowProps) {
       accessory={accessory}
       onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
     />
-  );
-}
-
-export function AnswerTag({answer}: {answer: RsvpAnswer | undefined}) {
-  const {t} = useTranslation();
-  return (
-    <StatusTag
-      label={t(`calendar.answers.${answer ?? 'none'}`)}
-      tone={answer ? answerStyles[answer].tone : 'neutral'}
-    />
-  );
-}
-
-/** Makes one section per month, in the order of items. */
-export function groupByMonth<Item>(
-  items: Item[],
-  getDate: (item: Item) => string,
-): ListSection<Item>[] {
-  return Object.entries(groupBy(items, item => getDate(item).slice(0, 7))).map(
-    ([month, monthItems]) => ({
-      title: moment(month).format('MMMM YYYY'),
-      items: monthItems,
-    }),
   );
 }

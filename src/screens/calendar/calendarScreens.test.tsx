@@ -1,8 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {times} from 'lodash';
 import {buildEvent} from '../../../dev/testing/calendarFixtures';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {buildMember, startOfflineBand, testUser} from '../../../dev/testing/testCore';
-import type {Event} from '../../services/api';
+import type {Event, Member} from '../../services/api';
 
 const HOUR_MS = 3_600_000;
 
@@ -18,11 +19,11 @@ function buildGig(startOffsetHours: number, overrides: Partial<Event> = {}): Eve
 const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', {name}));
 
-async function openEventAsMember(event: Event) {
-  const members = [
-    buildMember(testUser.id, {displayName: 'Ada Lane'}),
-    buildMember('user-2', {displayName: 'Ben Ortiz'}),
-  ];
+async function openEventAsMember(
+  event: Event,
+  otherMembers: Member[] = [buildMember('user-2', {displayName: 'Ben Ortiz'})],
+) {
+  const members = [buildMember(testUser.id, {displayName: 'Ada Lane'}), ...otherMembers];
   await renderApp(await startOfflineBand({events: [event], members}));
   fireEvent.press(screen.getByRole('tab', {name: 'Calendar'}));
   await pressButton('Show agenda');
@@ -34,6 +35,23 @@ it('names the members who have not replied', async () => {
   await openEventAsMember(buildGig(1));
 
   expect(screen.getByText('Waiting for You, Ben')).toBeOnTheScreen();
+});
+
+const buildMembers = (count: number) => times(count, index => buildMember(`player-${index}`));
+
+it('counts the members who have not replied when they are many', async () => {
+  await openEventAsMember(buildGig(1), buildMembers(19));
+
+  expect(screen.getByText(/^Waiting for .* and 17 more$/)).toBeOnTheScreen();
+});
+
+it.each([
+  [8, 8],
+  [200, 5],
+])('for %d members mounts %d reply rows', async (memberCount, expectedCount) => {
+  await openEventAsMember(buildGig(1), buildMembers(memberCount - 1));
+
+  expect(screen.getAllByText('No reply')).toHaveLength(expectedCount);
 });
 
 it.each([

@@ -18,6 +18,7 @@ import {
   deleteUnavailability,
   saveUnavailability,
 } from '../../../core/calendar/unavailabilityThunks';
+import {selectIsOffline} from '../../../core/connection/connectionSlice';
 import {EVENT_DATE_LIMITS} from '../../../domain/calendar/eventForm';
 import {getOverlappedDates} from '../../../domain/calendar/eventTime';
 import {doRangesOverlap} from '../../../domain/calendar/plainDate';
@@ -54,6 +55,7 @@ export function BlockedDatesEditorScreen({route}: ScreenProps<'BlockedDatesEdito
   const today = useToday();
   const {runAction, isRunning} = useAction();
   const {formatDateRange} = useEventFormats();
+  const isOffline = useAppSelector(selectIsOffline);
   const stored = useRecord('unavailabilities', route.params?.unavailabilityId);
   const [id] = useState(() => stored?.id ?? createUuid());
 
@@ -119,6 +121,7 @@ export function BlockedDatesEditorScreen({route}: ScreenProps<'BlockedDatesEdito
           color="danger"
           label={t('calendar.blockedDates.delete')}
           isLoading={isRunning}
+          isDisabled={isOffline}
           onPress={() => confirmDeletion(stored)}
         />
       )}

@@ -1,30 +1,43 @@
+import {groupBy} from 'lodash';
 import moment from 'moment';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {
   ActionBar,
   Button,
-  Card,
   ChipRow,
   FilterChip,
   Hero,
   HeroTitle,
-  Screen,
+  ListScreen,
   ScreenHeader,
 } from '../../../components';
+import type {ListSection} from '../../../components';
 import {selectActiveMembers} from '../../../core/bands/bandSelectors';
 import {selectEvents, selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
 import {listDayAvailability} from '../../../domain/availability';
-import type {DayFilter} from '../../../domain/availability';
+import type {DayAvailability, DayFilter} from '../../../domain/availability';
 import {addDays} from '../../../domain/calendar/plainDate';
 import {useAppSelector, useDateFormats, useToday} from '../../../hooks';
 import type {ScreenProps} from '../../../navigation/routes';
-import {AvailabilityGrid} from './AvailabilityGrid';
+import {DayRow} from './DayRow';
+import {MonthHeaderRow} from './MonthHeaderRow';
+import {useGridLayout} from './useGridLayout';
 
 const SEARCH_DAYS = 365;
-const PAGE_ROW_COUNT = 12;
 const filters: DayFilter[] = ['weekends', 'weeknights', 'any'];
+
+/** A day, or without one the header of the month id. */
+interface DayListItem {
+  id: string;
+  day?: DayAvailability;
+}
+
+function buildMonthSections(days: DayAvailability[]): ListSection<DayListItem>[] {
+  return Object.entries(groupBy(days, day => day.date.slice(0, 7))).map(([month, monthDays]) => ({
+    items: [{id: month}, ...monthDays.map(day => ({id: day.date, day}))],
+  }));
+}
 
 export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
   const {t} = useTranslation();
@@ -34,7 +47,6 @@ export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
   const events = useAppSelector(selectEvents);
   const unavailabilities = useAppSelector(selectUnavailabilities);
   const [filter, setFilter] = useState<DayFilter>('weekends');
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const [chosenDate, setChosenDate] = useState<string>();
   const userIds = useMemo(() => members.map(member => member.userId), [members]);
   const days = useMemo(
@@ -48,6 +60,8 @@ export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
       }),
     [events, filter, today, unavailabilities, userIds],
   );
+  const sections = useMemo(() => buildMonthSections(days), [days]);
+  const grid = useGridLayout(userIds.length);
   const firstFreeDate = days.find(day => day.isFree)?.date;
   const selectedDate = chosenDate ?? firstFreeDate;
   const {isPicker} = route.params ?? {};
@@ -55,7 +69,6 @@ export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
   function changeFilter(newFilter: DayFilter) {
     setFilter(newFilter);
     setChosenDate(undefined);
-    setRowCount(PAGE_ROW_COUNT);
   }
 
   function openEditor(date: string) {
@@ -67,11 +80,18 @@ export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
   }
 
   return (
-    <Screen
+    <ListScreen
       header={
         <ScreenHeader
           title={t('calendar.findDate.title')}
           subtitle={t('calendar.findDate.subtitle')}
+          actions={[
+            {
+              icon: 'calendar-edit-outline',
+              label: t('calendar.findDate.editBlocked'),
+              onPress: () => navigation.navigate('BlockedDates'),
+            },
+          ]}
         />
       }
       hero={
@@ -98,41 +118,34 @@ export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
             />
           </ActionBar>
         )
-      }>
-      <ChipRow>
-        {filters.map(option => (
-          <FilterChip
-            key={option}
-            label={t(`calendar.findDate.filters.${option}`)}
-            isSelected={option === filter}
-            onPress={() => changeFilter(option)}
+      }
+      listHeader={
+        <ChipRow>
+          {filters.map(option => (
+            <FilterChip
+              key={option}
+              label={t(`calendar.findDate.filters.${option}`)}
+              isSelected={option === filter}
+              onPress={() => changeFilter(option)}
+            />
+          ))}
+        </ChipRow>
+      }
+      layout="joined"
+      sections={sections}
+      renderItem={({id, day}) =>
+        day ? (
+          <DayRow
+            day={day}
+            userIds={userIds}
+            grid={grid}
+            isSelected={day.date === selectedDate}
+            onPress={() => setChosenDate(day.date)}
           />
-        ))}
-      </ChipRow>
-      <Card style={styles.card}>
-        <AvailabilityGrid
-          days={days.slice(0, rowCount)}
-          userIds={userIds}
-          selectedDate={selectedDate}
-          onSelect={setChosenDate}
-        />
-        {rowCount < days.length && (
-          <Button
-            variant="neutral"
-            size="small"
-            label={t('calendar.findDate.showLater')}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-          />
-        )}
-      </Card>
-      <Button
-        variant="text"
-        size="small"
-        label={t('calendar.findDate.editBlocked')}
-        onPress={() => navigation.navigate('BlockedDates')}
-      />
-    </Screen>
+        ) : (
+          <MonthHeaderRow month={id} userIds={userIds} grid={grid} />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({card: {padding: 8}});

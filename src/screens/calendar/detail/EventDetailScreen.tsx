@@ -1,20 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   ActionBar,
-  Banner,
   Button,
   Hero,
   HeroTitle,
-  Icon,
-  ListRow,
   MissingRecordScreen,
   RowCard,
   Screen,
   ScreenHeader,
-  Text,
 } from '../../../components';
 import type {IconButtonProps} from '../../../components';
 import {EventFacts} from '../../../components/calendar/EventFacts';
@@ -29,7 +25,10 @@ import type {Event} from '../../../services/api';
 import {EventInfo} from './EventInfo';
 import {EventMenu} from './EventMenu';
 import {EventSchedule} from './EventSchedule';
-import {OwnReply, RepliesSection} from './RepliesSection';
+import {OwnReply} from './OwnReply';
+import {RepliesSection} from './RepliesSection';
+import {SetlistRow} from './SetlistRow';
+import {StatusBanner} from './StatusBanner';
 
 export function EventDetailScreen({route}: ScreenProps<'EventDetail'>) {
   const {t} = useTranslation();
@@ -55,6 +54,8 @@ function EventDetail({event}: {event: Event}) {
   const setlist = useLinkedSetlist(event);
   const canManage = useAppSelector(state => selectCanManage(state, event));
   const isCancelled = event.status === 'cancelled';
+  const hasSchedule = event.schedule.length > 0;
+  const hasSetlistRow = setlist !== undefined || !(isCancelled || hasEnded(event, nowMs));
   const openEditor = () => navigation.navigate('EventEditor', {eventId: event.id});
 
   return (
@@ -65,7 +66,7 @@ function EventDetail({event}: {event: Event}) {
       offlineText={t('calendar.detail.offlineText')}
       hero={
         <Hero>
-          <View>
+          <View style={styles.titles}>
             <HeroTitle title={event.title} />
             <EventFacts timeText={formatPeriod(event)} venue={event.venue} />
           </View>
@@ -84,46 +85,15 @@ function EventDetail({event}: {event: Event}) {
           </ActionBar>
         )
       }>
-      {isCancelled && (
-        <Banner
-          tone="danger"
-          icon="calendar-remove-outline"
-          title={t('calendar.statuses.cancelled')}
-          text={t('calendar.detail.cancelledText')}
-        />
+      <StatusBanner event={event} />
+      {(hasSchedule || hasSetlistRow) && (
+        <RowCard>
+          {hasSchedule && <EventSchedule event={event} nowMs={nowMs} />}
+          {hasSetlistRow && (
+            <SetlistRow setlist={setlist} onLink={canManage ? openEditor : undefined} />
+          )}
+        </RowCard>
       )}
-      {event.status === 'tentative' && (
-        <Banner
-          tone="warning"
-          icon="calendar-question-outline"
-          title={t('calendar.statuses.tentative')}
-          text={t('calendar.detail.tentativeText')}
-        />
-      )}
-      <RowCard>
-        {event.schedule.length > 0 && <EventSchedule event={event} nowMs={nowMs} />}
-        {setlist ? (
-          <ListRow
-            title={setlist.name}
-            leading={<Icon name="playlist-music-outline" color="primary" />}
-            trailing={
-              <Text variant="caption" color="textMuted">
-                {setlist.summary}
-              </Text>
-            }
-            hasChevron
-            onPress={() => navigation.navigate('Setlist', {setlistId: setlist.id})}
-          />
-        ) : (
-          <ListRow
-            title={t(canManage ? 'calendar.detail.linkSetlist' : 'calendar.editor.noSetlist')}
-            subtitle={t('calendar.detail.needsSetlist')}
-            leading={<Icon name="playlist-plus" color="textMuted" />}
-            hasChevron={canManage}
-            onPress={canManage ? openEditor : undefined}
-          />
-        )}
-      </RowCard>
       {!isCancelled && <OwnReply event={event} />}
       <RepliesSection event={event} hasChecklist={!isCancelled && hasStarted(event, nowMs)} />
       <EventInfo event={event} />
@@ -164,3 +134,5 @@ function DetailHeader({event, nowMs, onEdit}: {event: Event; nowMs: number; onEd
     </>
   );
 }
+
+const styles = StyleSheet.create({titles: {gap: 4}});

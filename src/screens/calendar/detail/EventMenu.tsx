@@ -4,7 +4,7 @@ import {ActionSheet} from '../../../components';
 import type {SheetAction} from '../../../components';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {selectCanManage} from '../../../core/bands/bandSelectors';
-import {deleteEvent} from '../../../core/calendar/eventThunks';
+import {deleteEvent, setEventStatus} from '../../../core/calendar/eventThunks';
 import {resolveSchedule} from '../../../domain/calendar/eventTime';
 import {
   showToast,
@@ -46,6 +46,18 @@ export function EventMenu({
     return runAction(() => sharing.shareText(lines.filter(Boolean).join('\n')));
   }
 
+  async function confirmCancellation() {
+    const isConfirmed = await confirm({
+      title: t('calendar.detail.cancelTitle', {title: event.title}),
+      text: t('calendar.detail.cancelText'),
+      confirmLabel: t('calendar.detail.cancel'),
+      cancelLabel: t('calendar.detail.keep'),
+    });
+    if (isConfirmed) {
+      await runAction(() => dispatch(setEventStatus(event, 'cancelled')));
+    }
+  }
+
   async function confirmDeletion(scope: SeriesScope) {
     const isConfirmed = await confirm({
       title: t(`calendar.detail.deleteTitles.${scope}`, {title: event.title}),
@@ -78,6 +90,13 @@ export function EventMenu({
           icon: 'calendar-sync-outline',
           onPress: () => navigation.navigate('CalendarSync'),
         },
+        canManage &&
+          event.status !== 'cancelled' && {
+            label: t('calendar.detail.cancel'),
+            icon: 'calendar-remove-outline',
+            ...onlineOnly,
+            onPress: confirmCancellation,
+          },
         canManage && buildDeleteAction('single'),
         canManage && event.seriesId !== undefined && buildDeleteAction('following'),
       ]}

@@ -1,61 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {
-  Avatar,
-  Button,
-  Checkbox,
-  ListRow,
-  Row,
-  RowCard,
-  SectionHeader,
-  SegmentedControl,
-  Text,
-} from '../../../components';
-import {answers, useOwnAnswer} from '../../../components/calendar/answers';
+import {View} from 'react-native';
+import {Avatar, Button, Checkbox, ListRow, RowCard, SectionHeader, Text} from '../../../components';
+import {answers} from '../../../components/calendar/answers';
+import {useNameList} from '../../../components/calendar/useNameList';
 import {useOptimisticValue} from '../../../components/calendar/useOptimisticValue';
+import {ListPreview} from '../../../components/lists/ListPreview';
 import {selectCanManage} from '../../../core/bands/bandSelectors';
-import {selectOwnReply, selectReplies} from '../../../core/calendar/calendarSelectors';
+import {selectReplies} from '../../../core/calendar/calendarSelectors';
 import type {MemberReply} from '../../../core/calendar/calendarSelectors';
 import {setAttendanceClosed, setAttended} from '../../../core/calendar/eventThunks';
 import {selectIsOffline} from '../../../core/connection/connectionSlice';
-import {useAction, useAppDispatch, useAppSelector, useMemberNames} from '../../../hooks';
+import {useAction, useAppDispatch, useAppSelector} from '../../../hooks';
 import type {Event} from '../../../services/api';
-import {AnswerTag} from '../EventRow';
-
-export function OwnReply({event}: {event: Event}) {
-  const {t} = useTranslation();
-  const [answer, setAnswer] = useOwnAnswer(event);
-  const isDefault = useAppSelector(state => selectOwnReply(state, event)?.isDefault);
-  const isOffline = useAppSelector(selectIsOffline);
-  const options = answers.map(value => ({
-    value,
-    label: t(`calendar.answers.${value}`),
-    icon: value === answer ? ('check' as const) : undefined,
-  }));
-  return (
-    <>
-      <Row isWrapping>
-        <Text variant="overline" color="textMuted" style={styles.note}>
-          {t('calendar.detail.yourReply')}
-        </Text>
-        <View style={styles.answers}>
-          <SegmentedControl
-            label={t('calendar.detail.yourReply')}
-            options={options}
-            value={answer}
-            onChange={setAnswer}
-            isDisabled={isOffline}
-          />
-        </View>
-      </Row>
-      {isDefault && (
-        <Text variant="caption" color="textMuted" style={styles.note}>
-          {t('calendar.detail.ownClash')}
-        </Text>
-      )}
-    </>
-  );
-}
+import {AnswerTag} from '../AnswerTag';
 
 interface RepliesSectionProps {
   event: Event;
@@ -64,7 +21,7 @@ interface RepliesSectionProps {
 
 export function RepliesSection({event, hasChecklist}: RepliesSectionProps) {
   const {t} = useTranslation();
-  const {getShortNameOrYou} = useMemberNames();
+  const formatNames = useNameList();
   const replies = useAppSelector(state => selectReplies(state, event));
   const canManage = useAppSelector(state => selectCanManage(state, event));
   const answerCounts = answers
@@ -74,16 +31,14 @@ export function RepliesSection({event, hasChecklist}: RepliesSectionProps) {
     }))
     .filter(({count}) => count > 0)
     .map(values => t('calendar.detail.answerCount', values));
-  const unansweredNames = replies
-    .filter(reply => !reply.answer)
-    .map(reply => getShortNameOrYou(reply.member.userId));
+  const unansweredIds = replies.filter(reply => !reply.answer).map(reply => reply.member.userId);
   const attendedText = t('calendar.detail.attendedCount', {
     count: replies.filter(reply => reply.attended).length,
     total: replies.length,
   });
-  const isWaiting = !hasChecklist && event.status !== 'cancelled' && unansweredNames.length > 0;
+  const isWaiting = !hasChecklist && event.status !== 'cancelled' && unansweredIds.length > 0;
   const waitingText = isWaiting
-    ? t('calendar.detail.waitingFor', {names: unansweredNames.join(', ')})
+    ? t('calendar.detail.waitingFor', {names: formatNames(unansweredIds)})
     : undefined;
 
   return (
@@ -93,14 +48,19 @@ export function RepliesSection({event, hasChecklist}: RepliesSectionProps) {
         detail={hasChecklist ? attendedText : waitingText}
       />
       <RowCard>
-        {replies.map(reply => (
-          <MemberRow
-            key={reply.member.userId}
-            event={event}
-            reply={reply}
-            hasChecklist={hasChecklist}
-          />
-        ))}
+        <ListPreview
+          title={hasChecklist ? attendedText : t('calendar.detail.replies')}
+          items={replies}
+          getKey={reply => reply.member.userId}
+          renderItem={reply => (
+            <MemberRow
+              key={reply.member.userId}
+              event={event}
+              reply={reply}
+              hasChecklist={hasChecklist}
+            />
+          )}
+        />
         {hasChecklist && canManage && <CloseAttendanceButton event={event} />}
       </RowCard>
       {hasChecklist && event.attendanceClosedAt && (
@@ -158,8 +118,3 @@ function CloseAttendanceButton({event}: {event: Event}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  note: {marginHorizontal: 4},
-  answers: {flexGrow: 1, flexBasis: 240},
-});

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActionSheet, Row, Text} from '../../../components';
+import {ActionSheet, Row, Text, useFontScale} from '../../../components';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {selectTable} from '../../../core/resources/resourceSelectors';
 import {listDifferentFields} from '../../../domain/calendar/eventForm';
@@ -9,6 +9,8 @@ import {formatAmount} from '../../../domain/money';
 import {useAppSelector, useDevice, useMemberNames} from '../../../hooks';
 import type {Event, EventFields} from '../../../services/api';
 import {createStyles, radii} from '../../../theme';
+
+const MIN_VERSION_WIDTH = 130;
 
 interface EventConflictSheetProps {
   saved: Event;
@@ -30,6 +32,7 @@ export function EventConflictSheet({
 }: EventConflictSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const versionStyle = [styles.version, {flexBasis: MIN_VERSION_WIDTH * useFontScale()}];
   const {locale} = useDevice();
   const {getShortNameOrYou} = useMemberNames();
   const {formatPeriod, formatClockTime} = useEventFormats();
@@ -75,9 +78,9 @@ export function EventConflictSheet({
       <Text color="textMuted" style={styles.text}>
         {t('calendar.editor.conflictText')}
       </Text>
-      <Row style={styles.versions}>
+      <Row isWrapping style={styles.versions}>
         {versions.map(({label, fields}) => (
-          <View key={label} style={styles.version}>
+          <View key={label} style={versionStyle}>
             <Text variant="overline" color="primary">
               {label}
             </Text>
@@ -100,7 +103,7 @@ const useStyles = createStyles(({colors}) => ({
   text: {marginHorizontal: 8},
   versions: {alignItems: 'stretch'},
   version: {
-    flex: 1,
+    flexGrow: 1,
     gap: 8,
     padding: 12,
     borderRadius: radii.banner,

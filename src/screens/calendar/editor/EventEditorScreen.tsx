@@ -64,6 +64,7 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
         placeholder={t(`calendar.editor.titlePlaceholders.${values.type}`)}
       />
       <PeriodFields />
+      {!eventId && <RepeatFields />}
       <ClashWarning
         eventId={eventId}
         values={values}
@@ -73,6 +74,7 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
         name="venue"
         label={t('calendar.fields.venue')}
         icon="map-marker-outline"
+        placeholder={t('calendar.editor.venuePlaceholder')}
         autoCapitalize="words"
       />
       <SetlistField />
@@ -90,7 +92,6 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
           onChange={status => setFieldValue('status', status)}
         />
       </Field>
-      {!eventId && <RepeatFields />}
       <TimeZoneField />
       <FormTextField
         name="contact"

@@ -1,7 +1,7 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {DateField, Field, Row, SegmentedControl, Text} from '../../../components';
+import {DateField, Field, Row, SegmentedControl, Text, useFontScale} from '../../../components';
 import {
   countSeriesEvents,
   EVENT_DATE_LIMITS,
@@ -13,15 +13,20 @@ import {addDays} from '../../../domain/calendar/plainDate';
 import {formatZoneOffset, getZoneCity, searchTimeZones} from '../../../domain/calendar/timeZones';
 import {SearchableChoiceField} from './SearchableChoiceField';
 
+const MIN_DATE_WIDTH = 148;
+const MIN_TIME_WIDTH = 132;
 const DEFAULT_REPEAT_DAYS = 12 * 7;
 
 export function PeriodFields() {
   const {t} = useTranslation();
   const {values, errors, setValues, setFieldValue} = useFormikContext<EventFormValues>();
+  const fontScale = useFontScale();
+  const dateStyle = {flexGrow: 3, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale};
+  const timeStyle = {flexGrow: 1, flexShrink: 1, flexBasis: MIN_TIME_WIDTH * fontScale};
   return (
     <>
       <Row isWrapping style={styles.pair}>
-        <View style={styles.date}>
+        <View style={dateStyle}>
           <DateField
             {...EVENT_DATE_LIMITS}
             mode="date"
@@ -30,7 +35,7 @@ export function PeriodFields() {
             onChange={date => setValues(moveStart(values, date, values.startTime))}
           />
         </View>
-        <View style={styles.time}>
+        <View style={timeStyle}>
           <DateField
             mode="time"
             label={t('calendar.fields.startTime')}
@@ -40,7 +45,7 @@ export function PeriodFields() {
         </View>
       </Row>
       <Row isWrapping style={styles.pair}>
-        <View style={styles.date}>
+        <View style={dateStyle}>
           <DateField
             {...EVENT_DATE_LIMITS}
             mode="date"
@@ -50,7 +55,7 @@ export function PeriodFields() {
             onChange={date => setFieldValue('endDate', date)}
           />
         </View>
-        <View style={styles.time}>
+        <View style={timeStyle}>
           <DateField
             mode="time"
             label={t('calendar.fields.endTime')}
@@ -128,7 +133,5 @@ export function RepeatFields() {
 
 const styles = StyleSheet.create({
   pair: {alignItems: 'flex-start'},
-  date: {flexGrow: 3, flexBasis: 148},
-  time: {flexGrow: 1, flexBasis: 144},
   hint: {marginTop: -6, marginHorizontal: 4},
 });

@@ -90,9 +90,9 @@ export function ScheduleFields() {
 }
 
 const styles = StyleSheet.create({
-  item: {alignItems: 'flex-start', marginBottom: 4, marginRight: -10},
+  item: {alignItems: 'flex-start', marginBottom: 12},
   label: {flexGrow: 3, flexShrink: 1},
-  time: {flexGrow: 1, flexBasis: 180, alignItems: 'flex-end'},
+  time: {flexGrow: 1, flexBasis: 170, alignItems: 'flex-end'},
   timeField: {flex: 1},
-  remove: {marginBottom: 4},
+  remove: {marginBottom: 4, marginRight: -10},
 });

@@ -1,7 +1,16 @@
+import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, Keyboard, StyleSheet} from 'react-native';
-import {BottomSheet, Icon, ListRow, PickerField, SearchField, Text} from '../../../components';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {
+  BottomSheet,
+  flexStyles,
+  Icon,
+  ListRow,
+  PickerField,
+  SearchField,
+  Text,
+} from '../../../components';
 import type {PickerFieldProps} from '../../../components';
 
 interface Choice {
@@ -63,26 +72,30 @@ function ChoiceList({
   return (
     <>
       <SearchField placeholder={searchPlaceholder} value={query} onChangeText={setQuery} />
-      <FlatList
-        data={searchChoices(query)}
-        keyExtractor={choice => choice.value}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <Text color="textMuted" align="center">
-            {t('calendar.editor.noMatches')}
-          </Text>
-        }
-        renderItem={({item}) => (
-          <ListRow
-            title={item.title}
-            subtitle={item.subtitle}
-            aria-selected={item.value === value}
-            trailing={item.value === value && <Icon name="check" color="primary" />}
-            onPress={() => onChange(item.value)}
-          />
-        )}
-      />
+      <View style={flexStyles.fill}>
+        <FlashList
+          data={searchChoices(query)}
+          keyExtractor={choice => choice.value}
+          maintainVisibleContentPosition={{disabled: true}}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={
+            <Text color="textMuted" align="center">
+              {t('calendar.editor.noMatches')}
+            </Text>
+          }
+          renderItem={({item}) => (
+            <ListRow
+              title={item.title}
+              subtitle={item.subtitle}
+              aria-selected={item.value === value}
+              trailing={item.value === value && <Icon name="check" color="primary" />}
+              onPress={() => onChange(item.value)}
+            />
+          )}
+        />
+      </View>
     </>
   );
 }

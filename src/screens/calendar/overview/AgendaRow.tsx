@@ -1,17 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, StatusTag} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Button, StatusTag, useIsTextLarge} from '../../../components';
 import {useOwnAnswer} from '../../../components/calendar/answers';
 import {ReplySheet} from '../../../components/calendar/ReplySheet';
 import {hasEnded} from '../../../domain/calendar/eventTime';
 import type {Event} from '../../../services/api';
-import {AnswerTag, EventRow} from '../EventRow';
+import {AnswerTag} from '../AnswerTag';
+import {EventRow} from '../EventRow';
 
 /** Give it the event's ID as its key: it keeps the state of an unsaved reply. */
 export function AgendaRow({event, nowMs}: {event: Event; nowMs: number}) {
   const {t} = useTranslation();
   const [answer, setAnswer] = useOwnAnswer(event);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Beside large text, the Reply button would take the room of the date.
+  const isStacked = useIsTextLarge();
 
   if (event.status === 'cancelled') {
     return (
@@ -28,6 +32,7 @@ export function AgendaRow({event, nowMs}: {event: Event; nowMs: number}) {
       label={t('calendar.reply')}
       accessibilityLabel={t('calendar.replyTo', {title: event.title})}
       onPress={() => setIsSheetOpen(true)}
+      style={isStacked && styles.stackedButton}
     />
   );
   return (
@@ -35,8 +40,9 @@ export function AgendaRow({event, nowMs}: {event: Event; nowMs: number}) {
       <EventRow
         event={event}
         trailing={answer && <AnswerTag answer={answer} />}
-        accessory={replyButton}
+        accessory={!isStacked && replyButton}
       />
+      {isStacked && replyButton}
       {replyButton && (
         <ReplySheet
           event={event}
@@ -49,3 +55,5 @@ export function AgendaRow({event, nowMs}: {event: Event; nowMs: number}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({stackedButton: {marginBottom: 12}});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconTile, ListRow, RowCard} from '../../../components';
+import {IconTile, ListRow, RowCard, useIsTextLarge} from '../../../components';
 
 const links = [
   {route: 'BlockedDates', icon: 'calendar-remove-outline', textKey: 'blockedDates'},
@@ -11,6 +11,7 @@ const links = [
 export function CalendarLinks() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   return (
     <RowCard>
       {links.map(({route, icon, textKey}) => (
@@ -18,7 +19,7 @@ export function CalendarLinks() {
           key={route}
           title={t(`calendar.${textKey}.title`)}
           subtitle={t(`calendar.${textKey}.subtitle`)}
-          leading={<IconTile icon={icon} />}
+          leading={!isTextLarge && <IconTile icon={icon} />}
           hasChevron
           onPress={() => navigation.navigate(route)}
         />

@@ -19,8 +19,9 @@ import {
   SegmentedControl,
   TabHeader,
 } from '../../../components';
+import {useNameList} from '../../../components/calendar/useNameList';
 import {selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
-import {useAppSelector, useDateFormats, useMemberNames, useNow, useToday} from '../../../hooks';
+import {useAppSelector, useDateFormats, useNow, useToday} from '../../../hooks';
 import {CalendarSyncBanner} from '../sync/DeviceSync';
 import {AgendaRow} from './AgendaRow';
 import {CalendarLinks} from './CalendarLinks';
@@ -50,13 +51,15 @@ export function CalendarScreen() {
       hero={
         <Hero isFading={isMonth}>
           <HeroTitle title={t('calendar.title')}>
-            <FindDateButton />
-            <IconButton
-              variant="inverse"
-              icon="plus"
-              label={t('calendar.newEvent')}
-              onPress={addEvent}
-            />
+            <Row>
+              <FindDateButton />
+              <IconButton
+                variant="inverse"
+                icon="plus"
+                label={t('calendar.newEvent')}
+                onPress={addEvent}
+              />
+            </Row>
           </HeroTitle>
         </Hero>
       }
@@ -136,11 +139,11 @@ function AgendaControls({
 function AwayBanner({date}: {date: string}) {
   const {t} = useTranslation();
   const {formatDate} = useDateFormats();
-  const {getShortNameOrYou} = useMemberNames();
+  const formatNames = useNameList();
   const userIds = useAppSelector(selectUnavailabilities)
     .filter(({from, to}) => from <= date && date <= to)
     .map(item => item.userId);
-  const names = uniq(userIds).map(getShortNameOrYou).join(', ');
+  const names = formatNames(uniq(userIds));
   return names ? (
     <Banner
       tone="warning"

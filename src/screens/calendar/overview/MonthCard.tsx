@@ -13,7 +13,7 @@ import {listDates} from '../../../domain/calendar/plainDate';
 import {useAppSelector} from '../../../hooks';
 import type {Event} from '../../../services/api';
 import {fonts, sizes, useTheme} from '../../../theme';
-import {EventDot, MonthDay, MonthMarksContext} from './MonthDay';
+import {EventDot, MAX_GRID_SCALE, MonthDay, MonthMarksContext} from './MonthDay';
 import type {MonthMarks} from './MonthDay';
 
 const MONDAY = 1;
@@ -74,7 +74,7 @@ export function MonthCard({today, selectedDate, onSelect, onShowAgenda}: MonthCa
           aria-label={t('calendar.overview.goToToday', {month: monthName})}
           onPress={() => onSelect(today)}
           style={styles.title}>
-          <Text variant="title" maxFontSizeMultiplier={1.4}>
+          <Text variant="title" maxFontSizeMultiplier={MAX_GRID_SCALE}>
             {monthName}
           </Text>
         </Touchable>
@@ -116,13 +116,17 @@ export function MonthCard({today, selectedDate, onSelect, onShowAgenda}: MonthCa
         {(['gig', 'rehearsal'] as const).map(type => (
           <Row key={type} gap={5}>
             <EventDot type={type} />
-            <Text variant="micro" color="textMuted">
+            <Text variant="micro" color="textMuted" maxFontSizeMultiplier={MAX_GRID_SCALE}>
               {t(`calendar.types.${type}`)}
             </Text>
           </Row>
         ))}
         {blockedRanges.length > 0 && (
-          <Text variant="micro" color="textMuted" style={styles.blocked}>
+          <Text
+            variant="micro"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_GRID_SCALE}
+            style={styles.blocked}>
             {t('calendar.overview.blocked')}
           </Text>
         )}
@@ -136,6 +140,6 @@ const styles = StyleSheet.create({
   title: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: 14},
   weekdays: {marginTop: -8, marginBottom: -4},
   grid: {paddingLeft: 0, paddingRight: 0},
-  legend: {justifyContent: 'flex-end', paddingHorizontal: 16},
+  legend: {justifyContent: 'flex-end', paddingTop: 2, paddingHorizontal: 16},
   blocked: {textDecorationLine: 'line-through'},
 });

@@ -7,6 +7,9 @@ import {Text, Touchable} from '../../../components';
 import type {EventType} from '../../../services/api';
 import {createStyles, radii, sizes} from '../../../theme';
 
+/** Seven fixed columns leave no room for larger text. */
+export const MAX_GRID_SCALE = 1.3;
+
 export interface MonthMarks {
   today: string;
   selectedDate: string;
@@ -62,7 +65,7 @@ export function MonthDay({date: day}: {date?: DateData}) {
         <Text
           weight={isSelected || isToday ? 'semiBold' : 'medium'}
           color={isSelected ? 'onPrimary' : unselectedColor}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_GRID_SCALE}
           style={isBlocked && styles.blocked}>
           {day.day}
         </Text>

@@ -6,7 +6,7 @@ import {selectEvents} from '../../../core/calendar/calendarSelectors';
 import {getBookedDates, hasEnded} from '../../../domain/calendar/eventTime';
 import {useAppSelector} from '../../../hooks';
 import type {Event} from '../../../services/api';
-import {groupByMonth} from '../EventRow';
+import {groupByMonth} from '../groupByMonth';
 
 /** Below the month come all events of the selected date, and later ones up to this count. */
 const MONTH_ROW_COUNT = 5;

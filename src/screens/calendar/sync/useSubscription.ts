@@ -14,17 +14,19 @@ export function useSubscription() {
   const [subscription, setSubscription] = useState<CalendarSubscription>();
   const [loadError, setLoadError] = useState<unknown>();
 
-  const loadSubscription = useCallback(
-    () =>
-      dispatch(callApi('getCalendarSubscription', {bandId})).then(setSubscription, setLoadError),
-    [bandId, dispatch],
-  );
+  const loadSubscription = useCallback(() => {
+    setLoadError(undefined);
+    dispatch(callApi('getCalendarSubscription', {bandId})).then(setSubscription, setLoadError);
+  }, [bandId, dispatch]);
+  const isLoaded = subscription !== undefined;
   useEffect(() => {
-    loadSubscription();
-  }, [loadSubscription, isOffline]);
+    if (!isOffline && !isLoaded) {
+      loadSubscription();
+    }
+  }, [isLoaded, isOffline, loadSubscription]);
 
   return {
-    isLoaded: subscription !== undefined,
+    isLoaded,
     feedUrl: subscription?.feedPath && serverUrl + subscription.feedPath,
     loadError,
     loadSubscription,
