@@ -1,7 +1,12 @@
-import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {addKittyEntry, createKittyEntry} from '../support/kitty';
+import {buildPeriod, createGig, openEvent} from '../support/calendar';
+import {
+  addKittyEntry,
+  addKittyEntryWithLostResponse,
+  createKittyEntry,
+  withdrawKittyEntry,
+} from '../support/kitty';
 import {
   createTestBand,
   expect,
@@ -71,6 +76,81 @@ test('an entry and a log made offline are stored once after a restart and a reco
   ]);
 });
 
+test('a member withdraws a pending entry', async ({openApp}) => {
+  const {bandId, member} = await createTestBand();
+  await createKittyEntry(member, bandId, 'Door money');
+  const page = await openApp(member, bandId);
+  await openMoreItem(page, 'Kitty');
+
+  await withdrawKittyEntry(page, 'Door money');
+
+  await expect(getText(page, 'Nothing in the kitty yet')).toBeVisible();
+  expect((await member.call('listKittyEntries', {bandId})).items).toEqual([]);
+});
+
+test('an entry that is withdrawn offline is never stored', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Kitty');
+  await setOffline(page, true);
+  await addKittyEntry(page, '500', 'Typo');
+
+  await withdrawKittyEntry(page, 'Typo');
+  await addKittyEntry(page, '50', 'Door money');
+  await setOffline(page, false);
+
+  await expect(getBalance(page, '£50.00')).toBeVisible();
+  const {items} = await admin.call('listKittyEntries', {bandId});
+  expect(items).toMatchObject([{description: 'Door money'}]);
+});
+
+test('an offline withdrawal deletes the entry of a lost response', async ({openApp}) => {
+  const {bandId, member} = await createTestBand();
+  const listEntries = async () => (await member.call('listKittyEntries', {bandId})).items;
+  const page = await openApp(member, bandId);
+  await openMoreItem(page, 'Kitty');
+  await addKittyEntryWithLostResponse(page, 'Door money');
+  expect(await listEntries()).toHaveLength(1);
+
+  await withdrawKittyEntry(page, 'Door money');
+  await setOffline(page, false);
+
+  await expect.poll(listEntries).toEqual([]);
+});
+
+test('an offline withdrawal of an entry that was already confirmed says so', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Kitty');
+  await addKittyEntryWithLostResponse(page, 'Door money');
+
+  await withdrawKittyEntry(page, 'Door money');
+  await setOffline(page, false);
+
+  await expect(getText(page, 'Couldn’t withdraw “Door money”')).toBeVisible();
+  await expect(getBalance(page, '£85.00')).toBeVisible();
+});
+
+test('a gig’s fee is split between those who attended', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  const fee = {amountMinor: 30000, currency: 'GBP'};
+  const gig = await createGig(admin, bandId, {...buildPeriod(-2), fee});
+  await admin.call('setAttendance', {
+    bandId,
+    eventId: gig.id,
+    userId: member.user.id,
+    setAttendanceRequest: {attended: true},
+  });
+  const page = await openApp(admin, bandId);
+  await openEvent(page, 'Spring Fair', 'Past');
+
+  await getButton(page, 'Split a fee').click();
+  await getButton(page, 'Pay').click();
+
+  await expect(getText(page, 'Paid £300.00 to 1 member')).toBeVisible();
+  await expect(getText(page, /^Share for Ben/)).toBeVisible();
+});
+
 test('a rejected entry leaves the balance and names who rejected it', async ({openApp}) => {
   const {bandId, admin} = await createTestBand();
   await createKittyEntry(admin, bandId, 'Door money');
@@ -103,18 +183,7 @@ test('the remainder of a split fee stays in the kitty', async ({openApp}) => {
 
 test('a gig shows the entries that name it', async ({openApp}) => {
   const {bandId, admin} = await createTestBand();
-  const getInstant = (dayCount: number) =>
-    new Date(Date.now() + dayCount * 86_400_000).toISOString();
-  await admin.call('createEvent', {
-    bandId,
-    createEventRequest: {
-      id: randomUUID(),
-      type: 'gig',
-      title: 'Pier Hall',
-      start: getInstant(1),
-      end: getInstant(1.1),
-    },
-  });
+  await createGig(admin, bandId, {title: 'Pier Hall'});
   const page = await openApp(admin, bandId);
   await openMoreItem(page, 'Kitty');
   await getButton(page, 'Add').click();

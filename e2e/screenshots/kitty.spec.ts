@@ -1,4 +1,10 @@
-import {addKittyEntry} from '../support/kitty';
+import {createLargeBand} from '../support/calendar';
+import {
+  addKittyEntry,
+  addKittyEntryWithLostResponse,
+  createKittyEntry,
+  withdrawKittyEntry,
+} from '../support/kitty';
 import {
   captureScreen,
   createTestBand,
@@ -53,8 +59,43 @@ test('kitty empty, queued and failed', async ({openApp}) => {
   await setOffline(page, true);
   await addKittyEntry(page, '85', 'T-shirt sales');
   await captureScreen(page, 'kitty-offline');
+  await getButton(page, /T-shirt sales/).click();
+  await captureScreen(page, 'kitty-entry-queued');
+  await getButton(page, 'Close').click();
   await admin.call('updateBand', {bandId, updateBandRequest: {currency: 'EUR'}});
   await setOffline(page, false);
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'kitty-failed');
+});
+
+test('a withdrawal that came too late', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Kitty');
+  await addKittyEntryWithLostResponse(page, 'T-shirt sales');
+  await withdrawKittyEntry(page, 'T-shirt sales');
+  await setOffline(page, false);
+  await getButton(page, 'Got it').waitFor();
+  await captureScreen(page, 'kitty-withdrawal-failed');
+});
+
+test('kitty of a large band', async ({openApp}) => {
+  const {bandId, admin, players} = await createLargeBand();
+  await createKittyEntry(players[0], bandId, 'Door money');
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Kitty');
+  await setOffline(page, true);
+  await captureScreen(page, 'kitty-admin-offline');
+  await setOffline(page, false);
+  await getButton(page, 'Add').click();
+  await getButton(page, /^Handed in by/).click();
+  await captureScreen(page, 'kitty-payer-large-band');
+  await page.getByRole('radio', {name: 'Ada Lane'}).click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More options').click();
+  await getButton(page, /^Split a fee/).click();
+  await getField(page, 'Fee').fill('2000');
+  await getButton(page, 'Show all 14').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'kitty-split-large-band');
 });

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FailedItemFrame, IconTile, ListRow, Text} from '..';
+import {FailedItemFrame, IconTile, ListRow, Text, useIsTextLarge} from '..';
 import type {IconName, Tone} from '..';
 import type {LedgerRow} from '../../core/kitty/kittySelectors';
-import {getSignedAmount} from '../../domain/kitty';
-import {formatSignedAmount} from '../../domain/money';
-import {useDateFormats, useMemberNames, useMoneyFormats} from '../../hooks';
+import {useDateFormats, useMemberNames} from '../../hooks';
+import {useEntryAmountFormat} from './useEntryAmountFormat';
+
+/** A longer amount goes below the description, which would have too little room beside it. */
+const MAX_INLINE_AMOUNT_LENGTH = 14;
 
 const tiles = {
   income: {icon: 'arrow-bottom-left', tone: 'success'},
@@ -24,11 +26,13 @@ function getAppearance({type, status, outboxItem}: LedgerRow): keyof typeof tile
 
 export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
   const {t} = useTranslation();
-  const {currency, locale} = useMoneyFormats();
+  const formatEntryAmount = useEntryAmountFormat();
   const {formatDate} = useDateFormats();
   const {getShortName} = useMemberNames();
   const appearance = getAppearance(row);
   const isRejected = appearance === 'rejected';
+  const amountText = formatEntryAmount(row);
+  const isStacked = useIsTextLarge() || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
   const person = row.payeeId
     ? t('kitty.shareFor', {name: getShortName(row.payeeId)})
     : getShortName(row.payerId);
@@ -42,20 +46,19 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
         leading={<IconTile {...tiles[appearance]} />}
         onPress={onPress}
         trailing={
-          <View style={styles.amount}>
+          <View style={isStacked ? styles.stackedAmount : styles.amount}>
             <Text
               variant="subtitle"
               color={appearance === 'income' ? 'success' : 'text'}
-              align="right"
-              style={isRejected && styles.struck}>
-              {formatSignedAmount(
-                getSignedAmount(row),
-                row.outboxItem?.payload.currency ?? currency,
-                locale,
-              )}
+              style={[styles.text, isRejected && styles.struck]}>
+              {amountText}
             </Text>
             {(appearance === 'pending' || isRejected) && (
-              <Text variant="caption" weight="medium" color={isRejected ? 'danger' : 'warning'}>
+              <Text
+                variant="caption"
+                weight="medium"
+                color={isRejected ? 'danger' : 'warning'}
+                style={styles.text}>
                 {row.outboxItem ? t('kitty.pendingUnsent') : t(`kitty.status.${row.status}`)}
               </Text>
             )}
@@ -68,5 +71,13 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
 
 const styles = StyleSheet.create({
   amount: {maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end'},
+  stackedAmount: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  text: {flexShrink: 1},
   struck: {textDecorationLine: 'line-through'},
 });

@@ -17,4 +17,4 @@ export function FigureGroup({figures}: {figures: {label: string; value: string}[
   );
 }
 
-const styles = StyleSheet.create({figure: {flexGrow: 1, minWidth: '31%'}});
+const styles = StyleSheet.create({figure: {flexGrow: 1, flexShrink: 1, minWidth: '31%'}});

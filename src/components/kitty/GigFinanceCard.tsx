@@ -6,6 +6,7 @@ import {selectIsAdmin} from '../../core/bands/bandSelectors';
 import {selectEventLedgerRows} from '../../core/kitty/kittySelectors';
 import {calculateTotals} from '../../domain/kitty';
 import {useAppSelector, useMoneyFormats} from '../../hooks';
+import {ListPreview} from '../lists/ListPreview';
 import {EntryRow} from './EntryRow';
 import {FigureGroup} from './FigureGroup';
 
@@ -34,12 +35,13 @@ export function GigFinanceCard({eventId}: {eventId: string}) {
               ]}
             />
             <View>
-              {rows.map(row => (
-                <View key={row.id}>
-                  <Divider />
-                  <EntryRow row={row} />
-                </View>
-              ))}
+              <Divider />
+              <ListPreview
+                title={t('kitty.gigCard.title')}
+                items={rows}
+                getKey={row => row.id}
+                renderItem={row => <EntryRow row={row} />}
+              />
             </View>
           </>
         )}

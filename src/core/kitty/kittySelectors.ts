@@ -22,15 +22,22 @@ export const selectKittyEntries = createSelector([selectUnorderedEntries], entri
   orderBy(entries, [entry => entry.date, entry => Date.parse(entry.createdAt)], ['desc', 'desc']),
 );
 
-/** The queued entries, newest first, and then the stored ones. */
+const selectWithdrawals = createOutboxSelector('kittyEntryDeletion');
+
+/** The oldest queued withdrawal that the server refused. */
+export const selectFailedWithdrawal = (state: RootState) =>
+  selectWithdrawals(state).find(item => item.sendState === 'failed');
+
+/** The queued entries, newest first, and then the stored ones, without those that are being withdrawn. */
 export const selectLedgerRows = createSelector(
   [
     selectKittyEntries,
     (state: RootState) => selectTable(state, 'kittyEntries'),
     createOutboxSelector('kittyEntry'),
+    selectWithdrawals,
     selectUserId,
   ],
-  (entries, entriesById, outboxItems, userId): LedgerRow[] => {
+  (entries, entriesById, outboxItems, withdrawals, userId): LedgerRow[] => {
     // A pull can bring an entry before the response that removes it from the outbox.
     const queuedRows = outboxItems
       .filter(item => !(item.payload.id in entriesById))
@@ -43,7 +50,10 @@ export const selectLedgerRows = createSelector(
         version: 0,
         outboxItem: item,
       }));
-    return [...queuedRows.reverse(), ...entries];
+    const isBeingWithdrawn = ({id, status}: KittyEntry) =>
+      status === 'pending' &&
+      withdrawals.some(item => item.payload.id === id && item.sendState === 'pending');
+    return [...queuedRows.reverse(), ...entries.filter(entry => !isBeingWithdrawn(entry))];
   },
 );
 

@@ -30,9 +30,16 @@ export const setKittyEntryStatus =
     dispatch(recordsSaved({bandId, resourceType: 'kittyEntries', records: [entry]}));
   };
 
+/** A queued entry is replaced by a queued deletion, because an earlier attempt may have stored it. */
 export const withdrawKittyEntry =
-  ({bandId, id: entryId}: KittyEntry): AppThunk<Promise<void>> =>
-  async dispatch => {
+  ({bandId, id: entryId, description}: KittyEntry): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (entryId in getState().outbox.items) {
+      await dispatch(
+        enqueueItem({kind: 'kittyEntryDeletion', bandId, payload: {id: entryId, description}}),
+      );
+      return;
+    }
     const deletion = await dispatch(callApi('deleteKittyEntry', {bandId, entryId}));
     dispatch(recordsDeleted({bandId, deletions: [deletion]}));
   };

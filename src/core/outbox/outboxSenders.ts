@@ -1,4 +1,5 @@
 import {hasErrorCode} from '../../services/api';
+import type {Deletion} from '../../services/api';
 import {callApi} from '../callApi';
 import {messageReceived} from '../chat/chatSlice';
 import {recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
@@ -11,11 +12,26 @@ export type OutboxSender<Kind extends OutboxKind> = (
   payload: OutboxPayloads[Kind],
 ) => AppThunk<Promise<void>>;
 
+/** Succeeds also when no attempt stored the record that request deletes. */
+const sendDeletion =
+  (bandId: string, request: AppThunk<Promise<Deletion>>): AppThunk<Promise<void>> =>
+  async dispatch => {
+    try {
+      dispatch(recordsDeleted({bandId, deletions: [await dispatch(request)]}));
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+    }
+  };
+
 export const outboxSenders: {[Kind in OutboxKind]: OutboxSender<Kind>} = {
   kittyEntry: (bandId, createKittyEntryRequest) => async dispatch => {
     const entry = await dispatch(callApi('createKittyEntry', {bandId, createKittyEntryRequest}));
     dispatch(recordsSaved({bandId, resourceType: 'kittyEntries', records: [entry]}));
   },
+  kittyEntryDeletion: (bandId, {id: entryId}) =>
+    sendDeletion(bandId, callApi('deleteKittyEntry', {bandId, entryId})),
   message:
     (bandId, payload) =>
     async (dispatch, getState, {socket}) => {
@@ -44,16 +60,6 @@ export const outboxSenders: {[Kind in OutboxKind]: OutboxSender<Kind>} = {
         : created;
       dispatch(recordsSaved({bandId, resourceType: 'practiceLogs', records: [log]}));
     },
-  practiceLogDeletion:
-    (bandId, {id: logId}) =>
-    async dispatch => {
-      try {
-        const deletion = await dispatch(callApi('deletePracticeLog', {bandId, logId}));
-        dispatch(recordsDeleted({bandId, deletions: [deletion]}));
-      } catch (error) {
-        if (!hasErrorCode(error, 'not_found')) {
-          throw error;
-        }
-      }
-    },
+  practiceLogDeletion: (bandId, {id: logId}) =>
+    sendDeletion(bandId, callApi('deletePracticeLog', {bandId, logId})),
 };

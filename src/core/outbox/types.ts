@@ -7,6 +7,8 @@ import type {
 /** The payload of each kind of queued write. These shapes are part of the stored format. */
 export interface OutboxPayloads {
   kittyEntry: CreateKittyEntryRequest;
+  /** Replaces a queued entry, which an earlier attempt may have stored. */
+  kittyEntryDeletion: {id: string; description: string};
   message: Omit<SendMessageFrame, 'bandId'>;
   /** isEdited is set once the values may differ from those that an earlier attempt stored. */
   practiceLog: CreatePracticeLogRequest & {isEdited?: boolean};

@@ -2,7 +2,7 @@ import {useField} from 'formik';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {BottomSheet, Icon, ListRow, PickerField} from '../../components';
+import {Icon, ListRow, ListSheet, PickerField} from '../../components';
 
 interface Choice {
   value: string;
@@ -32,11 +32,15 @@ export function ChoiceField({name, choices, ...fieldProps}: ChoiceFieldProps) {
           setIsOpen(true);
         }}
       />
-      <BottomSheet title={fieldProps.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" style={styles.choices}>
-          {choices.map(({value, ...rowProps}) => (
+      <ListSheet
+        title={fieldProps.label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        items={choices}
+        getKey={choice => choice.value}
+        renderItem={({value, ...rowProps}) => (
+          <View style={styles.choice}>
             <ListRow
-              key={value}
               {...rowProps}
               role="radio"
               aria-checked={value === selectedValue}
@@ -46,11 +50,11 @@ export function ChoiceField({name, choices, ...fieldProps}: ChoiceFieldProps) {
                 setIsOpen(false);
               }}
             />
-          ))}
-        </View>
-      </BottomSheet>
+          </View>
+        )}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({choices: {paddingHorizontal: 8}});
+const styles = StyleSheet.create({choice: {paddingHorizontal: 8}});

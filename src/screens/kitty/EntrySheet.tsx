@@ -2,34 +2,32 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, flexStyles, Row, StatusTag, Text} from '../../components';
+import {useEntryAmountFormat} from '../../components/kitty/useEntryAmountFormat';
 import {selectIsAdmin} from '../../core/bands/bandSelectors';
+import type {LedgerRow} from '../../core/kitty/kittySelectors';
 import {selectUserId} from '../../core/session/sessionSlice';
-import {getSignedAmount} from '../../domain/kitty';
 import {
   useAppSelector,
   useDateFormats,
   useMemberNames,
-  useMoneyFormats,
   useOnlineOnlyAction,
   useRecord,
 } from '../../hooks';
-import type {KittyEntry} from '../../services/api';
 import {DetailLine} from './DetailLine';
 import {useEntryActions} from './useEntryActions';
 
 const statusTones = {pending: 'warning', confirmed: 'success', rejected: 'danger'} as const;
 
 interface EntrySheetProps {
-  entryId: string | undefined;
+  entry: LedgerRow | undefined;
   isOpen: boolean;
   onClose(): void;
 }
 
 /** An entry's full record, with what the user may do to it. */
-export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
+export function EntrySheet({entry, isOpen, onClose}: EntrySheetProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const entry = useRecord('kittyEntries', entryId);
   const gig = useRecord('events', entry?.eventId);
   const isAdmin = useAppSelector(selectIsAdmin);
   const userId = useAppSelector(selectUserId);
@@ -39,6 +37,8 @@ export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
     return null;
   }
   const isPending = entry.status === 'pending';
+  const isQueued = entry.outboxItem !== undefined;
+  const canReview = isAdmin && !isQueued;
 
   return (
     <ActionSheet
@@ -51,14 +51,14 @@ export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
           label: t('kitty.openGig', {title: gig.title}),
           onPress: () => navigation.navigate('EventDetail', {eventId: gig.id}),
         },
-        isAdmin &&
+        canReview &&
           isPending && {
             ...onlineOnly,
             icon: 'check',
             label: t('kitty.confirm'),
             onPress: () => confirmEntry(entry),
           },
-        isAdmin &&
+        canReview &&
           entry.status !== 'rejected' && {
             ...onlineOnly,
             icon: 'close-circle-outline',
@@ -68,7 +68,7 @@ export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
           },
         isPending &&
           entry.createdBy === userId && {
-            ...onlineOnly,
+            ...(!isQueued && onlineOnly),
             icon: 'undo',
             label: t('kitty.withdraw'),
             isDestructive: true,
@@ -80,9 +80,9 @@ export function EntrySheet({entryId, isOpen, onClose}: EntrySheetProps) {
   );
 }
 
-function EntryDetails({entry}: {entry: KittyEntry}) {
+function EntryDetails({entry}: {entry: LedgerRow}) {
   const {t} = useTranslation();
-  const {formatSignedMoney} = useMoneyFormats();
+  const formatEntryAmount = useEntryAmountFormat();
   const {formatDate, formatDateWithWeekday, formatTime} = useDateFormats();
   const {getFullName, getShortName} = useMemberNames();
   const formatAction = (userId: string, instant: string) =>
@@ -91,10 +91,16 @@ function EntryDetails({entry}: {entry: KittyEntry}) {
   return (
     <View style={styles.details}>
       <Row isWrapping>
-        <Text variant="headline" style={flexStyles.grow}>
-          {formatSignedMoney(getSignedAmount(entry))}
+        <Text
+          variant="headline"
+          maxFontSizeMultiplier={1.4}
+          style={[flexStyles.grow, flexStyles.shrink]}>
+          {formatEntryAmount(entry)}
         </Text>
-        <StatusTag tone={statusTones[entry.status]} label={t(`kitty.status.${entry.status}`)} />
+        <StatusTag
+          tone={statusTones[entry.status]}
+          label={entry.outboxItem ? t('kitty.pendingUnsent') : t(`kitty.status.${entry.status}`)}
+        />
       </Row>
       <Text variant="item">{entry.description}</Text>
       <DetailLine label={t('kitty.date')} value={formatDateWithWeekday(entry.date)} />

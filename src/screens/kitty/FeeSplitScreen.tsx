@@ -1,16 +1,11 @@
-import {useField} from 'formik';
-import {xor} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import * as yup from 'yup';
 import {
-  Avatar,
   Card,
-  CheckMark,
   createTextSchema,
   EditorScreen,
-  Field,
   FormDateField,
   FormTextField,
   ListRow,
@@ -19,14 +14,15 @@ import {
   useForm,
 } from '../../components';
 import {selectActiveMembers} from '../../core/bands/bandSelectors';
+import {selectAttendeeIds} from '../../core/calendar/calendarSelectors';
 import {selectEventLedgerRows, selectKittyBalance} from '../../core/kitty/kittySelectors';
 import {splitKittyFee} from '../../core/kitty/kittyThunks';
 import {calculateTotals, splitFee} from '../../domain/kitty';
 import {formatAmountInput} from '../../domain/money';
 import {
+  showToast,
   useAppDispatch,
   useAppSelector,
-  useMemberNames,
   useMoneyFormats,
   useRecord,
   useToday,
@@ -39,6 +35,7 @@ import {fieldLimits} from '../../services/api';
 import {AmountField, createAmountSchema, readAmount} from './AmountField';
 import {DetailLine} from './DetailLine';
 import {GigField} from './GigField';
+import {PayeesField} from './PayeesField';
 
 const limits = fieldLimits.SplitKittyFeeRequest;
 
@@ -58,7 +55,8 @@ function createSplitSchema(formats: MoneyFormats) {
 }
 
 /** For a gig, starts from what is left of its income in the kitty, or else from its agreed fee. */
-function useInitialValues(eventId: string | undefined) {
+function useInitialValues(eventId: string | undefined, attendeeIds: string[]) {
+  const members = useAppSelector(selectActiveMembers);
   const {currency, locale} = useMoneyFormats();
   const gig = useRecord('events', eventId);
   const gigRows = useAppSelector(state => selectEventLedgerRows(state, eventId));
@@ -70,7 +68,7 @@ function useInitialValues(eventId: string | undefined) {
     description: gig?.title ?? '',
     date: useToday(),
     eventId: eventId ?? '',
-    payeeIds: useAppSelector(selectActiveMembers).map(member => member.userId),
+    payeeIds: attendeeIds.length > 0 ? attendeeIds : members.map(member => member.userId),
     addsIncome: !gigRows.some(row => row.type === 'income'),
   };
 }
@@ -80,8 +78,9 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
   const dispatch = useAppDispatch();
   const formats = useMoneyFormats();
   const [id] = useState(() => createUuid());
+  const attendeeIds = useAppSelector(state => selectAttendeeIds(state, route.params?.eventId));
   const form = useForm({
-    initialValues: useInitialValues(route.params?.eventId),
+    initialValues: useInitialValues(route.params?.eventId, attendeeIds),
     schema: createSplitSchema(formats),
     async onSubmit({amountText, eventId, ...fields}) {
       const feeMinor = readAmount(amountText, formats);
@@ -94,6 +93,13 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
           eventId: eventId || undefined,
         }),
       );
+      const {shareMinor} = splitFee(feeMinor, fields.payeeIds.length);
+      showToast(
+        t('kitty.split.paid', {
+          count: fields.payeeIds.length,
+          amount: formats.formatMoney(shareMinor),
+        }),
+      );
       closeEditor();
     },
   });
@@ -103,10 +109,10 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
   return (
     <EditorScreen title={t('kitty.split.title')} submitLabel={t('kitty.split.submit')} form={form}>
       <AmountField label={t('kitty.split.fee')} />
-      <SplitSummary
-        feeMinor={readAmount(amountText, formats)}
-        payeeCount={payeeIds.length}
-        addsIncome={addsIncome}
+      <FormTextField
+        name="description"
+        label={t('kitty.description')}
+        placeholder={t('kitty.split.placeholder')}
       />
       <RowCard>
         <ListRow
@@ -121,12 +127,12 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
           }
         />
       </RowCard>
-      <FormTextField
-        name="description"
-        label={t('kitty.description')}
-        placeholder={t('kitty.split.placeholder')}
+      <SplitSummary
+        feeMinor={readAmount(amountText, formats)}
+        payeeCount={payeeIds.length}
+        addsIncome={addsIncome}
       />
-      <PayeesField />
+      <PayeesField hint={attendeeIds.length > 0 ? t('kitty.split.attendeesHint') : undefined} />
       <FormDateField name="date" mode="date" label={t('kitty.date')} />
       <GigField />
     </EditorScreen>
@@ -157,29 +163,5 @@ function SplitSummary({
         value={formatMoney(balanceMinor + changeMinor)}
       />
     </Card>
-  );
-}
-
-function PayeesField() {
-  const {t} = useTranslation();
-  const {getFullName} = useMemberNames();
-  const members = useAppSelector(selectActiveMembers);
-  const [{value: payeeIds}, {error}, {setValue}] = useField<string[]>('payeeIds');
-  return (
-    <Field label={t('kitty.split.payees')} error={error}>
-      <RowCard>
-        {members.map(({userId}) => (
-          <ListRow
-            key={userId}
-            role="checkbox"
-            aria-checked={payeeIds.includes(userId)}
-            title={getFullName(userId)}
-            leading={<Avatar userId={userId} size={32} />}
-            trailing={<CheckMark isChecked={payeeIds.includes(userId)} />}
-            onPress={() => setValue(xor(payeeIds, [userId]))}
-          />
-        ))}
-      </RowCard>
-    </Field>
   );
 }

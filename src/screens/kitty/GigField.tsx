@@ -1,10 +1,10 @@
 import {useFormikContext} from 'formik';
 import {sortBy} from 'lodash';
-import moment from 'moment-timezone';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconTile} from '../../components';
 import {selectEvents} from '../../core/calendar/calendarSelectors';
+import {getBookedDates} from '../../domain/calendar/eventTime';
 import {useAppSelector, useDateFormats, useRecord} from '../../hooks';
 import {ChoiceField} from './ChoiceField';
 
@@ -25,7 +25,7 @@ export function GigField() {
     return gigs.slice(0, MAX_GIG_COUNT).map(gig => ({
       value: gig.id,
       title: gig.title,
-      subtitle: formatDateWithWeekday(moment.tz(gig.start, gig.timeZone)),
+      subtitle: formatDateWithWeekday(getBookedDates(gig).from),
       leading: <IconTile icon="microphone-variant" />,
     }));
   }, [events, date, formatDateWithWeekday]);

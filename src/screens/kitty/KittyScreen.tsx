@@ -2,31 +2,22 @@ import {groupBy, partition} from 'lodash';
 import moment from 'moment';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {
-  ActionSheet,
-  Button,
-  EmptyState,
-  Hero,
-  ListScreen,
-  Row,
-  ScreenHeader,
-  Text,
-} from '../../components';
+import {ActionSheet, EmptyState, ListScreen, ScreenHeader} from '../../components';
 import type {ListSection} from '../../components';
-import {BalanceText} from '../../components/kitty/BalanceText';
 import {EntryRow} from '../../components/kitty/EntryRow';
 import {selectActiveBand, selectIsAdmin} from '../../core/bands/bandSelectors';
-import {selectLedgerRows} from '../../core/kitty/kittySelectors';
+import {selectFailedWithdrawal, selectLedgerRows} from '../../core/kitty/kittySelectors';
 import type {LedgerRow} from '../../core/kitty/kittySelectors';
 import {calculateTotals, getEntryMonth, isConfirmed} from '../../domain/kitty';
 import {useAppSelector, useMoneyFormats} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
+import {BalanceHero} from './BalanceHero';
 import {EntrySheet} from './EntrySheet';
 import {MemberTotalsSheet} from './MemberTotalsSheet';
 import {MonthlyChart} from './MonthlyChart';
 import {ReviewButtons} from './ReviewButtons';
 import {useLedgerExport} from './useLedgerExport';
+import {WithdrawalFailureBanner} from './WithdrawalFailureBanner';
 
 /** Returns the pending rows, and then one section per month with its net amount. */
 function buildSections(
@@ -51,6 +42,8 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
   const bandName = useAppSelector(selectActiveBand)?.name;
   const isAdmin = useAppSelector(selectIsAdmin);
   const rows = useAppSelector(selectLedgerRows);
+  const failedWithdrawal = useAppSelector(selectFailedWithdrawal);
+  const hasChart = rows.some(isConfirmed);
   const sections = useMemo(() => buildSections(rows, formatSignedMoney), [rows, formatSignedMoney]);
   const [openSheet, setOpenSheet] = useState<'menu' | 'totals' | 'entry'>();
   const [entryId, setEntryId] = useState<string>();
@@ -80,40 +73,24 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
             ]}
           />
         }
-        hero={
-          <Hero>
-            <Row isWrapping>
-              <View style={styles.balance}>
-                <Text variant="overline" color="onGradient">
-                  {t('kitty.balance')}
-                </Text>
-                <BalanceText isOnHero />
-              </View>
-              <Button
-                variant="inverse"
-                size="small"
-                icon="plus"
-                label={t('common.add')}
-                onPress={openEditor}
-              />
-            </Row>
-            <Text variant="caption" color="onGradient" style={styles.hint}>
-              {t('kitty.balanceHint')}
-            </Text>
-          </Hero>
-        }
-        listHeader={rows.some(isConfirmed) && <MonthlyChart />}
-        sections={sections}
-        renderItem={row =>
-          row.outboxItem ? (
-            <EntryRow row={row} />
-          ) : (
+        hero={<BalanceHero onAdd={openEditor} />}
+        listHeader={
+          (failedWithdrawal || hasChart) && (
             <>
-              <EntryRow row={row} onPress={() => openEntry(row)} />
-              {isAdmin && row.status === 'pending' && <ReviewButtons key={row.id} entry={row} />}
+              {failedWithdrawal && <WithdrawalFailureBanner item={failedWithdrawal} />}
+              {hasChart && <MonthlyChart />}
             </>
           )
         }
+        sections={sections}
+        renderItem={row => (
+          <>
+            <EntryRow row={row} onPress={() => openEntry(row)} />
+            {isAdmin && row.status === 'pending' && !row.outboxItem && (
+              <ReviewButtons key={row.id} entry={row} />
+            )}
+          </>
+        )}
         emptyState={
           <EmptyState
             icon="wallet-outline"
@@ -149,12 +126,11 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
         ]}
       />
       <MemberTotalsSheet isOpen={openSheet === 'totals'} onClose={closeSheet} />
-      <EntrySheet entryId={entryId} isOpen={openSheet === 'entry'} onClose={closeSheet} />
+      <EntrySheet
+        entry={rows.find(row => row.id === entryId)}
+        isOpen={openSheet === 'entry'}
+        onClose={closeSheet}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  balance: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, paddingTop: 4},
-  hint: {marginTop: -10, paddingHorizontal: 4, paddingBottom: 4},
-});

@@ -15,7 +15,7 @@ export function ReviewButtons({entry}: {entry: KittyEntry}) {
   const sharedProps = {
     size: 'small',
     isDisabled: isOffline || isRunning,
-    style: flexStyles.fill,
+    style: flexStyles.grow,
   } as const;
   return (
     <Row isWrapping style={styles.row}>

@@ -3,7 +3,7 @@ import {setKittyEntryStatus, withdrawKittyEntry} from '../../core/kitty/kittyThu
 import {useAction, useAppDispatch, useConfirm} from '../../hooks';
 import type {KittyEntry} from '../../services/api';
 
-/** The writes to a stored entry. Those that cannot be undone ask first. */
+/** The writes to an entry. Those that cannot be undone ask first. */
 export function useEntryActions() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
