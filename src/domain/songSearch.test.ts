@@ -1,4 +1,4 @@
-import {filterSongsByKey, listSongKeys, SongSearchIndex} from './songSearch';
+import {filterSongsByKey, listSongKeys, searchSongs} from './songSearch';
 
 const songs = [
   {title: 'Anchor', tags: [], lyrics: '{c: Chorus}\nA glass of a[G]nother tide, don’t go'},
@@ -6,7 +6,7 @@ const songs = [
   {title: '自転車', tags: [], lyrics: '大根が揺れる'},
 ];
 
-describe('SongSearchIndex', () => {
+describe('searchSongs', () => {
   it.each([
     ['ignores case and accents', 'CAFE', ['Café Glasshouse']],
     ['matches inside a title word', 'house', ['Café Glasshouse']],
@@ -18,16 +18,19 @@ describe('SongSearchIndex', () => {
     ['lists title matches before lyric matches', 'glass', ['Café Glasshouse', 'Anchor']],
     ['returns every song for a blank query', ' ', ['Anchor', 'Café Glasshouse', '自転車']],
   ])('%s', (_, query, expectedTitles) => {
-    const results = new SongSearchIndex().search(songs, query);
+    const results = searchSongs(songs, query);
 
     expect(results.map(song => song.title)).toEqual(expectedTitles);
   });
 
-  it('forgets the earlier lyrics of an edited song', () => {
-    const index = new SongSearchIndex();
-    index.search(songs, 'tide');
+  it('skips the lyrics when includesLyrics is false', () => {
+    expect(searchSongs(songs, 'glass', {includesLyrics: false})).toEqual([songs[1]]);
+  });
 
-    expect(index.search([{...songs[0], lyrics: 'new words'}], 'tide')).toEqual([]);
+  it('forgets the earlier lyrics of an edited song', () => {
+    searchSongs(songs, 'tide');
+
+    expect(searchSongs([{...songs[0], lyrics: 'new words'}], 'tide')).toEqual([]);
   });
 });
 

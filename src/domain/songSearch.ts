@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type {Song} from '../services/api/api.generated';
 import {getCanonicalKey} from './chords';
@@ -9,78 +10,54 @@ export const SONG_SORT_ORDERS = ['title', 'artist', 'key', 'tempo', 'updatedAt']
 export type SongSortOrder = (typeof SONG_SORT_ORDERS)[number];
 
 /** A shorter query would match the lyrics of nearly every song. */
-const PREFIX_LENGTH = 3;
+const MIN_LYRICS_QUERY_LENGTH = 3;
+const CHORD_OR_DIRECTIVE_PATTERN = /\[[^[\]\n]*\]|^\s?\{.*\}$/gm;
 
-interface IndexedLyrics {
-  song: SearchableSong;
-  text: string;
+/** Caches the result of getText for the lifetime of each song. An edit replaces the song's object. */
+function memoizeBySong(getText: (song: SearchableSong) => string) {
+  const texts = new WeakMap<SearchableSong, string>();
+  return (song: SearchableSong): string => {
+    const text = texts.get(song) ?? getText(song);
+    texts.set(song, text);
+    return text;
+  };
 }
 
-/** Finds songs by any part of their title, artist and tags, or by a phrase of their lyrics. */
-export class SongSearchIndex {
-  private readonly headings = new Map<SearchableSong, string>();
-  private readonly songsWithIndexedLyrics = new Set<SearchableSong>();
-  /** Maps the first characters from each word start to the lyrics that contain them. */
-  private readonly lyricsByPrefix = new Map<string, IndexedLyrics[]>();
+const getNormalizedTitle = memoizeBySong(song => normalizeSearchText(song.title));
 
-  /** Indexes the lyrics of song, unless they are already. search does so for any that are not. */
-  indexLyrics(song: SearchableSong): void {
-    if (this.songsWithIndexedLyrics.has(song)) {
-      return;
-    }
-    this.songsWithIndexedLyrics.add(song);
-    const sungText = song.lyrics.replace(/\[[^[\]\n]*\]|^\s?\{.*\}$/gm, '');
-    const entry = {song, text: ` ${normalizeSearchText(sungText)}`};
-    for (let index = 0; index !== -1; index = entry.text.indexOf(' ', index + 1)) {
-      const prefix = entry.text.slice(index + 1, index + 1 + PREFIX_LENGTH);
-      const entries = this.lyricsByPrefix.get(prefix);
-      if (!entries) {
-        this.lyricsByPrefix.set(prefix, [entry]);
-      } else if (entries[entries.length - 1] !== entry) {
-        entries.push(entry);
-      }
-    }
-  }
+const getNormalizedHeading = memoizeBySong(song =>
+  normalizeSearchText([song.title, song.artist, ...song.tags].join(' ')),
+);
 
-  /** Returns the matches among songs in their order, with those that match only by lyrics last. */
-  search<Item extends SearchableSong>(songs: Item[], query: string): Item[] {
-    const phrase = normalizeSearchText(query);
-    if (phrase === '') {
-      return songs.filter(song => song.title.includes(query.trim()));
-    }
-    const words = phrase.split(' ');
-    const lyricsMatches = this.findLyricsMatches(songs, phrase);
-    const primaryResults: Item[] = [];
-    const secondaryResults: Item[] = [];
-    for (const song of songs) {
-      const heading = this.getHeading(song);
-      if (words.every(word => heading.includes(word))) {
-        primaryResults.push(song);
-      } else if (lyricsMatches.has(song)) {
-        secondaryResults.push(song);
-      }
-    }
-    return primaryResults.concat(secondaryResults);
-  }
+/** Returns the sung words of song, each after a space. Only the first call for a song is expensive. */
+export const getNormalizedLyrics = memoizeBySong(
+  song => ` ${normalizeSearchText(song.lyrics.replace(CHORD_OR_DIRECTIVE_PATTERN, ''))}`,
+);
 
-  private getHeading(song: SearchableSong): string {
-    let heading = this.headings.get(song);
-    if (heading === undefined) {
-      heading = normalizeSearchText([song.title, song.artist, ...song.tags].join(' '));
-      this.headings.set(song, heading);
-    }
-    return heading;
+/**
+ * Returns the songs that match query in any part of their title, artist and tags, then those with query
+ * as a phrase of their lyrics. Each group keeps the order of songs.
+ */
+export function searchSongs<Item extends SearchableSong>(
+  songs: Item[],
+  query: string,
+  {includesLyrics = true} = {},
+): Item[] {
+  const phrase = normalizeSearchText(query);
+  if (phrase === '') {
+    return songs.filter(song => song.title.includes(query.trim()));
   }
-
-  private findLyricsMatches(songs: SearchableSong[], phrase: string): Set<SearchableSong> {
-    if (phrase.length < PREFIX_LENGTH) {
-      return new Set();
-    }
-    songs.forEach(song => this.indexLyrics(song));
-    const candidates = this.lyricsByPrefix.get(phrase.slice(0, PREFIX_LENGTH)) ?? [];
-    const needle = ` ${phrase}`;
-    return new Set(candidates.filter(({text}) => text.includes(needle)).map(({song}) => song));
+  const words = phrase.split(' ');
+  const [headingMatches, otherSongs] = partition(songs, song =>
+    words.every(word => getNormalizedHeading(song).includes(word)),
+  );
+  if (!includesLyrics || phrase.length < MIN_LYRICS_QUERY_LENGTH) {
+    return headingMatches;
   }
+  const lyricsPhrase = ` ${phrase}`;
+  return headingMatches.concat(
+    otherSongs.filter(song => getNormalizedLyrics(song).includes(lyricsPhrase)),
+  );
 }
 
 /** Returns songs in sortOrder, then by title. Songs without the sorted value come last. */
@@ -92,7 +69,7 @@ export function sortSongs(songs: Song[], sortOrder: SongSortOrder): Song[] {
     tempo: (song: Song) => song.tempo,
     updatedAt: (song: Song) => -Date.parse(song.updatedAt),
   }[sortOrder];
-  return sortBy(songs, [getSortValue, song => normalizeSearchText(song.title)]);
+  return sortBy(songs, [getSortValue, getNormalizedTitle]);
 }
 
 /** Returns the keys of songs in alphabetical order, with one spelling for enharmonic keys. */

@@ -55,7 +55,7 @@ function SongPicker({
   const songs = useAppSelector(selectSongs);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const matchingSongs = useSongSearch(songs, query);
+  const {matchingSongs, isSearching} = useSongSearch(songs, query);
 
   function submitSelection(songIds: string[]) {
     onSelect(songIds.flatMap(id => songs.find(song => song.id === id) ?? []));
@@ -103,9 +103,11 @@ function SongPicker({
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}
           ListEmptyComponent={
-            <Text color="textMuted" align="center" style={styles.emptyText}>
-              {t(songs.length > 0 ? 'songs.noMatchText' : 'songs.picker.emptyText')}
-            </Text>
+            isSearching ? null : (
+              <Text color="textMuted" align="center" style={styles.emptyText}>
+                {t(songs.length > 0 ? 'songs.picker.noMatchText' : 'songs.picker.emptyText')}
+              </Text>
+            )
           }
         />
       </View>

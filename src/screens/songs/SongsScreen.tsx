@@ -12,6 +12,7 @@ import {
   IconButton,
   ListScreen,
   SearchField,
+  Skeleton,
   TabHeader,
 } from '../../components';
 import type {IconName} from '../../components';
@@ -54,12 +55,11 @@ export function SongsScreen() {
 
   // The last song in the chosen key may have been deleted or edited.
   const activeKey = songKeys.find(key => key === chosenKey);
-  const songsInKey = useMemo(
-    () => (activeKey ? filterSongsByKey(songs, activeKey) : songs),
-    [songs, activeKey],
+  const {matchingSongs, isSearching} = useSongSearch(songs, query);
+  const sections = useMemo(
+    () => [{items: activeKey ? filterSongsByKey(matchingSongs, activeKey) : matchingSongs}],
+    [matchingSongs, activeKey],
   );
-  const matchingSongs = useSongSearch(songsInKey, query);
-  const sections = useMemo(() => [{items: matchingSongs}], [matchingSongs]);
   const hasSongs = songs.length > 0;
 
   const openEditor = () => navigation.navigate('SongEditor');
@@ -142,7 +142,7 @@ export function SongsScreen() {
         hero={hero}
         listHeader={keyFilter}
         sections={sections}
-        emptyState={emptyState}
+        emptyState={isSearching ? <Skeleton /> : emptyState}
         renderItem={song => <SongLink song={song} />}
       />
       <ActionSheet
