@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import {
+  buildNumberedSongs,
   createSetlistBand,
   reverseSetlist,
   startGigMode,
+  startStageSwipe,
   swipeStage,
   testSongs,
 } from '../support/setlists';
@@ -85,6 +87,74 @@ test('auto-scroll reaches the last line and stops', async ({openApp}) => {
 
   await expect(getText(page, 'Last line')).toBeInViewport({ratio: 1});
   await expect(getButton(page, 'Start auto-scroll')).toBeVisible();
+});
+
+test('the jump sheet of a long setlist opens at the current song', async ({openApp}) => {
+  const {member, bandId} = await createSetlistBand(buildNumberedSongs(20));
+  const page = await openApp(member, bandId);
+  await startGigMode(page);
+  await getButton(page, 'Jump to a song').click();
+  await getButton(page, /^11. Tune/).click();
+
+  await getButton(page, 'Jump to a song').click();
+
+  await expect(getButton(page, /^11. Tune/)).toBeInViewport();
+  await expect(getButton(page, /^1. Tune/)).not.toBeInViewport();
+});
+
+test('the jump sheet mounts only a part of a long setlist', async ({openApp}) => {
+  const {member, bandId} = await createSetlistBand(buildNumberedSongs(60));
+  const page = await openApp(member, bandId);
+  await startGigMode(page);
+
+  await getButton(page, 'Jump to a song').click();
+
+  await getButton(page, /^1. Tune/).waitFor();
+  expect(await getButton(page, /^\d+. Tune/).count()).toBeLessThan(30);
+});
+
+test.describe('with reduced motion', () => {
+  async function startGig(openApp: OpenApp, songs = testSongs): Promise<Page> {
+    const {member, bandId} = await createSetlistBand(songs);
+    const page = await openApp(member, bandId, {reducedMotion: 'reduce'});
+    await startGigMode(page);
+    return page;
+  }
+
+  test('the tempo flash starts only at a tap', async ({openApp}) => {
+    const page = await startGig(openApp);
+    await expect(page.getByTestId('tempo-flash')).toBeHidden();
+
+    await getButton(page, /^Tap tempo/).click();
+
+    await expect(page.getByTestId('tempo-flash')).toBeVisible();
+  });
+
+  test('a swipe changes song without moving the stage', async ({openApp}) => {
+    const page = await startGig(openApp);
+    const chart = page.getByTestId('stage-chart');
+    const initialBox = await chart.boundingBox();
+
+    await startStageSwipe(page, 'left');
+    expect(await chart.boundingBox()).toEqual(initialBox);
+    await page.mouse.up();
+
+    await expectLyrics(page, 'ballad');
+  });
+
+  test('auto-scroll moves in steps of several lines', async ({openApp}) => {
+    const page = await startGig(openApp, [longSong]);
+    const chart = page.getByTestId('stage-chart');
+    const firstScroll = await chart.evaluateHandle(element => ({
+      offset: new Promise<number>(resolve =>
+        element.addEventListener('scroll', () => resolve(element.scrollTop)),
+      ),
+    }));
+
+    await getButton(page, 'Start auto-scroll').click();
+
+    expect(await firstScroll.evaluate(({offset}) => offset)).toBeGreaterThan(100);
+  });
 });
 
 test('offers an edit during the show without applying it', async ({openApp}) => {

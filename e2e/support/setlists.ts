@@ -2,6 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
 import type {Locator, Page} from '@playwright/test';
+import {times} from 'lodash';
 import type {CreateSongRequest, Setlist} from '../../src/services/api';
 import {getButton, openTab} from './phone';
 import {createTestBand} from './services';
@@ -20,6 +21,11 @@ export const testSongs: TestSong[] = [
   {title: 'Ballad', key: 'Em', tempo: 68, durationSec: 240, lyrics: 'Words of the ballad'},
   {title: 'Тёмная ночь', key: 'F#m', tempo: 140, durationSec: 160, lyrics: 'Words of the closer'},
 ];
+
+/** Returns the songs "Tune 1" to "Tune <songCount>". */
+export function buildNumberedSongs(songCount: number): TestSong[] {
+  return times(songCount, index => ({...testSongs[0], title: `Tune ${index + 1}`}));
+}
 
 export interface SetlistBand extends TestBand {
   setlist: Setlist;
@@ -101,10 +107,15 @@ export async function dragRow(page: Page, title: string, targetTitle: string): P
     .toBe(true);
 }
 
-export async function swipeStage(page: Page, direction: 'left' | 'right'): Promise<void> {
+/** Moves the pointer across the chart, and keeps it down. */
+export async function startStageSwipe(page: Page, direction: 'left' | 'right'): Promise<void> {
   const {x, y} = await getCenter(page.getByTestId('stage-chart'));
   await page.mouse.down();
   await page.mouse.move(x + (direction === 'left' ? -150 : 150), y, {steps: 10});
+}
+
+export async function swipeStage(page: Page, direction: 'left' | 'right'): Promise<void> {
+  await startStageSwipe(page, direction);
   await page.mouse.up();
 }
 

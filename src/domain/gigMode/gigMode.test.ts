@@ -3,6 +3,7 @@ import {
   createSnapshot,
   getAdjacentPosition,
   getAutoScrollDistance,
+  getAutoScrollStep,
   getFlashIntensity,
   getPageOffset,
   isSameSnapshot,
@@ -49,6 +50,15 @@ describe('getAutoScrollDistance', () => {
 
   it('moves at once when the chart is already scrolled', () => {
     expect(getAutoScrollDistance({...metrics, offset: 200}, 100, 0, 1000)).toBeGreaterThan(0);
+  });
+});
+
+describe('getAutoScrollStep', () => {
+  it.each([
+    ['a quarter of the viewport', 0, 100],
+    ['the remaining distance near the end', 970, 30],
+  ])('returns %s', (_description, offset, expected) => {
+    expect(getAutoScrollStep({offset, viewportHeight: 400, contentHeight: 1400})).toBe(expected);
   });
 });
 

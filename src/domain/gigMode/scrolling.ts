@@ -10,6 +10,8 @@ export interface ScrollMetrics {
 
 /** A page turn keeps the last lines in view. */
 const PAGE_RATIO = 0.75;
+/** A step keeps the line being sung in view. */
+const STEP_RATIO = 0.25;
 /** Less remaining distance than this is padding, not an unread line. */
 const EDGE_TOLERANCE = 12;
 /** Auto-scroll holds still for this share of the song at each end, while the first and last lines are sung. */
@@ -41,4 +43,9 @@ export function getAutoScrollDistance(
   const startMs = metrics.offset > EDGE_TOLERANCE ? 0 : durationMs * HOLD_RATIO;
   const movingMs = Math.max(0, toMs - Math.max(fromMs, startMs));
   return (getMaxOffset(metrics) * movingMs) / (durationMs * (1 - 2 * HOLD_RATIO));
+}
+
+/** Returns the distance that auto-scroll moves at a time when motion is reduced. */
+export function getAutoScrollStep(metrics: ScrollMetrics): number {
+  return Math.min(metrics.viewportHeight * STEP_RATIO, getMaxOffset(metrics) - metrics.offset);
 }

@@ -5,13 +5,15 @@ import {EmptyState} from '../../components';
 import type {ScreenProps} from '../../navigation/routes';
 import {getTheme, sizes, ThemeContext, useTheme} from '../../theme';
 import {Stage} from './Stage';
+import {useBackGuard} from './useBackGuard';
 import {useGigSession} from './useGigSession';
 
-export function GigModeScreen({route, navigation}: ScreenProps<'GigMode'>) {
+export function GigModeScreen({route}: ScreenProps<'GigMode'>) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const stageTheme = getTheme(useTheme().id, 'dark');
   const session = useGigSession(route.params.setlistId);
+  const closeScreen = useBackGuard(!!session);
   const frameStyle = {
     flex: 1,
     backgroundColor: stageTheme.colors.stageBackground,
@@ -24,12 +26,12 @@ export function GigModeScreen({route, navigation}: ScreenProps<'GigMode'>) {
     <ThemeContext value={stageTheme}>
       <StatusBar hidden />
       <View style={frameStyle}>
-        {session && <Stage session={session} onClose={navigation.goBack} />}
+        {session && <Stage session={session} onClose={closeScreen} />}
         {session === null && (
           <EmptyState
             title={t('gig.emptyTitle')}
             text={t('gig.emptyText')}
-            action={{label: t('common.back'), onPress: navigation.goBack}}
+            action={{label: t('common.back'), onPress: closeScreen}}
           />
         )}
       </View>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {flexStyles, Icon, Text, tones, Touchable} from '../../components';
+import {flexStyles, Icon, Text, tones, Touchable, useIsTextLarge} from '../../components';
 import type {IconName, Tone} from '../../components';
 import {selectOtherLeader} from '../../core/gigMode/gigSelectors';
 import {gigRoleChanged} from '../../core/gigMode/gigSlice';
@@ -61,6 +61,7 @@ function usePillState(role: GigRole): PillState {
 export function LeaderPill({role}: {role: GigRole}) {
   const {colors} = useTheme();
   const {label, icon, tone, onPress} = usePillState(role);
+  const isTextLarge = useIsTextLarge();
   const {background, foreground} = tones[tone];
   return (
     <Touchable
@@ -69,7 +70,7 @@ export function LeaderPill({role}: {role: GigRole}) {
       disabled={!onPress}
       onPress={onPress}
       style={[styles.pill, {backgroundColor: colors[background]}]}>
-      <Icon name={icon} size={18} color={foreground} />
+      {!isTextLarge && <Icon name={icon} size={18} color={foreground} />}
       <Text
         variant="label"
         color={foreground}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {flexStyles, Icon, Text, Touchable} from '../../components';
+import {flexStyles, Icon, MAX_BAR_FONT_SCALE, Text, Touchable} from '../../components';
 import {formatKeyAndTempo, getRowTitle} from '../../components/setlists';
 import type {SetlistRow} from '../../domain/setlists';
 import {joinDetails} from '../../domain/text';
@@ -17,7 +17,7 @@ export function NextSongCard({row, onPress}: {row: SetlistRow | undefined; onPre
         <Text
           variant="subtitle"
           color="textMuted"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={flexStyles.fill}>
           {t('gig.end')}
         </Text>
@@ -29,10 +29,14 @@ export function NextSongCard({row, onPress}: {row: SetlistRow | undefined; onPre
     <Touchable aria-label={t('gig.nextSong', {title})} onPress={onPress} style={styles.card}>
       <View style={flexStyles.fill}>
         {/* Not an overline: upper case would turn the key Bb into BB. */}
-        <Text variant="label" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="label"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {joinDetails(t('gig.next'), formatKeyAndTempo(row))}
         </Text>
-        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Row, Text, Touchable} from '../../components';
+import {Icon, MAX_BAR_FONT_SCALE, Row, Text, Touchable} from '../../components';
 import {getRowTitle} from '../../components/setlists';
 import type {SetlistRow} from '../../domain/setlists';
 import {createStyles, shapes} from '../../theme';
@@ -9,11 +9,14 @@ import {TempoPulse} from './TempoPulse';
 
 /** A longer title is set in the smaller style, to leave room for the chart. */
 const MAX_LARGE_TITLE_LENGTH = 17;
+/** A longer key, such as C#m, takes the room of its label. */
+const MAX_LABELLED_KEY_LENGTH = 2;
 
 interface SongHeadingProps {
   row: SetlistRow;
   positionText: string;
   isCompact: boolean;
+  titleLineCount: number;
   isAutoScrolling: boolean;
   onToggleAutoScroll(): void;
 }
@@ -22,6 +25,7 @@ export function SongHeading({
   row,
   positionText,
   isCompact,
+  titleLineCount,
   isAutoScrolling,
   onToggleAutoScroll,
 }: SongHeadingProps) {
@@ -31,14 +35,18 @@ export function SongHeading({
   return (
     <View style={styles.heading}>
       <View>
-        <Text variant="overline" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="overline"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {positionText}
         </Text>
         <Text
           role="heading"
           accessibilityLiveRegion="polite"
           variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'display'}
-          numberOfLines={2}
+          numberOfLines={titleLineCount}
           maxFontSizeMultiplier={1}>
           {title}
         </Text>
@@ -49,7 +57,7 @@ export function SongHeading({
             accessible
             aria-label={row.key ? t('setlists.pdf.key', {key: row.key}) : t('gig.noKey')}
             style={styles.tile}>
-            {!isCompact && (
+            {!isCompact && (row.key ?? '').length <= MAX_LABELLED_KEY_LENGTH && (
               <Text variant="overline" color="textMuted" maxFontSizeMultiplier={1.2}>
                 {t('gig.key')}
               </Text>

@@ -22,6 +22,7 @@ import {useChartScroll} from './useChartScroll';
 import {useStageRows} from './useStageRows';
 
 const MIN_REGULAR_WIDTH = 375;
+const MIN_TWO_LINE_TITLE_HEIGHT = 375;
 
 const KEY_DIRECTIONS: Record<NavigationKey, Direction> = {
   PageDown: 1,
@@ -87,6 +88,7 @@ export function Stage({session, onClose}: {session: GigSession; onClose(): void}
             row={currentRow}
             positionText={positionText}
             isCompact={isLandscape || width < MIN_REGULAR_WIDTH}
+            titleLineCount={height < MIN_TWO_LINE_TITLE_HEIGHT ? 1 : 2}
             isAutoScrolling={chartScroll.isAutoScrolling}
             onToggleAutoScroll={toggleAutoScroll}
           />
@@ -106,7 +108,7 @@ export function Stage({session, onClose}: {session: GigSession; onClose(): void}
       </SwipeView>
       <JumpSheet
         rows={rows}
-        currentItemId={session.position.itemId}
+        currentIndex={currentIndex}
         isOpen={openSheet === 'jump'}
         onClose={closeSheet}
       />
@@ -121,9 +123,9 @@ export function Stage({session, onClose}: {session: GigSession; onClose(): void}
 
 const styles = StyleSheet.create({
   portrait: {flex: 1, gap: 12},
-  landscape: {flex: 1, flexDirection: 'row', gap: 24},
+  landscape: {flex: 1, flexDirection: 'row', gap: 20},
   panel: {gap: 12},
-  sidePanel: {width: 310, gap: 10},
+  sidePanel: {width: '38%', minWidth: 288, gap: 10},
   sideFooter: {flex: 1, justifyContent: 'flex-end'},
   chartColumn: {flex: 1, gap: 8},
   chart: {flexGrow: 1, gap: 12, paddingBottom: 8},

@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {flexStyles, Icon, Row, Text, useFontScale} from '../../components';
+import {flexStyles, Icon, MAX_BAR_FONT_SCALE, Row, Text, useFontScale} from '../../components';
 import type {IconName} from '../../components';
 import {ChordSheet} from '../../components/music';
+import {formatMinutes} from '../../components/setlists';
 import {selectSongView} from '../../core/songs/songViewsSlice';
 import {inferKey, shiftKey} from '../../domain/chords';
-import {formatDuration} from '../../domain/duration';
 import type {SetlistRow} from '../../domain/setlists';
 import {joinDetails} from '../../domain/text';
 import {useAppSelector} from '../../hooks';
 import type {Song} from '../../services/api';
+
+/** Longer notes of a song follow its chart, so that the first lines stay on screen. */
+const MAX_LEADING_NOTES_LENGTH = 120;
 
 /** What scrolls: the row's note, then the chart or the break. */
 export function StageChart({row}: {row: SetlistRow}) {
@@ -21,7 +24,7 @@ export function StageChart({row}: {row: SetlistRow}) {
         <View style={styles.centered}>
           <Icon name="coffee-outline" size={64} color="primary" />
           {row.durationSec !== undefined && (
-            <Text variant="display">{formatDuration(row.durationSec)}</Text>
+            <Text variant="display">{formatMinutes(row.durationSec)}</Text>
           )}
         </View>
       )}
@@ -48,8 +51,11 @@ function SongChart({song, rowKey}: {song: Song; rowKey: string | undefined}) {
   if (!song.lyrics.trim()) {
     return <ChartPlaceholder text={song.notes || t('gig.noLyrics')} />;
   }
+  const notes = song.notes !== '' && <StageNote icon="note-text-outline" text={song.notes} />;
+  const areNotesLong = song.notes.length > MAX_LEADING_NOTES_LENGTH;
   return (
     <>
+      {!areNotesLong && notes}
       {hasPersonalChords && (
         <StageNote
           icon="account-music-outline"
@@ -67,19 +73,20 @@ function SongChart({song, rowKey}: {song: Song; rowKey: string | undefined}) {
         areChordsHidden={areChordsHidden}
         fontSize={fontSize}
       />
+      {areNotesLong && notes}
     </>
   );
 }
 
 function StageNote({icon, text}: {icon: IconName; text: string}) {
   return (
-    <Row>
+    <Row style={styles.note}>
       <Icon name={icon} color="primary" />
       <Text
         variant="title"
         weight="medium"
         color="primary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={flexStyles.fill}>
         {text}
       </Text>
@@ -98,5 +105,6 @@ function ChartPlaceholder({text}: {text: string}) {
 }
 
 const styles = StyleSheet.create({
+  note: {alignItems: 'flex-start'},
   centered: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8},
 });

@@ -69,7 +69,7 @@ function FlashDot({tempo, anchorMs}: {tempo: number; anchorMs: number}) {
   const intensity = useSharedValue(1);
   useFrameCallback(() => intensity.set(getFlashIntensity(Date.now() - anchorMs, tempo)));
   const flashStyle = useAnimatedStyle(() => ({opacity: 0.2 + 0.8 * intensity.get()}));
-  return <Animated.View style={[styles.dot, flashStyle]} />;
+  return <Animated.View testID="tempo-flash" style={[styles.dot, flashStyle]} />;
 }
 
 const useStyles = createStyles(({colors}) => ({

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, flexStyles, IconButton, Row, Text} from '../../components';
+import {Button, flexStyles, IconButton, MAX_BAR_FONT_SCALE, Row, Text} from '../../components';
 import {selectGigUpdate} from '../../core/gigMode/gigSelectors';
 import {applyGigUpdate} from '../../core/gigMode/gigThunks';
 import {isSameSnapshot} from '../../domain/gigMode';
@@ -20,7 +20,7 @@ export function UpdateOffer() {
   }
   return (
     <Row role="alert" gap={0} style={styles.offer}>
-      <Text variant="label" maxFontSizeMultiplier={1.3} style={flexStyles.fill}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={flexStyles.fill}>
         {t('gig.updateText')}
       </Text>
       <Button

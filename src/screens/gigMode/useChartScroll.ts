@@ -2,7 +2,12 @@ import {useEffect, useRef, useState} from 'react';
 import type {RefObject} from 'react';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {getAutoScrollDistance, getMaxOffset, getPageOffset} from '../../domain/gigMode';
+import {
+  getAutoScrollDistance,
+  getAutoScrollStep,
+  getMaxOffset,
+  getPageOffset,
+} from '../../domain/gigMode';
 import type {Direction, ScrollMetrics} from '../../domain/gigMode';
 
 /** Auto-scroll moves by fractions of a point, which a scroll event's rounded offset must not undo. */
@@ -38,12 +43,16 @@ export function useChartScroll(pageKey: string, durationSec: number): ChartScrol
     }
     const startMs = Date.now();
     let previousMs = 0;
+    let pendingDistance = 0;
     let frameId = requestAnimationFrame(function advanceChart() {
       const elapsedMs = Date.now() - startMs;
-      const distance = getAutoScrollDistance(metrics, durationSec, previousMs, elapsedMs);
+      pendingDistance = isDragging.current
+        ? 0
+        : pendingDistance + getAutoScrollDistance(metrics, durationSec, previousMs, elapsedMs);
       previousMs = elapsedMs;
-      if (distance > 0 && !isDragging.current) {
-        metrics.offset = Math.min(metrics.offset + distance, getMaxOffset(metrics));
+      if (pendingDistance > (isMotionReduced ? getAutoScrollStep(metrics) : 0)) {
+        metrics.offset = Math.min(metrics.offset + pendingDistance, getMaxOffset(metrics));
+        pendingDistance = 0;
         scrollView.current?.scrollTo({y: metrics.offset, animated: false});
       }
       if (metrics.offset < getMaxOffset(metrics)) {
@@ -53,7 +62,7 @@ export function useChartScroll(pageKey: string, durationSec: number): ChartScrol
       }
     });
     return () => cancelAnimationFrame(frameId);
-  }, [isAutoScrolling, durationSec, metrics]);
+  }, [isAutoScrolling, isMotionReduced, durationSec, metrics]);
 
   return {
     isAutoScrolling,
