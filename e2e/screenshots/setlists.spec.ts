@@ -13,6 +13,7 @@ import {
   getButton,
   getDemoBand,
   getField,
+  getText,
   openTab,
   setOffline,
   test,
@@ -36,7 +37,24 @@ test('setlists and the builder', async ({openApp}) => {
   await chooseRowAction(page, 'Break', 'Edit break');
   await captureScreen(page, 'setlist-break');
   await getButton(page, 'Close').click();
-  await dragRow(page, 'Last Bus to Anywhere', 'Salt on the Wire');
+  await chooseRowAction(page, '2. Paper Satellites', 'Change key');
+  await captureScreen(page, 'setlist-row-key');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add songs').click();
+  await page.getByRole('checkbox', {name: /Anchor Tattoo/}).click();
+  await captureScreen(page, 'setlist-add-songs');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'setlist-menu');
+  await getButton(page, 'Delete setlist').click();
+  await captureScreen(page, 'setlist-delete');
+});
+
+test('dragging a row', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId);
+  await openSetlist(page, DEMO_SETLIST_NAME);
+  await dragRow(page, 'Paper Satellites', 'Low Tide Radio');
   await captureScreen(page, 'setlist-dragging');
 });
 
@@ -51,6 +69,8 @@ test('empty setlists', async ({openApp}) => {
   await getButton(page, 'Create').click();
   await getButton(page, 'Add break').waitFor();
   await captureScreen(page, 'setlist-builder-empty');
+  await getButton(page, 'Add songs').first().click();
+  await captureScreen(page, 'setlist-add-songs-empty');
 });
 
 test('builder problems on a small phone', async ({openApp}) => {
@@ -87,26 +107,27 @@ test('builder problems on a small phone', async ({openApp}) => {
   await captureScreen(page, 'setlist-conflict-versions');
 });
 
-test('live gig mode', async ({openApp}) => {
-  const {users, bandId} = getDemoBand();
-  const [leader, page] = await Promise.all([
-    openApp(users.theo, bandId),
-    openApp(users.nia, bandId),
-  ]);
-  await startGigMode(leader, DEMO_SETLIST_NAME);
-  await getButton(leader, 'Lead the band').click();
-  await startGigMode(page, DEMO_SETLIST_NAME);
-  await getButton(page, 'Following Theo').waitFor();
-  await captureScreen(page, 'gig-following');
-  await getButton(page, 'Stage options').click();
-  await captureScreen(page, 'gig-options');
+test('a setlist that is deleted during an offline edit', async ({openApp}) => {
+  const {admin, member, bandId, setlist} = await createSetlistBand();
+  const page = await openApp(member, bandId);
+  await openSetlist(page);
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'setlist-menu-member');
   await getButton(page, 'Close').click();
-  await getButton(page, 'Jump to a song').click();
-  await captureScreen(page, 'gig-jump');
-  await getButton(page, /Break$/).click();
-  await captureScreen(page, 'gig-break');
-  await getButton(page, /^Next:/).click();
-  await page.setViewportSize({width: 844, height: 390});
-  await captureScreen(page, 'gig-landscape');
-  await getButton(leader, 'Leave live gig mode').click();
+  await setOffline(page, true);
+  await chooseRowAction(page, '1. Opener', 'Move down');
+  await getButton(page, /^2. Opener/).waitFor();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'setlists-pending');
+  await getButton(page, 'New setlist').click();
+  await captureScreen(page, 'setlist-create-offline');
+  await getButton(page, 'Close').click();
+  await openSetlist(page);
+  await admin.call('deleteSetlist', {bandId, setlistId: setlist.id});
+  await setOffline(page, false);
+  await getButton(page, 'Compare versions').click();
+  await captureScreen(page, 'setlist-deleted-draft');
+  await getButton(page, 'Discard my changes').click();
+  await getText(page, 'This setlist is gone').waitFor();
+  await captureScreen(page, 'setlist-deleted');
 });

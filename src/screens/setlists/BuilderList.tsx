@@ -1,9 +1,10 @@
 import {useCallback, useImperativeHandle, useMemo, useRef} from 'react';
-import type {ComponentRef, ReactElement, ReactNode, Ref} from 'react';
+import type {ComponentRef, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type {RenderItemParams} from 'react-native-draggable-flatlist';
+import {useReducedMotion} from 'react-native-reanimated';
 import {CardSegment, flexStyles, SectionHeader} from '../../components';
 import {findOpenedSet} from '../../domain/setlists';
 import type {SetlistOutline, SetlistRow, SongSet} from '../../domain/setlists';
@@ -31,7 +32,7 @@ interface BuilderListProps {
   ref: Ref<BuilderListHandle>;
   outline: SetlistOutline;
   header: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactNode;
   onRowPress(itemId: string): void;
   onMove(itemId: string, offset: number): void;
 }
@@ -45,6 +46,7 @@ export function BuilderList({
   onMove,
 }: BuilderListProps) {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const list = useRef<ComponentRef<typeof DraggableFlatList<Entry>>>(null);
   const shouldRevealEnd = useRef(false);
   useImperativeHandle(ref, () => ({
@@ -56,7 +58,7 @@ export function BuilderList({
   function handleContentSizeChange(_width: number, height: number) {
     if (shouldRevealEnd.current) {
       shouldRevealEnd.current = false;
-      list.current?.scrollToOffset({offset: height});
+      list.current?.scrollToOffset({offset: height, animated: !isMotionReduced});
     }
   }
 
@@ -132,7 +134,7 @@ export function BuilderList({
           </View>
         </>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={[styles.cell, flexStyles.grow]}>{emptyState}</View>}
     />
   );
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {flexStyles, Icon, Row, Text, Touchable} from '../../components';
+import {flexStyles, Icon, Row, Text, Touchable, useIsTextLarge} from '../../components';
 import {
   formatKeyAndTempo,
   formatTempo,
@@ -29,6 +29,13 @@ export function BuilderRow({row, isDragged, onPress, onDragStart, onMove}: Build
   const duration = formatRowDuration(row);
   const isRemoved = row.type === 'song' && !row.song;
   const accentColor = isDragged ? 'primary' : 'textMuted';
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 4 : 2;
+  const durationText = !isRemoved && (
+    <Text variant="label" weight="regular" color="textMuted">
+      {duration ?? '–:––'}
+    </Text>
+  );
   return (
     <Row gap={0}>
       <Touchable
@@ -59,24 +66,27 @@ export function BuilderRow({row, isDragged, onPress, onDragStart, onMove}: Build
           )}
         </View>
         <View style={flexStyles.fill}>
-          <Text variant="item" color={isRemoved ? 'textMuted' : 'text'} numberOfLines={2}>
+          <Text variant="item" color={isRemoved ? 'textMuted' : 'text'} numberOfLines={lineCount}>
             {getRowTitle(row)}
           </Text>
-          {row.type === 'song' && <KeyAndTempo row={row} />}
+          <View style={styles.details}>
+            {row.type === 'song' && <KeyAndTempo row={row} />}
+            {isTextLarge && durationText}
+          </View>
           {!!row.item.note && (
             <Row gap={4}>
               <Icon name="note-text-outline" size={14} color="textMuted" />
-              <Text variant="caption" color="textMuted" numberOfLines={2} style={flexStyles.fill}>
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={lineCount}
+                style={flexStyles.fill}>
                 {row.item.note}
               </Text>
             </Row>
           )}
         </View>
-        {!isRemoved && (
-          <Text variant="label" weight="regular" color="textMuted" maxFontSizeMultiplier={1.3}>
-            {duration ?? '–:––'}
-          </Text>
-        )}
+        {!isTextLarge && durationText}
       </Touchable>
       {/* Screen readers reorder through the row's actions instead. */}
       <View
@@ -115,6 +125,7 @@ const useStyles = createStyles(() => ({
     gap: 10,
     paddingVertical: 8,
   },
+  details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
   marker: {minWidth: 20, alignItems: 'center'},
   handle: {
     width: sizes.touchTarget,

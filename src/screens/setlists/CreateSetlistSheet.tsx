@@ -1,9 +1,10 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
+import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {createSetlist} from '../../core/setlists/setlistThunks';
 import type {SetlistContent} from '../../domain/setlists';
-import {useAppDispatch} from '../../hooks';
+import {useAppDispatch, useAppSelector} from '../../hooks';
 import {NameSheet} from './NameSheet';
 
 interface CreateSetlistSheetProps {
@@ -19,6 +20,7 @@ interface CreateSetlistSheetProps {
 export function CreateSetlistSheet({content, onCreated, ...props}: CreateSetlistSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const isOffline = useAppSelector(selectIsOffline);
   // One ID for all attempts, so that a retry after a lost response creates no second setlist.
   const attempt = useRef<{setlistId: string; isStored: boolean}>(null);
 
@@ -39,6 +41,7 @@ export function CreateSetlistSheet({content, onCreated, ...props}: CreateSetlist
     <NameSheet
       {...props}
       submitLabel={t('setlists.create')}
+      hint={isOffline ? t('setlists.createOfflineText') : undefined}
       initialValues={{name: content.name}}
       onSubmit={submitName}
       onClosed={finishAttempt}

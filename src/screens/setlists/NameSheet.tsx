@@ -7,9 +7,11 @@ import type {FormSheetProps} from './FormSheet';
 
 const schema = yup.object({name: createTextSchema(fieldLimits.UpdateSetlistRequest.name)});
 
-type NameSheetProps = Omit<FormSheetProps<{name: string}>, 'schema' | 'renderFields'>;
+type NameSheetProps = Omit<FormSheetProps<{name: string}>, 'schema' | 'renderFields'> & {
+  hint?: string;
+};
 
-export function NameSheet(props: NameSheetProps) {
+export function NameSheet({hint, ...props}: NameSheetProps) {
   const {t} = useTranslation();
   return (
     <FormSheet
@@ -21,6 +23,7 @@ export function NameSheet(props: NameSheetProps) {
           name="name"
           label={t('setlists.name')}
           placeholder={t('setlists.namePlaceholder')}
+          hint={hint}
           returnKeyType="done"
           onSubmitEditing={submitForm}
         />

@@ -1,21 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, BottomSheet, Button, flexStyles, Row, Text} from '../../components';
-import {getNumberedRowTitle} from '../../components/setlists';
+import {Banner} from '../../components';
 import {setlistDraftDiscarded} from '../../core/setlists/setlistDraftsSlice';
 import type {SetlistDraft} from '../../core/setlists/setlistDraftsSlice';
-import {selectSongsById} from '../../core/setlists/setlistSelectors';
 import {overwriteSetlist} from '../../core/setlists/setlistThunks';
-import {buildOutline} from '../../domain/setlists';
-import type {SetlistContent} from '../../domain/setlists';
-import {joinDetails} from '../../domain/text';
-import {useAppDispatch, useAppSelector, useMemberNames, useRecord} from '../../hooks';
+import {useAppDispatch, useMemberNames, useRecord} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
-import {createStyles, radii} from '../../theme';
-import {formatRowDuration} from './setlistTexts';
-
-type Resolution = 'overwrite' | 'discard' | 'copy';
+import {VersionsSheet} from './VersionsSheet';
+import type {Resolution} from './VersionsSheet';
 
 interface RefusedDraftBannerProps {
   draft: SetlistDraft;
@@ -23,14 +16,13 @@ interface RefusedDraftBannerProps {
   onCopy(): void;
 }
 
-/** Says why draft is not saved, and offers its content and the stored setlist side by side. */
+/** Says why draft is not saved, and opens the comparison with the stored setlist. */
 export function RefusedDraftBanner({draft, onCopy}: RefusedDraftBannerProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {getShortName} = useMemberNames();
   const stored = useRecord('setlists', draft.setlistId);
   const [sheet, setSheet] = useState<{isOpen: boolean; resolution?: Resolution}>({isOpen: false});
-  const closeSheet = (resolution?: Resolution) => setSheet({isOpen: false, resolution});
   const editorName = stored && getShortName(stored.updatedBy);
 
   function applyResolution() {
@@ -60,80 +52,15 @@ export function RefusedDraftBanner({draft, onCopy}: RefusedDraftBannerProps) {
         icon="alert-circle-outline"
         action={{label: t('setlists.conflict.compare'), onPress: () => setSheet({isOpen: true})}}
       />
-      <BottomSheet
-        title={t('setlists.conflict.sheetTitle')}
+      <VersionsSheet
+        draftContent={draft.content}
+        stored={stored}
         isOpen={sheet.isOpen}
-        onClose={() => closeSheet()}
-        onClosed={applyResolution}>
-        <Row style={styles.versions}>
-          <VersionColumn title={t('setlists.conflict.yours')} content={draft.content} />
-          {stored && (
-            <VersionColumn
-              title={t('setlists.conflict.theirs', {name: editorName})}
-              content={stored}
-            />
-          )}
-        </Row>
-        <Row>
-          {stored && (
-            <Button
-              variant="tonal"
-              label={t('setlists.conflict.keepYours')}
-              onPress={() => closeSheet('overwrite')}
-              style={flexStyles.fill}
-            />
-          )}
-          <Button
-            variant="tonal"
-            label={t(stored ? 'setlists.conflict.keepTheirs' : 'setlists.conflict.discard')}
-            onPress={() => closeSheet('discard')}
-            style={flexStyles.fill}
-          />
-        </Row>
-        <Button
-          label={t(stored ? 'setlists.conflict.keepBoth' : 'setlists.conflict.saveAsNew')}
-          onPress={() => closeSheet('copy')}
-        />
-      </BottomSheet>
+        onClose={resolution => setSheet({isOpen: false, resolution})}
+        onClosed={applyResolution}
+      />
     </View>
   );
 }
 
-function VersionColumn({title, content}: {title: string; content: SetlistContent}) {
-  const {column} = useStyles();
-  const songsById = useAppSelector(selectSongsById);
-  return (
-    <View style={column}>
-      <Text variant="overline" color="textMuted" role="heading">
-        {title}
-      </Text>
-      <Text variant="label" weight="semiBold">
-        {content.name}
-      </Text>
-      {buildOutline(content.items, songsById).rows.map(row => (
-        <Text key={row.item.id} variant="caption">
-          {joinDetails(
-            getNumberedRowTitle(row),
-            row.type === 'song' ? row.key : formatRowDuration(row),
-            row.item.note,
-          )}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {paddingBottom: 10},
-  versions: {alignItems: 'stretch'},
-});
-
-const useStyles = createStyles(({colors}) => ({
-  column: {
-    flex: 1,
-    gap: 4,
-    padding: 12,
-    borderRadius: radii.banner,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));
+const styles = StyleSheet.create({container: {paddingBottom: 10}});

@@ -1,28 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as yup from 'yup';
-import {
-  ActionSheet,
-  createIntegerTextSchema,
-  createTextSchema,
-  FormTextField,
-} from '../../components';
-import {useConfirm} from '../../hooks';
+import {ActionSheet} from '../../components';
 import type {SheetAction} from '../../components';
 import {KeyPickerSheet} from '../../components/music';
 import {getRowTitle} from '../../components/setlists';
 import type {SetlistRow} from '../../domain/setlists';
-import {fieldLimits} from '../../services/api';
-import {FormSheet} from './FormSheet';
+import {useConfirm} from '../../hooks';
+import {RowDetailsSheet} from './RowDetailsSheet';
 import type {SetlistEditor} from './useSetlistEditor';
-
-const limits = fieldLimits.SetlistItemInput;
-const detailSchema = yup.object({
-  label: createTextSchema(limits.label),
-  minutes: createIntegerTextSchema({minimum: 0, maximum: limits.durationSec.maximum / 60}),
-  note: createTextSchema(limits.note),
-});
 
 interface RowSheetsProps {
   row: SetlistRow;
@@ -108,51 +94,12 @@ export function RowSheets({row, isFirst, isLast, editor, isOpen, onClose}: RowSh
         onSelect={key => editor.updateItem(item.id, {key})}
         onReset={item.key ? () => editor.updateItem(item.id, {key: undefined}) : undefined}
       />
-      <FormSheet
-        submitsOnClose
+      <RowDetailsSheet
         title={detailsLabel}
-        submitLabel={t('common.done')}
         isOpen={openSheet === 'details'}
         onClose={closeSheet}
-        schema={detailSchema}
-        initialValues={{
-          label: item.label ?? '',
-          minutes: item.durationSec === undefined ? '' : String(Math.round(item.durationSec / 60)),
-          note: item.note ?? '',
-        }}
-        onSubmit={({label, minutes, note}) =>
-          editor.updateItem(item.id, {
-            label: label.trim(),
-            durationSec: minutes ? Number(minutes) * 60 : undefined,
-            note: note.trim(),
-          })
-        }
-        renderFields={submitForm => (
-          <>
-            {isBreak && (
-              <FormTextField
-                name="label"
-                label={t('setlists.name')}
-                placeholder={t('setlists.break')}
-              />
-            )}
-            {isBreak && (
-              <FormTextField
-                name="minutes"
-                label={t('setlists.breakMinutes')}
-                inputMode="numeric"
-              />
-            )}
-            <FormTextField
-              name="note"
-              label={t('setlists.note')}
-              placeholder={isBreak ? undefined : t('setlists.notePlaceholder')}
-              autoFocus={!isBreak}
-              returnKeyType="done"
-              onSubmitEditing={submitForm}
-            />
-          </>
-        )}
+        item={item}
+        onChange={changes => editor.updateItem(item.id, changes)}
       />
     </>
   );

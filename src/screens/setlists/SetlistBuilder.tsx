@@ -1,15 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionBar,
-  Button,
-  EmptyState,
-  flexStyles,
-  Row,
-  ScreenFrame,
-  ScreenHeader,
-} from '../../components';
+import {EmptyState, ScreenFrame, ScreenHeader} from '../../components';
 import {SongPickerSheet} from '../../components/music';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {setlistDraftDiscarded} from '../../core/setlists/setlistDraftsSlice';
@@ -18,6 +10,7 @@ import {buildOutline} from '../../domain/setlists';
 import type {SetlistContent} from '../../domain/setlists';
 import {joinDetails} from '../../domain/text';
 import {useAppDispatch, useAppSelector, useDateFormats} from '../../hooks';
+import {BuilderActionBar} from './BuilderActionBar';
 import {BuilderHero} from './BuilderHero';
 import {BuilderList} from './BuilderList';
 import type {BuilderListHandle} from './BuilderList';
@@ -103,37 +96,15 @@ export function SetlistBuilder({setlistId, content, onCopyCreated}: SetlistBuild
         />
       }
       footer={
-        <ActionBar>
-          <Row isWrapping>
-            <Button
-              variant="neutral"
-              size="small"
-              icon="plus"
-              label={t('setlists.song')}
-              accessibilityLabel={t('setlists.addSongs')}
-              onPress={() => setOpenSheet('songs')}
-            />
-            <Button
-              variant="neutral"
-              size="small"
-              icon="plus"
-              label={t('setlists.break')}
-              accessibilityLabel={t('setlists.addBreak')}
-              onPress={() => {
-                list.current?.revealAppendedRows();
-                editor.addBreak();
-              }}
-            />
-            <Button
-              size="small"
-              icon="export-variant"
-              label={t('setlists.pdf.export')}
-              isDisabled={rows.length === 0}
-              onPress={() => setOpenSheet('export')}
-              style={flexStyles.grow}
-            />
-          </Row>
-        </ActionBar>
+        <BuilderActionBar
+          canExport={rows.length > 0}
+          onAddSongs={() => setOpenSheet('songs')}
+          onAddBreak={() => {
+            list.current?.revealAppendedRows();
+            editor.addBreak();
+          }}
+          onExport={() => setOpenSheet('export')}
+        />
       }>
       <BuilderList
         ref={list}

@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, flexStyles, Icon, Row, StatusTag, Text} from '../../components';
+import {Card, flexStyles, Icon, Row, StatusTag, Text, useFontScale} from '../../components';
 import {DurationBar, formatMinutes} from '../../components/setlists';
 import type {SetlistSummary} from '../../core/setlists/setlistSelectors';
 import {joinDetails} from '../../domain/text';
 import {useDateFormats} from '../../hooks';
 import {formatTotal} from './setlistTexts';
 import type {LinkedEvent} from './useLinkedEvents';
+
+/** At normal text size. With less room, the tags move below the text. */
+const MIN_TEXT_WIDTH = 150;
 
 interface SetlistCardProps {
   summary: SetlistSummary;
@@ -21,6 +24,7 @@ export function SetlistCard({
 }: SetlistCardProps) {
   const {t} = useTranslation();
   const {formatDate, formatDateWithWeekday} = useDateFormats();
+  const fontScale = useFontScale();
   const {rows, songCount, breakCount} = outline;
   const upcomingDate = event && !event.hasEnded && formatDateWithWeekday(event.date);
   const detail = joinDetails(
@@ -38,8 +42,8 @@ export function SetlistCard({
       style={styles.card}>
       <Row>
         <Row isWrapping gap={6} style={flexStyles.fill}>
-          <View style={styles.texts}>
-            <Text variant="subtitle" numberOfLines={2}>
+          <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+            <Text variant="subtitle" numberOfLines={Math.round(2 * Math.max(fontScale, 1))}>
               {name}
             </Text>
             <Text variant="caption" color="textMuted">
@@ -58,5 +62,5 @@ export function SetlistCard({
 
 const styles = StyleSheet.create({
   card: {gap: 12},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  texts: {flexGrow: 1, flexShrink: 1},
 });
