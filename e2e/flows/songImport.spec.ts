@@ -62,6 +62,16 @@ test('an interrupted import of 300 songs resumes, and is one timeline row', asyn
   expect(items.filter(item => item.kind === 'song_added')).toMatchObject([{itemCount: 300}]);
 });
 
+test('leaving the preview before the import asks first', async ({openApp}) => {
+  const {page} = await openImport(openApp);
+  await chooseImportFiles(page, [spreadsheet]);
+  await getButton(page, 'Import 300 songs').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, 'Discard your changes?')).toBeVisible();
+});
+
 test('a repeated import finds only duplicates', async ({openApp}) => {
   const {page} = await openImport(openApp);
   await chooseImportFiles(page, [spreadsheet]);

@@ -1,6 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
-import {addSong, chooseMenuAction, getSongFixturePath, openSong} from '../support/songs';
+import {times} from 'lodash';
+import {
+  addSong,
+  addSongFiles,
+  chooseMenuAction,
+  getSongFixturePath,
+  openSong,
+} from '../support/songs';
 import {
   createTestBand,
   expect,
@@ -172,4 +179,33 @@ test('deleting a song asks first and names its setlists', async ({openApp}) => {
   await getButton(page, 'Delete song').click();
 
   await expect(getText(page, 'No songs yet')).toBeVisible();
+});
+
+test('tapping in time fills the tempo', async ({openApp}) => {
+  const {page} = await openTide(openApp);
+  await getButton(page, 'Edit song').click();
+  const startMs = Date.now();
+
+  for (const offsetMs of [0, 500, 1000]) {
+    await page.clock.setFixedTime(startMs + offsetMs);
+    await getButton(page, 'Tap the tempo').click();
+  }
+
+  await expect(getField(page, 'Tempo (BPM)')).toHaveValue('120');
+});
+
+test('a song with 60 files mounts only a part of them', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const song = await addSong(admin, bandId, tide);
+  await addSongFiles(
+    admin,
+    song,
+    times(60, index => `Take ${index + 1}.txt`),
+  );
+  const page = await openApp(admin, bandId);
+
+  await openSong(page, 'Tide');
+
+  await getButton(page, 'Options for Take 60.txt').waitFor();
+  expect(await getButton(page, /^Options for Take/).count()).toBeLessThan(30);
 });

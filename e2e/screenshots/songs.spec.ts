@@ -1,5 +1,6 @@
 import {
   addSong,
+  addSongFiles,
   buildTextFile,
   chooseImportFiles,
   chooseMenuAction,
@@ -12,7 +13,9 @@ import {
   getButton,
   getDemoBand,
   getField,
+  getText,
   openTab,
+  restartApp,
   setOffline,
   test,
 } from '../support/test';
@@ -22,7 +25,9 @@ test('song list', async ({openApp}) => {
   const page = await openApp(users.nia, bandId);
   await openTab(page, 'Songs');
   await captureScreen(page, 'songs-list');
-  await chooseMenuAction(page, 'Sort songs');
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'songs-menu');
+  await getButton(page, /^Sort songs/).click();
   await captureScreen(page, 'songs-sort');
   await getButton(page, 'Tempo').click();
   await page.getByRole('searchbox').fill('zither');
@@ -44,8 +49,49 @@ test('song view', async ({openApp}) => {
   await page.getByRole('switch').click();
   await getButton(page, 'Close').click();
   await captureScreen(page, 'song-lyrics-only');
-  await chooseMenuAction(page, 'Delete song');
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'song-menu');
+  await getButton(page, 'Delete song').click();
   await captureScreen(page, 'song-delete');
+});
+
+test("another member's song with files, offline and deleted", async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  const song = await addSong(admin, bandId, {
+    title: 'Ferry Lights',
+    lyrics: '[E]Ferry lights on the [B]water',
+    tags: ['Original', 'Ballad'],
+  });
+  await addSongFiles(admin, song, ['Horn parts.pdf', 'Rehearsal take.m4a']);
+  const page = await openApp(member, bandId);
+  await openSong(page, song.title);
+  await captureScreen(page, 'song-files');
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'song-menu-member');
+  await getButton(page, 'Close').click();
+  await setOffline(page, true);
+  await captureScreen(page, 'song-offline');
+  await admin.call('deleteSong', {bandId, songId: song.id});
+  await setOffline(page, false);
+  await getText(page, 'This song is gone').waitFor();
+  await captureScreen(page, 'song-deleted');
+});
+
+test('songs and setlists before the first sync', async ({openApp}) => {
+  const {member, bandId} = await createTestBand();
+  const page = await openApp();
+  // A handler that never responds keeps the first sync pending.
+  await page.route(`**/bands/${bandId}/changes*`, () => {});
+  await page.evaluate(auth => window.gigbag.signIn(auth), {token: member.token, user: member.user});
+  await getButton(page, /^Test Band/).click();
+  await openTab(page, 'Songs');
+  await captureScreen(page, 'songs-loading');
+  await openTab(page, 'Setlists');
+  await captureScreen(page, 'setlists-loading');
+  await setOffline(page, true);
+  await captureScreen(page, 'setlists-error');
+  await openTab(page, 'Songs');
+  await captureScreen(page, 'songs-error');
 });
 
 test('song view on a small phone', async ({openApp}) => {
@@ -98,6 +144,24 @@ test('song editor', async ({openApp}) => {
   await captureScreen(page, 'song-editor-conflict');
 });
 
+test('song editor offline', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  await addSong(admin, bandId, {title: 'Tide', key: 'G', tempo: 96});
+  const page = await openApp(admin, bandId);
+  await openSong(page, 'Tide');
+  await getButton(page, 'Edit song').click();
+  await setOffline(page, true);
+  await getField(page, 'Lyrics and chords').pressSequentially('G      D\nPorch light hums');
+  await getField(page, 'Tags').fill('Original');
+  await captureScreen(page, 'song-editor-end');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'song-editor-failed');
+  await restartApp(page);
+  await openSong(page, 'Tide');
+  await getButton(page, 'Edit song').click();
+  await captureScreen(page, 'song-editor-draft');
+});
+
 test('song import', async ({openApp}) => {
   const {bandId, admin} = await createTestBand();
   await addSong(admin, bandId, {title: 'Hallway Disco'});
@@ -118,4 +182,6 @@ test('song import', async ({openApp}) => {
   await getButton(page, /^Import \d/).click();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'song-import-failed');
+  await setOffline(page, true);
+  await captureScreen(page, 'song-import-offline');
 });

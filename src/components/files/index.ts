@@ -2,7 +2,6 @@ export * from './AttachmentCard';
 export * from './AttachmentTray';
 export * from './FileRow';
 export * from './FileSourceSheet';
-export * from './SongFilesSection';
 export * from './UploadCard';
 export * from './useFileActions';
 export * from './useFileUploads';

@@ -3,21 +3,12 @@ import {xor} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  BottomSheet,
-  Button,
-  CheckMark,
-  Divider,
-  flexStyles,
-  Row,
-  SearchField,
-  StatusTag,
-  Text,
-} from '..';
+import {BottomSheet, Button, CheckMark, Divider, flexStyles, Row, StatusTag, Text} from '..';
 import {selectSongs} from '../../core/songs/songSelectors';
 import {useAppSelector} from '../../hooks';
 import type {Song} from '../../services/api';
 import {SongRow} from './SongRow';
+import {SongSearchField} from './SongSearchField';
 import {useSongSearch} from './useSongSearch';
 
 interface SongPickerProps {
@@ -87,11 +78,7 @@ function SongPicker({
 
   return (
     <>
-      <SearchField
-        placeholder={t('songs.searchPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SongSearchField value={query} onChangeText={setQuery} />
       <View style={flexStyles.fill}>
         <FlashList
           data={matchingSongs}

@@ -1,6 +1,6 @@
 export * from './ChordSheet';
-export * from './KeyBadge';
 export * from './KeyPickerSheet';
 export * from './SongPickerSheet';
 export * from './SongRow';
+export * from './SongSearchField';
 export * from './useSongSearch';

@@ -67,6 +67,7 @@ export function ChartCard({song, personalKey, onAddLyrics}: ChartCardProps) {
 const useStyles = createStyles(({colors}) => ({
   chartCard: {gap: 20},
   notes: {
+    alignItems: 'flex-start',
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: radii.banner,

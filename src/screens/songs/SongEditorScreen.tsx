@@ -2,7 +2,15 @@ import {useField} from 'formik';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {Banner, Button, EditorScreen, FormTextField, PickerField, Row} from '../../components';
+import {
+  Banner,
+  Button,
+  EditorScreen,
+  FormTextField,
+  PickerField,
+  Row,
+  useFontScale,
+} from '../../components';
 import {KeyPickerSheet} from '../../components/music';
 import {addTap, calculateTempo} from '../../domain/tapTempo';
 import {useDraft, useRecord} from '../../hooks';
@@ -12,6 +20,9 @@ import {SongConflictSheet} from './SongConflictSheet';
 import {useSongEditor} from './useSongEditor';
 import type {SongDraft} from './useSongEditor';
 
+/** At normal text size. With less room, the key and the length stack. */
+const MIN_COLUMN_WIDTH = 130;
+
 export function SongEditorScreen({route}: ScreenProps<'SongEditor'>) {
   const {t} = useTranslation();
   const songId = route.params?.songId;
@@ -19,6 +30,7 @@ export function SongEditorScreen({route}: ScreenProps<'SongEditor'>) {
     useRecord('songs', songId),
     useDraft<SongDraft>(`song/${songId ?? 'new'}`),
   );
+  const columnStyle = {flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * useFontScale()};
 
   return (
     <EditorScreen
@@ -35,10 +47,10 @@ export function SongEditorScreen({route}: ScreenProps<'SongEditor'>) {
       <FormTextField name="title" label={t('songs.fields.title')} autoCapitalize="words" />
       <FormTextField name="artist" label={t('songs.fields.artist')} autoCapitalize="words" />
       <Row isWrapping gap={12} style={styles.fieldRow}>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <KeyField />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <FormTextField
             name="duration"
             label={t('songs.fields.duration')}
@@ -129,7 +141,4 @@ function TempoField() {
   );
 }
 
-const styles = StyleSheet.create({
-  fieldRow: {alignItems: 'flex-start'},
-  column: {flex: 1, minWidth: 130},
-});
+const styles = StyleSheet.create({fieldRow: {alignItems: 'flex-start'}});

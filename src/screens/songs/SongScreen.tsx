@@ -16,6 +16,8 @@ import {useSongActions} from './useSongActions';
 import {useSongFileList} from './useSongFileList';
 
 const MISSING_VALUE = '–';
+/** The header truncates a longer title, so the hero shows it in full. */
+const MAX_HEADER_TITLE_LENGTH = 26;
 
 export function SongScreen({route}: ScreenProps<'Song'>) {
   const song = useRecord('songs', route.params.songId);
@@ -107,6 +109,11 @@ function SongHero({song}: {song: Song}) {
   const {t} = useTranslation();
   return (
     <Hero>
+      {song.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="title" color="onGradient" align="center">
+          {song.title}
+        </Text>
+      )}
       <StatGroup
         stats={[
           {label: t('songs.view.bandKey'), value: song.key ?? MISSING_VALUE},

@@ -11,12 +11,11 @@ import {
   HeroTitle,
   IconButton,
   ListScreen,
-  SearchField,
   Skeleton,
   TabHeader,
 } from '../../components';
 import type {IconName} from '../../components';
-import {SongRow, useSongSearch} from '../../components/music';
+import {SongRow, SongSearchField, useSongSearch} from '../../components/music';
 import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {selectSongKeys, selectSortedSongs} from '../../core/songs/songSelectors';
 import {exportSongs} from '../../core/songs/songFileThunks';
@@ -82,11 +81,7 @@ export function SongsScreen() {
         />
         <IconButton variant="inverse" icon="plus" label={t('songs.add')} onPress={openEditor} />
       </HeroTitle>
-      <SearchField
-        placeholder={t('songs.searchPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SongSearchField value={query} onChangeText={setQuery} />
     </Hero>
   ) : (
     <Hero>

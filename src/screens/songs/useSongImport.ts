@@ -7,13 +7,19 @@ import {importSongs, loadSongFile} from '../../core/songs/songFileThunks';
 import type {SongImport} from '../../core/songs/songFileThunks';
 import {planImport, toSongFields} from '../../domain/songImport';
 import type {ImportPlan, SongFile} from '../../domain/songImport';
-import {showErrorToast, showToast, useAppStore, useDevice, useGoBack} from '../../hooks';
+import {
+  showErrorToast,
+  showToast,
+  useAppStore,
+  useDevice,
+  useUnsavedChangesGuard,
+} from '../../hooks';
 import {getErrorText} from '../../locales/i18n';
 
 export interface ImportProgress {
   phase: 'reading' | 'saving';
-  done: number;
-  total: number;
+  completedCount: number;
+  totalCount: number;
 }
 
 interface Preview {
@@ -35,7 +41,6 @@ export interface SongImportFlow {
 
 export function useSongImport(): SongImportFlow {
   const {t} = useTranslation();
-  const goBack = useGoBack();
   const navigation = useNavigation();
   const store = useAppStore();
   const {filePicker} = useDevice();
@@ -43,19 +48,23 @@ export function useSongImport(): SongImportFlow {
   const [preview, setPreview] = useState<Preview>();
   const [progress, setProgress] = useState<ImportProgress>();
   const [errorText, setErrorText] = useState<string>();
+  const guard = useUnsavedChangesGuard(
+    !!preview?.plan.newSongs.length && progress?.phase !== 'saving',
+  );
 
   async function addFiles() {
     try {
       const pickedFiles = await filePicker.pickFiles({allowsMultiple: true});
       const files = [...(preview?.files ?? [])];
       for (const [index, file] of pickedFiles.entries()) {
-        setProgress({phase: 'reading', done: index + 1, total: pickedFiles.length});
+        setProgress({phase: 'reading', completedCount: index + 1, totalCount: pickedFiles.length});
         files.push(await store.dispatch(loadSongFile(file)));
       }
       if (pickedFiles.length > 0) {
         const plan = planImport(files, selectSongs(store.getState()));
         const songs = plan.newSongs.map(song => ({...toSongFields(song), id: createUuid()}));
         setPreview({files, plan, songImport: {importId, songs}});
+        setErrorText(undefined);
       }
     } catch (error) {
       showErrorToast(error);
@@ -68,14 +77,14 @@ export function useSongImport(): SongImportFlow {
     if (!preview) {
       return;
     }
-    const reportProgress = (done: number) =>
-      setProgress({phase: 'saving', done, total: preview.songImport.songs.length});
+    const reportProgress = (completedCount: number) =>
+      setProgress({phase: 'saving', completedCount, totalCount: preview.songImport.songs.length});
     reportProgress(0);
     setErrorText(undefined);
     try {
       const count = await store.dispatch(importSongs(preview.songImport, reportProgress));
       showToast(t('songs.import.done', {count}));
-      goBack();
+      guard.closeEditor();
     } catch (error) {
       setErrorText(getErrorText(error));
       // The upload goes on when the user leaves the screen.
