@@ -50,11 +50,18 @@ function findControlDefect(control: HTMLElement): string | undefined {
     : undefined;
 }
 
+/** react-native-web hides the overflow of a list with scrollEnabled false, as during a row's drag. */
+function isVerticalScroller(element: HTMLElement): boolean {
+  const {overflowY} = getComputedStyle(element);
+  const isLocked = overflowY === 'hidden' && findProp(element, 'scrollEnabled') === false;
+  return overflowY === 'auto' || (isLocked && element.scrollHeight > element.clientHeight);
+}
+
 /** Compares text with each ancestor up to the first one that scrolls or overlaps by design. */
 function isOutsideAncestor(text: HTMLElement): boolean {
   const box = text.getBoundingClientRect();
   for (let child = text; child.parentElement; child = child.parentElement) {
-    const {display, overflowX, overflowY} = getComputedStyle(child.parentElement);
+    const {display, overflowX} = getComputedStyle(child.parentElement);
     const {position, margin} = getComputedStyle(child);
     if (['absolute', 'fixed'].includes(position) || margin.includes('-') || overflowX === 'auto') {
       return false;
@@ -65,7 +72,7 @@ function isOutsideAncestor(text: HTMLElement): boolean {
     const bounds = child.parentElement.getBoundingClientRect();
     const horizontalExcess = Math.max(bounds.left - box.left, box.right - bounds.right);
     const verticalExcess = Math.max(bounds.top - box.top, box.bottom - bounds.bottom);
-    if (overflowY === 'auto') {
+    if (isVerticalScroller(child.parentElement)) {
       return horizontalExcess > TOLERANCE_PX;
     }
     if (Math.max(horizontalExcess, verticalExcess) > TOLERANCE_PX) {

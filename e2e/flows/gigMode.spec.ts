@@ -125,7 +125,8 @@ test.describe('with reduced motion', () => {
     const page = await startGig(openApp);
     await expect(page.getByTestId('tempo-flash')).toBeHidden();
 
-    await getButton(page, /^Tap tempo/).click();
+    // react-native-web reports no onPressIn for a press under 50 ms.
+    await getButton(page, /^Tap tempo/).click({delay: 150});
 
     await expect(page.getByTestId('tempo-flash')).toBeVisible();
   });

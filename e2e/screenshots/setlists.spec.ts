@@ -1,7 +1,8 @@
 import {
+  buildNumberedSongs,
   chooseRowAction,
   createSetlistBand,
-  dragRow,
+  liftRow,
   openSetlist,
   reverseSetlist,
   startGigMode,
@@ -51,11 +52,19 @@ test('setlists and the builder', async ({openApp}) => {
 });
 
 test('dragging a row', async ({openApp}) => {
-  const {users, bandId} = getDemoBand();
-  const page = await openApp(users.nia, bandId);
-  await openSetlist(page, DEMO_SETLIST_NAME);
-  await dragRow(page, 'Paper Satellites', 'Low Tide Radio');
-  await captureScreen(page, 'setlist-dragging');
+  const {member, bandId} = await createSetlistBand(buildNumberedSongs(12));
+  const page = await openApp(member, bandId);
+  await openSetlist(page);
+  await captureScreen(page, 'setlist-dragging', {
+    async start() {
+      const {x, y} = await liftRow(page, 'Tune 2');
+      await page.mouse.move(x, y + 24, {steps: 10});
+    },
+    async end() {
+      await page.mouse.up();
+      await page.getByTestId('drop-placeholder').waitFor({state: 'hidden'});
+    },
+  });
 });
 
 test('empty setlists', async ({openApp}) => {

@@ -91,17 +91,22 @@ async function getCenter(locator: Locator): Promise<{x: number; y: number}> {
   return {x: box.x + box.width / 2, y: box.y + box.height / 2};
 }
 
-/** Lifts the row of title by its handle, and holds it over the row of targetTitle. */
+/** Holds the handle of the row of title, and returns the position of the pointer. */
+export async function liftRow(page: Page, title: string): Promise<{x: number; y: number}> {
+  const position = await getCenter(page.getByTestId(`drag-handle-${title}`));
+  await page.mouse.down();
+  await page.getByTestId('drop-placeholder').waitFor();
+  return position;
+}
+
+/** Lifts the row of title, and holds it over the row of targetTitle. */
 export async function dragRow(page: Page, title: string, targetTitle: string): Promise<void> {
   const target = await getCenter(page.getByTestId(`drag-handle-${targetTitle}`));
-  await getCenter(page.getByTestId(`drag-handle-${title}`));
-  await page.mouse.down();
-  const placeholder = page.getByTestId('drop-placeholder');
-  await placeholder.waitFor();
+  await liftRow(page, title);
   await page.mouse.move(target.x, target.y - 15, {steps: 20});
   await expect
     .poll(async () => {
-      const box = await placeholder.boundingBox();
+      const box = await page.getByTestId('drop-placeholder').boundingBox();
       return !!box && box.y < target.y && target.y < box.y + box.height;
     })
     .toBe(true);
