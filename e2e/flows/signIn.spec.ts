@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
-import {followEmailLink, waitForEmailLink} from '../support/inbox';
+import {expireEmailLinks, followEmailLink, waitForEmailLink} from '../support/inbox';
 import {
   createTestBand,
   createUser,
@@ -114,6 +114,17 @@ test('refuses a link that was already used', async ({openApp}) => {
   await followEmailLink(secondPage, url);
 
   await expect(getText(secondPage, /That link isn’t valid/)).toBeVisible();
+});
+
+test('refuses an expired link', async ({openApp}) => {
+  const {user} = await createUser('Nia Farrow');
+  const url = await waitForEmailLink(user.email, CONFIRMATION_SUBJECT);
+  await expireEmailLinks(user.email);
+  const page = await openApp();
+
+  await followEmailLink(page, url);
+
+  await expect(getText(page, /That link has expired/)).toBeVisible();
 });
 
 test('replaces a forgotten password through an email link', async ({openApp}) => {

@@ -50,6 +50,7 @@ export default async function startServices(): Promise<() => Promise<void>> {
     serverUrl,
     previewUrl,
     inboxUrl: `http://127.0.0.1:${inboxPort}`,
+    databaseUrl: getDatabaseUrl(databaseName),
     demoBand,
   });
   return stopServices;

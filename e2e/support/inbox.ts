@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import type {Page} from '@playwright/test';
+import {Client} from 'pg';
 import {getServices} from './services';
 
 interface Mail {
@@ -32,4 +33,15 @@ export async function followEmailLink(page: Page, url: string): Promise<void> {
   await page.evaluate(() => window.gigbag.core.flushStorage());
   await page.goto(url);
   await page.getByRole('link', {name: 'Open the browser preview'}).click();
+}
+
+/** Ends the lifetime of the links that were mailed to email, in place of a 15-minute wait. */
+export async function expireEmailLinks(email: string): Promise<void> {
+  const client = new Client({connectionString: getServices().databaseUrl});
+  await client.connect();
+  try {
+    await client.query('UPDATE email_links SET expires_at = now() WHERE email = $1', [email]);
+  } finally {
+    await client.end();
+  }
 }

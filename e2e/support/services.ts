@@ -10,6 +10,7 @@ interface Services {
   serverUrl: string;
   previewUrl: string;
   inboxUrl: string;
+  databaseUrl: string;
   demoBand: DemoBand;
 }
 

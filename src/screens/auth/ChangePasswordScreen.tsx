@@ -16,13 +16,31 @@ import {
 import {AuthLink, AuthText} from './AuthScreen';
 import {currentPasswordSchema, newPasswordSchema, PasswordField} from './fields';
 
-export function ChangePasswordScreen() {
+function PasswordResetLink({email}: {email: string}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {runAction} = useAction();
+  const [isLinkSent, setIsLinkSent] = useState(false);
+  async function requestResetLink() {
+    setIsLinkSent(await runAction(() => dispatch(requestEmailLink(email, true))));
+  }
+  return isLinkSent ? (
+    <Banner
+      tone="success"
+      icon="email-fast-outline"
+      title={t('auth.checkEmail')}
+      text={t('auth.linkSent', {email})}
+    />
+  ) : (
+    <AuthLink label={t('auth.forgot')} onPress={requestResetLink} />
+  );
+}
+
+export function ChangePasswordScreen() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const {email = '', hasPassword = false} = useAppSelector(selectUser) ?? {};
   const newPasswordRef = useRef<TextInput>(null);
-  const [isLinkSent, setIsLinkSent] = useState(false);
   const form = useForm({
     initialValues: {currentPassword: '', password: ''},
     schema: yup.object({
@@ -36,9 +54,6 @@ export function ChangePasswordScreen() {
     },
   });
   const {closeEditor} = useUnsavedChangesGuard(form.dirty);
-  async function requestResetLink() {
-    setIsLinkSent(await runAction(() => dispatch(requestEmailLink(email, true))));
-  }
   return (
     <EditorScreen
       title={t(hasPassword ? 'auth.changePassword' : 'auth.setPassword')}
@@ -53,19 +68,9 @@ export function ChangePasswordScreen() {
           onSubmitEditing={() => newPasswordRef.current?.focus()}
         />
       )}
+      {hasPassword && <PasswordResetLink email={email} />}
       <PasswordField isNew ref={newPasswordRef} label={t('auth.newPassword')} />
-      <AuthText>{t('auth.newPasswordReasons.forgotten')}</AuthText>
-      {isLinkSent && (
-        <Banner
-          tone="success"
-          icon="email-fast-outline"
-          title={t('auth.checkEmail')}
-          text={t('auth.linkSent', {email})}
-        />
-      )}
-      {hasPassword && !isLinkSent && (
-        <AuthLink label={t('auth.forgot')} onPress={requestResetLink} />
-      )}
+      <AuthText>{t('auth.otherPhonesHint')}</AuthText>
     </EditorScreen>
   );
 }

@@ -9,6 +9,7 @@ import {selectUnsentCount} from '../../core/account/accountSelectors';
 import {logIn} from '../../core/session/authThunks';
 import {requestEmailLink} from '../../core/session/emailLinkThunks';
 import {selectUser} from '../../core/session/sessionSlice';
+import type {RootState} from '../../core/types';
 import {useAppDispatch, useAppSelector, useSignOut} from '../../hooks';
 import type {AuthParamList} from '../../navigation/routes';
 import {AuthLink, AuthScreen} from './AuthScreen';
@@ -17,6 +18,15 @@ import {LinkSentView} from './LinkSentView';
 import {useServerField} from './useServerField';
 
 type Method = 'password' | 'link' | 'reset';
+
+/** After a refused link, the form offers another link of the same kind. */
+function selectDefaultMethod(state: RootState): Method {
+  const {step, resetEmail} = state.emailLink;
+  if (step?.name === 'failed' && !step.retryToken) {
+    return resetEmail ? 'reset' : 'link';
+  }
+  return selectUser(state)?.hasPassword === false ? 'link' : 'password';
+}
 
 /** After a 401 the device still holds one user's data, so the form is fixed to that user and server. */
 export function SignInScreen({navigation}: NativeStackScreenProps<AuthParamList, 'SignIn'>) {
@@ -27,9 +37,9 @@ export function SignInScreen({navigation}: NativeStackScreenProps<AuthParamList,
   const unsentCount = useAppSelector(selectUnsentCount);
   const server = useServerField();
   const passwordRef = useRef<TextInput>(null);
-  const [method, setMethod] = useState<Method>(
-    expiredUser?.hasPassword === false ? 'link' : 'password',
-  );
+  const defaultMethod = useAppSelector(selectDefaultMethod);
+  const [chosenMethod, setChosenMethod] = useState<Method>();
+  const method = chosenMethod ?? defaultMethod;
   const [isLinkSent, setIsLinkSent] = useState(false);
   const usesPassword = method === 'password';
 
@@ -42,6 +52,8 @@ export function SignInScreen({navigation}: NativeStackScreenProps<AuthParamList,
     }),
     async onSubmit({email, password, server: typedServer}) {
       server.applyValue(typedServer);
+      // A link request clears the refused link, and with it defaultMethod.
+      setChosenMethod(method);
       if (usesPassword) {
         await dispatch(logIn({email, password}));
       } else {
@@ -52,7 +64,7 @@ export function SignInScreen({navigation}: NativeStackScreenProps<AuthParamList,
   });
 
   function changeMethod(nextMethod: Method) {
-    setMethod(nextMethod);
+    setChosenMethod(nextMethod);
     form.setStatus(undefined);
   }
 

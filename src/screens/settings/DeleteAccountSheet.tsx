@@ -1,59 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  CheckMark,
-  Field,
-  ListRow,
-  Row,
-  Text,
-  TextField,
-} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Banner, BottomSheet, Button, Row, Text, TextField} from '../../components';
 import {selectBandsWithoutOtherAdmin} from '../../core/account/accountSelectors';
-import type {BandWithoutOtherAdmin} from '../../core/account/accountSelectors';
 import {deleteAccount} from '../../core/account/accountThunks';
 import {showToast, useAppDispatch, useAppSelector} from '../../hooks';
 import {getErrorText} from '../../locales/i18n';
+import {SuccessorField} from './SuccessorField';
 
 const CONFIRMATION_WORD = 'DELETE';
-
-interface SuccessorFieldProps extends BandWithoutOtherAdmin {
-  successorId: string | undefined;
-  onChange(userId: string): void;
-}
-
-function SuccessorField({band, candidates, successorId, onChange}: SuccessorFieldProps) {
-  const {t} = useTranslation();
-  if (candidates.length === 0) {
-    return (
-      <Banner
-        tone="warning"
-        icon="alert-outline"
-        text={t('settings.deleteBandWarning', {name: band.name})}
-      />
-    );
-  }
-  const label = t('settings.successorLabel', {name: band.name});
-  return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.inset}>
-        {candidates.map(({userId, displayName}) => (
-          <ListRow
-            key={userId}
-            role="radio"
-            aria-checked={userId === successorId}
-            title={displayName}
-            leading={<CheckMark isRound isChecked={userId === successorId} />}
-            onPress={() => onChange(userId)}
-          />
-        ))}
-      </View>
-    </Field>
-  );
-}
 
 /** Mounts with the sheet, so that each opening starts unconfirmed. */
 function DeleteAccountForm({onCancel}: {onCancel(): void}) {
@@ -88,15 +43,24 @@ function DeleteAccountForm({onCancel}: {onCancel(): void}) {
       <Text color="textMuted" style={styles.inset}>
         {t('settings.deleteText')}
       </Text>
-      {bands.map(({band, candidates}) => (
-        <SuccessorField
-          key={band.id}
-          band={band}
-          candidates={candidates}
-          successorId={successorIds[band.id]}
-          onChange={userId => setSuccessorIds({...successorIds, [band.id]: userId})}
-        />
-      ))}
+      {bands.map(({band, candidates}) =>
+        candidates.length > 0 ? (
+          <SuccessorField
+            key={band.id}
+            band={band}
+            candidates={candidates}
+            successorId={successorIds[band.id]}
+            onChange={userId => setSuccessorIds({...successorIds, [band.id]: userId})}
+          />
+        ) : (
+          <Banner
+            key={band.id}
+            tone="warning"
+            icon="alert-outline"
+            text={t('settings.deleteBandWarning', {name: band.name})}
+          />
+        ),
+      )}
       <TextField
         label={t('settings.deleteConfirmLabel')}
         value={confirmation}
