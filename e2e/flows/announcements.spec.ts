@@ -63,3 +63,21 @@ test('a slow save closes no other screen after the editor was left', async ({ope
   await expect(getText(page, 'Slow post')).toBeVisible();
   await expect(getButton(page, 'New announcement')).toBeVisible();
 });
+
+test('a deleted announcement leaves a member’s Home', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  await admin.call('createAnnouncement', {
+    bandId,
+    createAnnouncementRequest: {id: randomUUID(), text: 'Wrong venue'},
+  });
+  const [adminPage, memberPage] = [await openApp(admin, bandId), await openApp(member, bandId)];
+  await expect(getText(memberPage, 'Wrong venue')).toBeVisible();
+  await getButton(adminPage, /Wrong venue/).click();
+
+  await getButton(adminPage, 'More options').click();
+  await getButton(adminPage, /Delete/).click();
+  await expect(getText(adminPage, 'Delete this announcement?')).toBeVisible();
+  await getButton(adminPage, 'Delete').click();
+
+  await expect(getText(memberPage, 'Wrong venue')).toBeHidden();
+});

@@ -1,10 +1,14 @@
+import {addSixMembers} from '../support/members';
+import {castVote, createPoll} from '../support/polls';
 import {
   captureScreen,
   createTestBand,
   getButton,
   getDemoBand,
   getField,
+  getText,
   openMoreItem,
+  setOffline,
   test,
 } from '../support/test';
 
@@ -22,7 +26,10 @@ test('polls open, voted and closed', async ({openApp}) => {
   await getButton(page, 'Back').click();
   await getButton(page, /^Which song is the encore/).click();
   await captureScreen(page, 'poll-results');
+  await getButton(page, 'Change my vote').click();
+  await captureScreen(page, 'poll-change-vote');
   await getButton(page, 'More options').click();
+  await captureScreen(page, 'poll-menu');
   await getButton(page, /Change close time/).click();
   await getButton(page, 'Save').waitFor();
   await captureScreen(page, 'poll-close-time');
@@ -40,4 +47,23 @@ test('polls empty and the editor', async ({openApp}) => {
   await getButton(page, 'Add an option').click();
   await getButton(page, 'Post').click();
   await captureScreen(page, 'poll-editor-invalid');
+});
+
+test('a poll with many voters, offline and deleted, as a member', async ({openApp}) => {
+  const band = await createTestBand();
+  const {bandId, admin, member} = band;
+  const voters = [member, ...(await addSixMembers(band))];
+  const poll = await createPoll(admin, bandId);
+  await Promise.all(voters.map(voter => castVote(voter, poll, 0)));
+  const page = await openApp(member, bandId);
+  await getButton(page, /^Which night/).click();
+  await setOffline(page, true);
+  await captureScreen(page, 'poll-many-voters-offline');
+  await getButton(page, /and 4 more/).click();
+  await captureScreen(page, 'poll-voters');
+  await getButton(page, 'Close').click();
+  await setOffline(page, false);
+  await admin.call('deletePoll', {bandId, pollId: poll.id});
+  await getText(page, 'This poll was deleted').waitFor({timeout: 60_000});
+  await captureScreen(page, 'poll-deleted');
 });

@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, ListRow} from '..';
 import {selectUserId} from '../../core/session/sessionSlice';
-import {getChosenOptionIds, isPollOpen, tallyVotes} from '../../domain/polls';
+import {getChosenOptionIds, isPollOpen, listLeadingOptions} from '../../domain/polls';
+import {joinDetails} from '../../domain/text';
 import {useAppSelector, usePollTexts} from '../../hooks';
 import type {Poll} from '../../services/api';
 
@@ -20,14 +21,15 @@ export function PollRow({poll, nowMs}: {poll: Poll; nowMs: number}) {
     const time = formatCloseTime(poll);
     if (isOpen) {
       return needsVote
-        ? `${t('polls.closes', {time})} · ${formatTurnout(poll)}`
+        ? joinDetails(t('polls.closes', {time}), formatTurnout(poll))
         : t('polls.votedCloses', {time});
     }
-    const leaders = tallyVotes(poll)
-      .filter(result => result.isLeading)
-      .map(result => result.text);
-    const outcome = leaders.length > 1 ? t('polls.tie', {options: leaders.join(', ')}) : leaders[0];
-    return outcome ? `${outcome} · ${formatTurnout(poll)}` : formatTurnout(poll);
+    const [winner, ...tiedOptions] = listLeadingOptions(poll).map(result => result.text);
+    const outcome =
+      tiedOptions.length > 0
+        ? t('polls.tie', {options: [winner, ...tiedOptions].join(', ')})
+        : winner && t('polls.winner', {option: winner});
+    return joinDetails(outcome, formatTurnout(poll));
   }
 
   return (

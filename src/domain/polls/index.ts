@@ -31,13 +31,16 @@ export function tallyVotes({options, votes = []}: Pick<Poll, 'options' | 'votes'
   }));
 }
 
+/** Returns the options with the most votes: none without votes, and several in a tie. */
+export function listLeadingOptions(poll: Pick<Poll, 'options' | 'votes'>): OptionResult[] {
+  return tallyVotes(poll).filter(result => result.isLeading);
+}
+
 /** Returns the memberIds without a vote, or undefined while the server withholds the votes. */
 export function listNonVoterIds(
   poll: Pick<Poll, 'votes' | 'voterCount'>,
   memberIds: string[],
 ): string[] | undefined {
-  const voterIds = (poll.votes ?? []).map(vote => vote.userId);
-  return voterIds.length < poll.voterCount
-    ? undefined
-    : memberIds.filter(id => !voterIds.includes(id));
+  const voterIds = new Set(poll.votes?.map(vote => vote.userId));
+  return voterIds.size < poll.voterCount ? undefined : memberIds.filter(id => !voterIds.has(id));
 }

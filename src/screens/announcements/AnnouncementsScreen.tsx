@@ -9,7 +9,6 @@ import {
   Card,
   EmptyState,
   flexStyles,
-  Icon,
   IconButton,
   ListScreen,
   Row,
@@ -95,7 +94,7 @@ function AnnouncementPost({announcement, onOpenMenu}: AnnouncementPostProps) {
   const {t} = useTranslation();
   const {formatAge} = useDateFormats();
   const {getFullName} = useMemberNames();
-  const {authorId, createdAt, pinned, text} = announcement;
+  const {authorId, createdAt, text} = announcement;
   return (
     <Card>
       <Row gap={10}>
@@ -106,7 +105,6 @@ function AnnouncementPost({announcement, onOpenMenu}: AnnouncementPostProps) {
             {formatAge(createdAt)}
           </Text>
         </View>
-        {pinned && <Icon name="pin" size={18} color="primary" />}
         {onOpenMenu && (
           <IconButton
             icon="dots-vertical"

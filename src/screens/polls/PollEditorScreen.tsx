@@ -1,15 +1,13 @@
-import {useField} from 'formik';
 import moment from 'moment';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import * as yup from 'yup';
 import {
-  Button,
   createTextSchema,
   EditorScreen,
   FormTextField,
-  IconButton,
   ListRow,
   RowCard,
   Switch,
@@ -21,20 +19,13 @@ import {i18n} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
 import {fieldLimits} from '../../services/api';
 import {CloseTimeFields, closeTimeSchema, toClosesAt, toCloseTimeValues} from './CloseTimeFields';
+import {createOption, OptionFields} from './OptionFields';
 
-interface OptionValues {
-  id: string;
-  text: string;
-}
-
-const limits = fieldLimits.CreatePollRequest;
 const DEFAULT_OPEN_DAYS = 3;
 const DEFAULT_CLOSE_HOUR = 18;
 
-const createOption = (): OptionValues => ({id: createUuid(), text: ''});
-
 const pollSchema = closeTimeSchema.shape({
-  question: createTextSchema(limits.question),
+  question: createTextSchema(fieldLimits.CreatePollRequest.question),
   options: yup
     .array(yup.object({text: createTextSchema(fieldLimits.NewPollOption.text)}))
     .test((options = [], {createError}) => {
@@ -64,6 +55,7 @@ function createInitialValues() {
 export function PollEditorScreen({navigation}: ScreenProps<'PollEditor'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const optionInputs = useRef<(TextInput | null)[]>([]);
   const [initialValues] = useState(createInitialValues);
   const form = useForm({
     initialValues,
@@ -82,8 +74,12 @@ export function PollEditorScreen({navigation}: ScreenProps<'PollEditor'>) {
         name="question"
         label={t('polls.question')}
         placeholder={t('polls.questionPlaceholder')}
+        autoFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => optionInputs.current[0]?.focus()}
       />
-      <OptionFields />
+      <OptionFields inputsRef={optionInputs} />
       <RowCard>
         <ListRow
           title={t('polls.multi')}
@@ -99,42 +95,5 @@ export function PollEditorScreen({navigation}: ScreenProps<'PollEditor'>) {
       </RowCard>
       <CloseTimeFields />
     </EditorScreen>
-  );
-}
-
-function OptionFields() {
-  const {t} = useTranslation();
-  const [{value: options}, , {setValue}] = useField<OptionValues[]>('options');
-  const {minItems, maxItems} = limits.options;
-  return (
-    <>
-      {options.map(({id}, index) => (
-        <FormTextField
-          key={id}
-          name={`options[${index}].text`}
-          label={t('polls.option', {number: index + 1})}
-          autoFocus={index >= minItems}
-          trailing={
-            options.length > minItems && (
-              <IconButton
-                icon="close"
-                color="textMuted"
-                label={t('polls.removeOption', {number: index + 1})}
-                onPress={() => setValue(options.filter(option => option.id !== id))}
-              />
-            )
-          }
-        />
-      ))}
-      {options.length < maxItems && (
-        <Button
-          variant="tonal"
-          size="small"
-          icon="plus"
-          label={t('polls.addOption')}
-          onPress={() => setValue([...options, createOption()])}
-        />
-      )}
-    </>
   );
 }

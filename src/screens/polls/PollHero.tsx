@@ -33,7 +33,7 @@ const useStyles = createStyles(({colors}) => ({
     alignSelf: 'flex-start',
     paddingHorizontal: 10,
     paddingVertical: 4,
-    borderRadius: radii.pill,
+    borderRadius: radii.banner,
     backgroundColor: colors.gradientControl,
   },
 }));

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AvatarStack, Card, flexStyles, Icon, Row, RowCard, StatusTag, Text} from '../../components';
+import {Card, flexStyles, Icon, Row, RowCard, StatusTag, Text} from '../../components';
 import {selectActiveMembers} from '../../core/bands/bandSelectors';
 import {listNonVoterIds, tallyVotes} from '../../domain/polls';
 import type {OptionResult} from '../../domain/polls';
-import {useAppSelector, useMemberNames} from '../../hooks';
+import {useAppSelector} from '../../hooks';
 import type {Poll} from '../../services/api';
 import {createStyles, radii} from '../../theme';
+import {VoterSummary} from './VoterSummary';
 
 interface PollResultsProps {
   poll: Poll;
@@ -17,10 +18,8 @@ interface PollResultsProps {
 /** Who chose each option, and who has not voted. */
 export function PollResults({poll, chosenIds, isOpen}: PollResultsProps) {
   const {t} = useTranslation();
-  const {getShortNameOrYou} = useMemberNames();
   const memberIds = useAppSelector(selectActiveMembers).map(member => member.userId);
   const nonVoterIds = listNonVoterIds(poll, memberIds) ?? [];
-  const names = nonVoterIds.map(getShortNameOrYou).join(', ');
   return (
     <>
       <RowCard>
@@ -30,13 +29,12 @@ export function PollResults({poll, chosenIds, isOpen}: PollResultsProps) {
       </RowCard>
       <Card>
         {nonVoterIds.length > 0 ? (
-          <Row gap={10}>
-            <AvatarStack userIds={nonVoterIds} size={32} maxCount={3} />
-            <Text weight="medium" style={flexStyles.fill}>
-              {t(isOpen ? 'polls.waitingFor' : 'polls.didNotVote', {names})}
-            </Text>
-            {isOpen && <Icon name="timer-sand" size={18} color="textMuted" />}
-          </Row>
+          <VoterSummary
+            userIds={nonVoterIds}
+            sheetTitle={t('polls.notVoted')}
+            formatText={names => t(isOpen ? 'polls.waitingFor' : 'polls.didNotVote', {names})}
+            weight="medium"
+          />
         ) : (
           <Row gap={10}>
             <Icon name="check-circle-outline" color="success" />
@@ -53,11 +51,10 @@ export function PollResults({poll, chosenIds, isOpen}: PollResultsProps) {
 function ResultRow({result, isChosen}: {result: OptionResult; isChosen: boolean}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {getShortNameOrYou} = useMemberNames();
   const {text, percent, voterIds, isLeading} = result;
   return (
-    <View accessible style={styles.result}>
-      <Row>
+    <View style={styles.result}>
+      <Row accessible>
         <Row isWrapping style={flexStyles.fill}>
           <Text variant={isLeading ? 'subtitle' : 'item'} style={flexStyles.shrink}>
             {text}
@@ -72,12 +69,7 @@ function ResultRow({result, isChosen}: {result: OptionResult; isChosen: boolean}
         <View style={[styles.bar, !isLeading && styles.trailingBar, {width: `${percent}%`}]} />
       </View>
       {voterIds.length > 0 && (
-        <Row gap={6}>
-          <AvatarStack userIds={voterIds} />
-          <Text variant="caption" color="textMuted" style={flexStyles.fill}>
-            {voterIds.map(getShortNameOrYou).join(', ')}
-          </Text>
-        </Row>
+        <VoterSummary userIds={voterIds} sheetTitle={text} variant="caption" color="textMuted" />
       )}
     </View>
   );

@@ -93,19 +93,20 @@ function PollDetail({poll}: {poll: Poll}) {
       );
     }
     return (
-      <Row>
+      <Row isWrapping>
         {hasVoted && (
           <Button
             variant="neutral"
             label={t('common.cancel')}
             onPress={() => setDraftIds(undefined)}
+            style={flexStyles.grow}
           />
         )}
         <Button
           label={t(hasVoted ? 'polls.saveVote' : 'polls.vote')}
           isDisabled={isOffline || selectedIds.length === 0}
           isLoading={isRunning}
-          style={flexStyles.fill}
+          style={flexStyles.grow}
           onPress={submitVote}
         />
       </Row>

@@ -20,6 +20,7 @@ export function PollsScreen({navigation}: ScreenProps<'Polls'>) {
     ],
     [openPolls, closedPolls, t],
   );
+  const hasPolls = openPolls.length + closedPolls.length > 0;
   const openEditor = () => navigation.navigate('PollEditor');
 
   return (
@@ -28,17 +29,19 @@ export function PollsScreen({navigation}: ScreenProps<'Polls'>) {
       offlineText={t('polls.offlineText')}
       header={<ScreenHeader title={t('polls.title')} subtitle={bandName} />}
       hero={
-        <Hero>
-          <HeroTitle title={t('polls.openCount', {count: openPolls.length})}>
-            <Button
-              variant="inverse"
-              size="small"
-              icon="plus"
-              label={t('polls.new')}
-              onPress={openEditor}
-            />
-          </HeroTitle>
-        </Hero>
+        hasPolls ? (
+          <Hero>
+            <HeroTitle title={t('polls.openCount', {count: openPolls.length})}>
+              <Button
+                variant="inverse"
+                size="small"
+                icon="plus"
+                label={t('polls.new')}
+                onPress={openEditor}
+              />
+            </HeroTitle>
+          </Hero>
+        ) : undefined
       }
       sections={sections}
       renderItem={poll => <PollRow poll={poll} nowMs={nowMs} />}

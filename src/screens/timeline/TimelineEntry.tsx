@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {flexStyles, IconTile, Row, Text, Touchable} from '../../components';
+import {flexStyles, IconTile, Row, Text, Touchable, useFontScale} from '../../components';
 import type {IconName} from '../../components';
 import {useDateFormats} from '../../hooks';
 import type {TimelineItem, TimelineKind} from '../../services/api';
@@ -23,6 +23,7 @@ export interface TimelineRowProps {
 interface TimelineEntryProps extends TimelineRowProps {
   caption: string;
   title: string | undefined;
+  detail?: string;
   /** Whether the subject is gone. The entry then says so and opens nothing. */
   isRemoved: boolean;
   onPress(): void;
@@ -34,6 +35,7 @@ export function TimelineEntry({
   isLast,
   caption,
   title,
+  detail,
   isRemoved,
   onPress,
   children,
@@ -41,6 +43,7 @@ export function TimelineEntry({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDay} = useDateFormats();
+  const titleLineCount = Math.round(3 * Math.max(useFontScale(), 1));
   const presentTone = item.kind === 'gig_played' ? 'solid' : 'primary';
   const content = (
     <>
@@ -49,8 +52,8 @@ export function TimelineEntry({
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={styles.texts}>
-        <Row>
-          <Text variant="caption" color="textMuted" numberOfLines={2} style={flexStyles.fill}>
+        <Row style={styles.captions}>
+          <Text variant="caption" color="textMuted" style={flexStyles.fill}>
             {caption}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -58,8 +61,13 @@ export function TimelineEntry({
           </Text>
         </Row>
         {!!title && (
-          <Text variant="item" numberOfLines={3}>
+          <Text variant="item" numberOfLines={titleLineCount}>
             {title}
+          </Text>
+        )}
+        {!isRemoved && !!detail && (
+          <Text variant="caption" color="textMuted">
+            {detail}
           </Text>
         )}
         {isRemoved ? <Text color="textMuted">{t(`timeline.removed.${item.kind}`)}</Text> : children}
@@ -88,5 +96,6 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: 1,
     backgroundColor: colors.outline,
   },
+  captions: {alignItems: 'flex-start'},
   texts: {flex: 1, paddingBottom: 12},
 }));

@@ -5,7 +5,7 @@ import {AvatarStack, flexStyles, Row, StatusTag, Text} from '../../components';
 import {formatTempo} from '../../components/setlists';
 import {selectActiveMembers} from '../../core/bands/bandSelectors';
 import {selectRsvpsByEventId} from '../../core/calendar/calendarSelectors';
-import {tallyVotes} from '../../domain/polls';
+import {listLeadingOptions} from '../../domain/polls';
 import {joinDetails} from '../../domain/text';
 import {useAppSelector, useMemberNames, useRecord} from '../../hooks';
 import type {Poll, TimelineKind} from '../../services/api';
@@ -18,14 +18,15 @@ function JoinedRow(props: TimelineRowProps) {
   const navigation = useNavigation();
   const userId = props.item.refId;
   const name = useMemberNames().getFullName(userId);
-  const isActive = useRecord('members', userId)?.status === 'active';
+  const member = useRecord('members', userId);
   return (
     <TimelineEntry
       {...props}
       caption={t('timeline.joined')}
       title={t('timeline.joinedTitle', {name})}
-      isRemoved={!isActive}
+      isRemoved={member?.status !== 'active'}
       onPress={() => navigation.navigate('Profile', {userId})}
+      detail={member?.instruments.join(', ')}
     />
   );
 }
@@ -80,20 +81,15 @@ function SongAddedRow(props: TimelineRowProps) {
       />
     );
   }
-  const details = joinDetails(song?.key, song?.tempo && formatTempo(song.tempo));
   return (
     <TimelineEntry
       {...props}
       caption={t('timeline.songAdded', {name})}
       title={song?.title}
       isRemoved={!song}
-      onPress={() => navigation.navigate('Song', {songId})}>
-      {details !== '' && (
-        <Text variant="caption" color="textMuted">
-          {details}
-        </Text>
-      )}
-    </TimelineEntry>
+      onPress={() => navigation.navigate('Song', {songId})}
+      detail={joinDetails(song?.key, song?.tempo && formatTempo(song.tempo))}
+    />
   );
 }
 
@@ -116,13 +112,13 @@ function SetlistCreatedRow(props: TimelineRowProps) {
 
 function PollOutcome({poll}: {poll: Poll}) {
   const {t} = useTranslation();
-  const leaders = tallyVotes(poll).filter(result => result.isLeading);
+  const leaders = listLeadingOptions(poll);
   const winners = leaders.map(result => result.text);
   if (leaders.length === 0) {
     return <StatusTag tone="neutral" label={t('timeline.noVotes')} />;
   }
   if (winners.length > 1) {
-    return <StatusTag tone="neutral" label={t('timeline.tie', {options: winners.join(', ')})} />;
+    return <StatusTag tone="neutral" label={t('polls.tie', {options: winners.join(', ')})} />;
   }
   return (
     <StatusTag
