@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {followEmailLink, waitForEmailLink} from '../support/inbox';
+import {addSixMembers} from '../support/members';
 import {
   captureScreen,
   createTestBand,
@@ -77,6 +78,8 @@ test('settings', async ({openApp}) => {
   await getButton(page, 'Back').click();
   await getButton(page, /^Change password/).click();
   await captureScreen(page, 'settings-password');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'settings-password-invalid');
   await getButton(page, 'Close').click();
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'settings-sign-out');
@@ -87,10 +90,34 @@ test('settings', async ({openApp}) => {
 });
 
 test('account deletion by a last admin', async ({openApp}) => {
-  const {admin, bandId} = await createTestBand();
+  const band = await createTestBand();
+  const {admin, bandId} = band;
+  await addSixMembers(band);
   await admin.call('createBand', {createBandRequest: {name: 'Solo Project'}});
   const page = await openApp(admin, bandId);
   await getButton(page, 'Your account').click();
+  await getButton(page, /^Leave Test Band/).click();
+  await captureScreen(page, 'settings-leave-last-admin');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete account').click();
   await captureScreen(page, 'settings-delete-account-successor');
+});
+
+test('settings in full, offline as a member', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.jonas, bandId, {viewport: {width: 390, height: 1700}});
+  await getButton(page, 'Your account').click();
+  await setOffline(page, true);
+  await captureScreen(page, 'settings-member-offline-full');
+});
+
+test('a confirmation link on the phone that signed up', async ({openApp}) => {
+  const client = await createUser('Nia Farrow');
+  const page = await openApp(client);
+  await followEmailLink(
+    page,
+    await waitForEmailLink(client.user.email, 'Confirm your email for Gigbag'),
+  );
+  await getText(page, 'Email confirmed').waitFor();
+  await captureScreen(page, 'sign-in-link-confirmed');
 });

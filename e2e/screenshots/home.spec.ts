@@ -1,4 +1,5 @@
 import palette from '../../src/theme/palette.json';
+import {holdAndFailRequests} from '../support/failingRequests';
 import {
   captureScreen,
   createUser,
@@ -41,21 +42,24 @@ test('More and Members as a member', async ({openApp}) => {
   await captureScreen(page, 'members-member');
 });
 
+test('Home and More in full', async ({openApp}) => {
+  const {users, bandId} = getDemoBand();
+  const page = await openApp(users.nia, bandId, {viewport: {width: 390, height: 1900}});
+  await captureScreen(page, 'home-full');
+  await openTab(page, 'More');
+  await captureScreen(page, 'more-full');
+});
+
 test("a new band's Home while loading, after a failure and when loaded", async ({openApp}) => {
   const user = await createUser('Nia Farrow');
-  await user.call('createBand', {createBandRequest: {name: 'Harbour Moths'}});
+  await user.call('createBand', {createBandRequest: {name: 'Harbour Moths', currency: 'GBP'}});
   const page = await openApp();
-  let failRequests = () => {};
-  const failure = new Promise<void>(resolve => (failRequests = resolve));
-  await page.route(`${getServices().serverUrl}/bands/*/changes*`, async route => {
-    await failure;
-    await route.fulfill({status: 500, json: {code: 'internal_error', message: 'injected failure'}});
-  });
+  const releaseRequests = await holdAndFailRequests(page, '/bands/*/changes*');
   await page.evaluate(auth => window.gigbag.signIn(auth), {token: user.token, user: user.user});
   await captureScreen(page, 'band-picker');
   await getButton(page, /^Harbour Moths/).click();
   await captureScreen(page, 'home-loading');
-  failRequests();
+  releaseRequests();
   await captureScreen(page, 'home-error');
   await page.unrouteAll();
   await getButton(page, /^Invite the band/).waitFor({timeout: 60_000});

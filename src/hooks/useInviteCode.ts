@@ -4,6 +4,7 @@ import {selectActiveBand, selectIsAdmin} from '../core/bands/bandSelectors';
 import {callApi} from '../core/callApi';
 import {selectIsOffline} from '../core/connection/connectionSlice';
 import {selectActiveBandId} from '../core/resources/resourceSelectors';
+import {formatInviteCode} from '../domain/account/inviteCode';
 import {useAction} from './useAction';
 import {useDevice} from './useDevice';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -14,8 +15,6 @@ export interface InviteCode {
   shareInviteCode(): Promise<boolean>;
   replaceInviteCode(): Promise<boolean>;
 }
-
-const formatCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)}`;
 
 export function useInviteCode(): InviteCode {
   const {t} = useTranslation();
@@ -43,13 +42,13 @@ export function useInviteCode(): InviteCode {
   }, [bandId, band?.version, canFetch, dispatch]);
 
   return {
-    inviteCode: code && formatCode(code),
+    inviteCode: code && formatInviteCode(code),
     shareInviteCode: () =>
       runAction(async () => {
         const sharedCode = code ?? (await dispatch(callApi('getInviteCode', {bandId}))).inviteCode;
         const invitation = t('band.inviteMessage', {
           name: band?.name,
-          code: formatCode(sharedCode),
+          code: formatInviteCode(sharedCode),
         });
         await sharing.shareText(`${invitation}\n${t('band.inviteServer', {serverUrl})}`);
       }),

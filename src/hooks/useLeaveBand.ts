@@ -1,5 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {selectActiveBand, selectActiveMembers} from '../core/bands/bandSelectors';
+import {
+  selectActiveBand,
+  selectActiveMembers,
+  selectIsLastAdmin,
+} from '../core/bands/bandSelectors';
 import {deleteBand, leaveBand} from '../core/bands/bandThunks';
 import {useAction} from './useAction';
 import {useConfirm} from './useConfirm';
@@ -11,14 +16,34 @@ export interface LeaveBandAction {
   confirmAndLeave(): Promise<void>;
 }
 
-/** Offers "Leave band", or "Delete band" to a sole member. */
+/** Offers "Leave band", or "Delete band" to a sole member. A last admin is sent to Members instead. */
 export function useLeaveBand(): LeaveBandAction {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {runAction} = useAction();
   const name = useAppSelector(selectActiveBand)?.name;
   const isSoleMember = useAppSelector(selectActiveMembers).length === 1;
+  const isLastAdmin = useAppSelector(selectIsLastAdmin);
+
+  if (isLastAdmin && !isSoleMember) {
+    return {
+      label: t('band.leave', {name}),
+      hint: t('band.lastAdminHint'),
+      async confirmAndLeave() {
+        const isConfirmed = await confirm({
+          title: t('band.lastAdminTitle'),
+          text: t('band.lastAdminText'),
+          confirmLabel: t('band.lastAdminAction'),
+          isDestructive: false,
+        });
+        if (isConfirmed) {
+          navigation.navigate('Members', undefined, {pop: true});
+        }
+      },
+    };
+  }
 
   return {
     label: isSoleMember ? t('band.delete') : t('band.leave', {name}),

@@ -33,6 +33,10 @@ export const selectActiveMembers = createSelector([createRecordListSelector('mem
   ),
 );
 
+export const selectIsLastAdmin = (state: RootState) =>
+  selectIsAdmin(state) &&
+  selectActiveMembers(state).filter(member => member.role === 'admin').length === 1;
+
 export const selectBandSummaries = createSelector(
   [(state: RootState) => state.resources.records, selectUserId],
   (records, userId): BandSummary[] => {

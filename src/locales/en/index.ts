@@ -4,12 +4,14 @@ import band from './band.json';
 import calendar from './calendar.json';
 import chat from './chat.json';
 import common from './common.json';
+import currencies from './currencies.json';
 import files from './files.json';
 import kitty from './kitty.json';
 import notifications from './notifications.json';
 import overview from './overview.json';
 import polls from './polls.json';
 import practice from './practice.json';
+import profile from './profile.json';
 import setlists from './setlists.json';
 import songs from './songs.json';
 
@@ -21,12 +23,14 @@ export const englishFiles = [
   calendar,
   chat,
   common,
+  currencies,
   files,
   kitty,
   notifications,
   overview,
   polls,
   practice,
+  profile,
   setlists,
   songs,
 ] as const;

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -11,7 +13,7 @@ import {
   flexStyles,
   Hero,
   HeroTitle,
-  RowCard,
+  ListScreen,
   Screen,
   Skeleton,
 } from '../../components';
@@ -22,28 +24,13 @@ import {syncAllBands} from '../../core/sync/syncThunks';
 import {getFirstName} from '../../domain/text';
 import {useAppDispatch, useAppSelector} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
-import type {ScreenProps} from '../../navigation/routes';
 
-function BandList() {
+/** Replaces the list while it has no band. */
+function BandListPlaceholder() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const summaries = useAppSelector(selectBandSummaries);
   const hasLoaded = useAppSelector(state => state.bands.hasLoadedBandList);
   const errorCode = useAppSelector(state => state.bands.syncErrorCodes[BAND_LIST_KEY]);
-
-  if (summaries.length > 0) {
-    return (
-      <RowCard>
-        {summaries.map(summary => (
-          <BandRow
-            key={summary.band.id}
-            summary={summary}
-            onPress={() => dispatch(bandOpened(summary.band.id))}
-          />
-        ))}
-      </RowCard>
-    );
-  }
   if (hasLoaded) {
     return <EmptyState title={t('band.emptyTitle')} text={t('band.emptyText')} />;
   }
@@ -59,32 +46,25 @@ function BandList() {
   return <Skeleton rowCounts={[2]} />;
 }
 
-export function BandPickerScreen({navigation}: ScreenProps<'BandPicker'>) {
+function LostBandBanner({name}: {name: string}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const name = getFirstName(useAppSelector(selectUser)?.displayName ?? '');
-  const lostBandName = useAppSelector(state => state.bands.lostBandName);
   return (
-    <Screen
-      isRefreshable
-      header={<BrandHeader trailing={<AccountButton />} />}
-      hero={
-        <Hero>
-          <HeroTitle overline={t('band.yourBands')} title={t('band.welcome', {name})} />
-        </Hero>
-      }>
-      {lostBandName && (
-        <Banner
-          tone="warning"
-          icon="account-off-outline"
-          title={t('band.lostTitle', {name: lostBandName})}
-          text={t('band.lostText')}
-          action={{label: t('band.dismiss'), onPress: () => dispatch(lostBandDismissed())}}
-        />
-      )}
-      <View style={flexStyles.grow}>
-        <BandList />
-      </View>
+    <Banner
+      tone="warning"
+      icon="account-off-outline"
+      title={t('band.lostTitle', {name})}
+      text={t('band.lostText')}
+      action={{label: t('band.dismiss'), onPress: () => dispatch(lostBandDismissed())}}
+    />
+  );
+}
+
+function AddBandButtons() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
       <Button
         icon="plus"
         label={t('band.create')}
@@ -96,6 +76,52 @@ export function BandPickerScreen({navigation}: ScreenProps<'BandPicker'>) {
         label={t('band.joinByInviteCode')}
         onPress={() => navigation.navigate('JoinBand')}
       />
-    </Screen>
+    </>
+  );
+}
+
+export function BandPickerScreen() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const name = getFirstName(useAppSelector(selectUser)?.displayName ?? '');
+  const lostBandName = useAppSelector(state => state.bands.lostBandName);
+  const summaries = useAppSelector(selectBandSummaries);
+  const sections = useMemo(
+    () => [{items: summaries.map(summary => ({id: summary.band.id, summary}))}],
+    [summaries],
+  );
+  const banner = lostBandName ? <LostBandBanner name={lostBandName} /> : null;
+  const frameProps = {
+    isRefreshable: true,
+    offlineText: t('band.pickerOffline'),
+    header: <BrandHeader trailing={<AccountButton />} />,
+    hero: (
+      <Hero>
+        <HeroTitle overline={t('band.yourBands')} title={t('band.welcome', {name})} />
+      </Hero>
+    ),
+  };
+
+  if (summaries.length === 0) {
+    return (
+      <Screen {...frameProps}>
+        {banner}
+        <View style={flexStyles.grow}>
+          <BandListPlaceholder />
+        </View>
+        <AddBandButtons />
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      {...frameProps}
+      listHeader={banner}
+      sections={sections}
+      renderItem={({id, summary}) => (
+        <BandRow summary={summary} onPress={() => dispatch(bandOpened(id))} />
+      )}
+      listFooter={<AddBandButtons />}
+    />
   );
 }

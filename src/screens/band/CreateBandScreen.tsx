@@ -4,7 +4,8 @@ import {v4 as createUuid} from 'uuid';
 import {EditorScreen, useForm} from '../../components';
 import {createBand} from '../../core/bands/bandThunks';
 import {useAppDispatch, useDevice, useUnsavedChangesGuard} from '../../hooks';
-import {BandFields, bandSchema, toBandRequest} from './BandFields';
+import {BandFields, bandSchema} from './BandFields';
+import {FormIntro} from './FormIntro';
 
 export function CreateBandScreen() {
   const {t} = useTranslation();
@@ -15,7 +16,7 @@ export function CreateBandScreen() {
   const form = useForm({
     initialValues: {name: '', genre: '', currency: locale.getCurrency()},
     schema: bandSchema,
-    onSubmit: values => dispatch(createBand({id, ...toBandRequest(values)})),
+    onSubmit: values => dispatch(createBand({id, ...values})),
   });
   useUnsavedChangesGuard(form.dirty);
   return (
@@ -24,7 +25,8 @@ export function CreateBandScreen() {
       submitLabel={t('band.createAction')}
       form={form}
       needsBandData={false}>
-      <BandFields />
+      <FormIntro icon="guitar-electric" text={t('band.newText')} />
+      <BandFields isNew />
     </EditorScreen>
   );
 }

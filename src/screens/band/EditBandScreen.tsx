@@ -5,7 +5,7 @@ import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {updateBand} from '../../core/bands/bandThunks';
 import {selectTable} from '../../core/resources/resourceSelectors';
 import {useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
-import {BandFields, bandSchema, toBandRequest} from './BandFields';
+import {BandFields, bandSchema} from './BandFields';
 
 export function EditBandScreen() {
   const {t} = useTranslation();
@@ -20,7 +20,7 @@ export function EditBandScreen() {
     },
     schema: bandSchema,
     async onSubmit(values) {
-      await dispatch(updateBand(toBandRequest(values)));
+      await dispatch(updateBand(values));
       closeEditor();
     },
   });

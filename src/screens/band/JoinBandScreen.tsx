@@ -3,22 +3,19 @@ import {StyleSheet} from 'react-native';
 import * as yup from 'yup';
 import {EditorScreen, FormTextField, useForm} from '../../components';
 import {joinBand} from '../../core/bands/bandThunks';
+import {findInviteCode, isInviteCode, removeSeparators} from '../../domain/account/inviteCode';
 import {useAppDispatch, useUnsavedChangesGuard} from '../../hooks';
 import {i18n} from '../../locales/i18n';
 import {fonts} from '../../theme';
+import {FormIntro} from './FormIntro';
 
-const INVITE_CODE_LENGTH = 8;
-
-const removeSeparators = (text = '') => text.replace(/[^a-z0-9]/gi, '');
+/** Longer text is a pasted invitation. */
+const MAX_TYPED_LENGTH = 20;
 
 const schema = yup.object({
   inviteCode: yup
     .string()
-    .test(
-      'length',
-      i18n.t('band.inviteCodeLength'),
-      text => removeSeparators(text).length === INVITE_CODE_LENGTH,
-    ),
+    .test('length', i18n.t('band.inviteCodeLength'), (text = '') => isInviteCode(text)),
 });
 
 export function JoinBandScreen() {
@@ -36,12 +33,19 @@ export function JoinBandScreen() {
     },
   });
   const {closeEditor} = useUnsavedChangesGuard(form.dirty);
+
+  function changeText(text: string) {
+    const pastedCode = text.length > MAX_TYPED_LENGTH ? findInviteCode(text) : undefined;
+    form.setFieldValue('inviteCode', pastedCode ?? text);
+  }
+
   return (
     <EditorScreen
       title={t('band.joinTitle')}
       submitLabel={t('band.joinAction')}
       form={form}
       needsBandData={false}>
+      <FormIntro icon="account-group-outline" text={t('band.joinText')} />
       <FormTextField
         name="inviteCode"
         label={t('band.inviteCode')}
@@ -51,6 +55,7 @@ export function JoinBandScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="join"
+        onChangeText={changeText}
         onSubmitEditing={form.submitForm}
         style={styles.code}
       />

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Avatar,
+  Banner,
   IconTile,
   InviteCodeRow,
   ListRow,
@@ -77,7 +78,21 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
           }
         />
       }
-      listHeader={isAdmin && <InviteCard />}
+      listHeader={
+        isAdmin && (
+          <>
+            {members.length === 1 && (
+              <Banner
+                tone="primary"
+                icon="account-plus-outline"
+                title={t('band.soloTitle')}
+                text={t('band.soloText')}
+              />
+            )}
+            <InviteCard />
+          </>
+        )
+      }
       sections={sections}
       renderItem={({userId, displayName, instruments, joinedAt, role}) => (
         <ListRow

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Card, Text} from '../../components';
+import {Card, Text, useFontScale} from '../../components';
 import {selectHomeAnnouncement} from '../../core/announcements/announcementSelectors';
 import {useAppSelector, useDateFormats, useMemberNames} from '../../hooks';
 import {CardLabel} from './CardLabel';
+
+const LINE_COUNT = 4;
 
 /** Renders nothing while the band has no announcement. */
 export function AnnouncementCard() {
@@ -11,6 +13,7 @@ export function AnnouncementCard() {
   const navigation = useNavigation();
   const {formatAge} = useDateFormats();
   const {getShortName} = useMemberNames();
+  const lineCount = Math.round(LINE_COUNT * Math.max(useFontScale(), 1));
   const announcement = useAppSelector(selectHomeAnnouncement);
   if (!announcement) {
     return null;
@@ -22,7 +25,7 @@ export function AnnouncementCard() {
         label={t('announcements.one')}
         detail={`${getShortName(announcement.authorId)} · ${formatAge(announcement.createdAt)}`}
       />
-      <Text numberOfLines={4}>{announcement.text}</Text>
+      <Text numberOfLines={lineCount}>{announcement.text}</Text>
     </Card>
   );
 }

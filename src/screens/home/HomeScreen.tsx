@@ -1,11 +1,9 @@
-import {Row, Screen, TabHeader} from '../../components';
-import {sizes} from '../../theme';
+import {Screen, TabHeader} from '../../components';
 import {AnnouncementCard} from './AnnouncementCard';
+import {FigureCards} from './FigureCards';
 import {FirstStepsCard} from './FirstStepsCard';
-import {KittyCard} from './KittyCard';
 import {NextEventHero} from './NextEventHero';
 import {OpenPollsCard} from './OpenPollsCard';
-import {StreakCard} from './StreakCard';
 
 export function HomeScreen() {
   return (
@@ -13,10 +11,7 @@ export function HomeScreen() {
       <AnnouncementCard />
       <OpenPollsCard />
       <FirstStepsCard />
-      <Row gap={sizes.cardGap}>
-        <StreakCard />
-        <KittyCard />
-      </Row>
+      <FigureCards />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {Card, Text} from '../../components';
 import {BalanceText} from '../../components/kitty/BalanceText';
 import {selectIsAdmin} from '../../core/bands/bandSelectors';
@@ -8,14 +8,13 @@ import {selectPendingEntryCount} from '../../core/kitty/kittySelectors';
 import {useAppSelector} from '../../hooks';
 import {CardLabel} from './CardLabel';
 
-/** Fills its share of a row. */
-export function KittyCard() {
+export function KittyCard({style}: {style: StyleProp<ViewStyle>}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useAppSelector(selectIsAdmin);
   const count = useAppSelector(selectPendingEntryCount);
   return (
-    <Card onPress={() => navigation.navigate('Kitty')} style={styles.card}>
+    <Card onPress={() => navigation.navigate('Kitty')} style={style}>
       <CardLabel icon="wallet" label={t('kitty.title')} />
       <BalanceText />
       <Text variant="caption" weight="medium" color={count > 0 ? 'warning' : 'textMuted'}>
@@ -26,5 +25,3 @@ export function KittyCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({card: {flex: 1, alignSelf: 'stretch', gap: 4}});

@@ -1,31 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  AvatarStack,
-  Button,
-  flexStyles,
-  Hero,
-  HeroTitle,
-  Icon,
-  IconButton,
-  Row,
-  Text,
-  Touchable,
-} from '../../components';
-import {answerStyles, useOwnAnswer} from '../../components/calendar/answers';
+import {Button, flexStyles, Hero, HeroTitle, Icon, Row, Text, Touchable} from '../../components';
 import {EventFacts} from '../../components/calendar/EventFacts';
-import {ReplySheet} from '../../components/calendar/ReplySheet';
 import {useEventFormats} from '../../components/calendar/useEventFormats';
 import {useLinkedSetlist} from '../../components/calendar/useLinkedSetlist';
-import {selectNextEvent, selectReplies} from '../../core/calendar/calendarSelectors';
+import {selectNextEvent} from '../../core/calendar/calendarSelectors';
 import {selectIsActiveBandSynced} from '../../core/resources/resourceSelectors';
 import {hasStarted, toWallClock} from '../../domain/calendar/eventTime';
 import {countDaysBetween} from '../../domain/calendar/plainDate';
 import {useAppSelector, useNow} from '../../hooks';
 import type {Event} from '../../services/api';
 import {createStyles, radii, sizes} from '../../theme';
+import {NextEventReplies} from './NextEventReplies';
 
 export function NextEventHero() {
   const nowMs = useNow();
@@ -64,7 +51,7 @@ function NextEvent({event, nowMs}: {event: Event; nowMs: number}) {
         <HeroTitle overline={labels.join(' · ')} title={event.title} />
         <EventFacts timeText={formatStart(event)} venue={event.venue} />
       </Touchable>
-      <Replies event={event} />
+      <NextEventReplies event={event} />
       {setlist && (
         <Touchable
           onPress={() => navigation.navigate('Setlist', {setlistId: setlist.id})}
@@ -82,61 +69,6 @@ function NextEvent({event, nowMs}: {event: Event; nowMs: number}) {
         </Touchable>
       )}
     </>
-  );
-}
-
-function Replies({event}: {event: Event}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const [answer, setAnswer] = useOwnAnswer(event);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const goingUserIds = useAppSelector(state => selectReplies(state, event))
-    .filter(reply => reply.answer === 'going')
-    .map(reply => reply.member.userId);
-  const count = goingUserIds.length;
-
-  return (
-    <Row isWrapping style={styles.replies}>
-      <Row gap={6}>
-        {count > 0 && (
-          <AvatarStack userIds={goingUserIds} size={28} maxCount={4} ringColor="gradientStart" />
-        )}
-        <Text variant="label" color="onGradient">
-          {count > 0 ? t('calendar.hero.goingCount', {count}) : t('calendar.hero.nobodyGoing')}
-        </Text>
-      </Row>
-      {answer ? (
-        <Button
-          variant="inverse"
-          size="small"
-          icon={answerStyles[answer].icon}
-          label={t(`calendar.hero.answers.${answer}`)}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      ) : (
-        <Row gap={6}>
-          <Button
-            variant="inverse"
-            size="small"
-            label={t('calendar.hero.accept')}
-            onPress={() => setAnswer('going')}
-          />
-          <IconButton
-            variant="translucent"
-            icon="chevron-down"
-            label={t('calendar.replyTo', {title: event.title})}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </Row>
-      )}
-      <ReplySheet
-        event={event}
-        answer={answer}
-        isOpen={isSheetOpen}
-        onAnswer={setAnswer}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </Row>
   );
 }
 
@@ -175,14 +107,14 @@ function LoadingEvent() {
     <View aria-hidden style={styles.placeholders}>
       <View style={[styles.placeholder, styles.overlinePlaceholder]} />
       <View style={[styles.placeholder, styles.titlePlaceholder]} />
-      <View style={styles.setlist} />
+      <View style={[styles.placeholder, styles.factsPlaceholder]} />
+      <View style={[styles.placeholder, styles.setlistPlaceholder]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   summary: {gap: 4},
-  replies: {justifyContent: 'space-between', paddingLeft: 2, marginTop: 2},
   setlist: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -202,8 +134,10 @@ const useStyles = createStyles(({colors}) => ({
     columnGap: 8,
     paddingVertical: 4,
   },
-  placeholders: {gap: 12},
-  placeholder: {borderRadius: radii.pill, backgroundColor: colors.gradientControl},
+  placeholders: {gap: 12, opacity: 0.2},
+  placeholder: {borderRadius: radii.pill, backgroundColor: colors.onGradient},
   overlinePlaceholder: {width: '35%', height: 12},
   titlePlaceholder: {width: '75%', height: 26},
+  factsPlaceholder: {width: '58%', height: 12},
+  setlistPlaceholder: {height: sizes.touchTarget},
 }));

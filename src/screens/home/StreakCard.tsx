@@ -3,18 +3,21 @@ import moment from 'moment';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Row, Text} from '../../components';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {Card, Row, Text, useFontScale} from '../../components';
 import {selectCountedLogs, selectStreaks} from '../../core/practice/practiceSelectors';
 import {buildPracticeWeeks} from '../../domain/practice';
 import {useAppSelector, useToday} from '../../hooks';
 import {createStyles, radii} from '../../theme';
 import {CardLabel} from './CardLabel';
 
-/** Fills its share of a row. */
-export function StreakCard() {
+const DAY_SIZE = 22;
+
+export function StreakCard({style}: {style: StyleProp<ViewStyle>}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const fontScale = useFontScale();
   const today = useToday();
   const logs = useAppSelector(selectCountedLogs);
   const count = useAppSelector(state => selectStreaks(state, today).currentStreakDays);
@@ -24,7 +27,7 @@ export function StreakCard() {
     <Card
       accessibilityLabel={t('practice.streakLabel', {count})}
       onPress={() => navigation.navigate('Practice')}
-      style={styles.card}>
+      style={style}>
       <CardLabel icon="fire" label={t('practice.streak')} />
       <Row isWrapping gap={6} style={styles.count}>
         <Text variant="headline" maxFontSizeMultiplier={1.3}>
@@ -36,11 +39,16 @@ export function StreakCard() {
       </Row>
       <Row gap={2}>
         {week.map(({date, minutes}) => (
-          <View key={date} style={[styles.day, minutes > 0 && styles.practicedDay]}>
+          <View
+            key={date}
+            style={[
+              styles.day,
+              {maxWidth: DAY_SIZE * fontScale},
+              minutes > 0 && styles.practicedDay,
+            ]}>
             <Text
               variant="micro"
               color={minutes > 0 ? 'onPrimary' : 'textMuted'}
-              allowFontScaling={false}
               style={styles.dayLabel}>
               {moment(date).format('dd')[0]}
             </Text>
@@ -52,11 +60,9 @@ export function StreakCard() {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  card: {flex: 1, alignSelf: 'stretch', gap: 4},
   count: {alignItems: 'baseline'},
   day: {
     flex: 1,
-    maxWidth: 22,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,7 +13,7 @@ import {
 import {selectActiveBand, selectIsAdmin} from '../../core/bands/bandSelectors';
 import {joinDetails} from '../../domain/text';
 import {useAppSelector, useInviteCode} from '../../hooks';
-import {MenuGrid} from './MenuGrid';
+import {MoreMenu} from './MoreMenu';
 
 export function MoreScreen() {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ export function MoreScreen() {
           <HeroTitle title={t('tabs.More')} />
         </Hero>
       }>
-      <MenuGrid />
+      <MoreMenu />
       {band && (
         <RowCard>
           <ListRow

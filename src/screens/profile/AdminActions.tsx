@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowCard} from '../../components';
-import {selectActiveMembers, selectIsAdmin} from '../../core/bands/bandSelectors';
+import {selectIsAdmin, selectIsLastAdmin} from '../../core/bands/bandSelectors';
 import {removeMember, setMemberRole} from '../../core/bands/bandThunks';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {
@@ -24,10 +24,8 @@ export function AdminActions({member, isOwn}: {member: Member; isOwn: boolean}) 
   const name = useMemberNames().getShortName(member.userId);
   const isAdmin = useAppSelector(selectIsAdmin);
   const isOffline = useAppSelector(selectIsOffline);
-  const adminCount = useAppSelector(selectActiveMembers).filter(
-    ({role}) => role === 'admin',
-  ).length;
-  if (!isAdmin || (isOwn && adminCount === 1)) {
+  const isLastAdmin = useAppSelector(selectIsLastAdmin);
+  if (!isAdmin || (isOwn && isLastAdmin)) {
     return null;
   }
 

@@ -13,6 +13,7 @@ import {
   Skeleton,
   Switch,
   Text,
+  useIsTextLarge,
 } from '../../components';
 import type {IconName} from '../../components';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
@@ -69,6 +70,10 @@ function SettingRows() {
   const {runAction} = useAction();
   const settings = useAppSelector(state => state.notifications.settings);
   const isOffline = useAppSelector(selectIsOffline);
+  const isTextLarge = useIsTextLarge();
+  const emailHint = t(
+    useDevice().pushService ? 'notifications.emailHintWithPush' : 'notifications.emailHint',
+  );
   const [errorText, setErrorText] = useState<string>();
   const loadSettings = useCallback(
     () => dispatch(loadNotificationSettings()).catch(error => setErrorText(getErrorText(error))),
@@ -91,8 +96,8 @@ function SettingRows() {
         <ListRow
           key={name}
           title={t(`notifications.settings.${name}`)}
-          subtitle={name === 'announcementEmails' ? t('notifications.emailHint') : undefined}
-          leading={<IconTile icon={settingIcons[name]} />}
+          subtitle={name === 'announcementEmails' ? emailHint : undefined}
+          leading={!isTextLarge && <IconTile icon={settingIcons[name]} />}
           accessory={
             <Switch
               label={t(`notifications.settings.${name}`)}
@@ -113,6 +118,7 @@ function ReminderRow() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const leadMinutes = useAppSelector(state => state.notifications.reminderLeadMinutes);
+  const isTextLarge = useIsTextLarge();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const actions = REMINDER_LEAD_MINUTES.map(minutes => ({
     label: t(`notifications.leads.${minutes}`),
@@ -127,7 +133,7 @@ function ReminderRow() {
           hasChevron
           title={t('notifications.reminders')}
           subtitle={actions.find(action => action.isSelected)?.label}
-          leading={<IconTile icon="alarm" />}
+          leading={!isTextLarge && <IconTile icon="alarm" />}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowCard>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   flexStyles,
   Icon,
@@ -9,6 +9,7 @@ import {
   SegmentedControl,
   Text,
   Touchable,
+  useFontScale,
 } from '../../components';
 import {appearanceChanged} from '../../core/preferences/preferencesSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks';
@@ -17,18 +18,21 @@ import type {Theme} from '../../theme';
 import {ThemePreview} from './ThemePreview';
 
 const RING_INSET = 4;
+/** Below this window width per unit of font scale, the longest name does not fit a third of the grid. */
+const THREE_COLUMN_MIN_WIDTH = 320;
 
 function ThemeOption({theme}: {theme: Theme}) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isSelected = useTheme().id === theme.id;
+  const hasThreeColumns = useWindowDimensions().width / useFontScale() >= THREE_COLUMN_MIN_WIDTH;
   return (
     <Touchable
       role="radio"
       aria-label={theme.name}
       aria-checked={isSelected}
       onPress={() => dispatch(appearanceChanged({themeId: theme.id}))}
-      style={styles.option}>
+      style={[styles.option, hasThreeColumns ? styles.third : styles.half]}>
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <ThemeContext value={theme}>
           <ThemePreview />
@@ -41,7 +45,6 @@ function ThemeOption({theme}: {theme: Theme}) {
           weight={isSelected ? 'semiBold' : 'medium'}
           color={isSelected ? 'primary' : 'text'}
           align="center"
-          maxFontSizeMultiplier={1.3}
           style={flexStyles.shrink}>
           {theme.name}
         </Text>
@@ -82,7 +85,9 @@ export function ThemeScreen() {
 
 const useStyles = createStyles(({colors}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -RING_INSET},
-  option: {width: '33.33%', gap: 4},
+  option: {gap: 4},
+  third: {width: '33.33%'},
+  half: {width: '50%'},
   ring: {
     padding: RING_INSET / 2,
     borderWidth: RING_INSET / 2,
