@@ -60,12 +60,14 @@ function LostBandBanner({name}: {name: string}) {
   );
 }
 
-function AddBandButtons() {
+/** With hasBands, opening one is the main action, so neither button is filled. */
+function AddBandButtons({hasBands = false}: {hasBands?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <>
       <Button
+        variant={hasBands ? 'tonal' : 'filled'}
         icon="plus"
         label={t('band.create')}
         onPress={() => navigation.navigate('CreateBand')}
@@ -121,7 +123,7 @@ export function BandPickerScreen() {
       renderItem={({id, summary}) => (
         <BandRow summary={summary} onPress={() => dispatch(bandOpened(id))} />
       )}
-      listFooter={<AddBandButtons />}
+      listFooter={<AddBandButtons hasBands />}
     />
   );
 }

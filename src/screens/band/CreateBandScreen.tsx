@@ -25,7 +25,7 @@ export function CreateBandScreen() {
       submitLabel={t('band.createAction')}
       form={form}
       needsBandData={false}>
-      <FormIntro icon="guitar-electric" text={t('band.newText')} />
+      <FormIntro icon="microphone-variant" text={t('band.newText')} />
       <BandFields isNew />
     </EditorScreen>
   );

@@ -75,7 +75,7 @@ export function FirstStepsCard() {
     ...useBandSteps(),
     {
       name: 'addInstruments',
-      icon: 'guitar-electric',
+      icon: 'account-music-outline',
       isDone: !isEmpty(user?.instruments),
       onPress: () => navigation.navigate('EditProfile'),
     },

@@ -49,7 +49,7 @@ function NextEvent({event, nowMs}: {event: Event; nowMs: number}) {
         onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
         style={styles.summary}>
         <HeroTitle overline={labels.join(' · ')} title={event.title} />
-        <EventFacts timeText={formatStart(event)} venue={event.venue} />
+        <EventFacts timeText={formatStart(event)} venue={event.venue} venueLineCount={2} />
       </Touchable>
       <NextEventReplies event={event} />
       {setlist && (

@@ -42,7 +42,9 @@ export function MoreMenu() {
             {...getControlProps(item)}
             title={item.title}
             subtitle={item.summary}
-            leading={<MenuTile item={item} size={40} />}
+            leading={<IconTile icon={item.icon} />}
+            trailing={<CountBadge count={item.badgeCount ?? 0} />}
+            hasChevron
           />
         ))}
       </RowCard>
@@ -52,8 +54,11 @@ export function MoreMenu() {
     <Card style={styles.grid}>
       {items.map(item => (
         <Touchable key={item.route} {...getControlProps(item)} style={styles.cell}>
-          <MenuTile item={item} size={52} />
-          <Text variant="label" align="center" style={styles.title}>
+          <View style={styles.tile}>
+            <IconTile icon={item.icon} size={52} />
+            <CountBadge count={item.badgeCount ?? 0} style={styles.badge} />
+          </View>
+          <Text variant="label" align="center">
             {item.title}
           </Text>
           <Text variant="micro" weight="regular" color="textMuted" align="center">
@@ -65,18 +70,9 @@ export function MoreMenu() {
   );
 }
 
-function MenuTile({item: {icon, badgeCount = 0}, size}: {item: MenuItem; size: number}) {
-  return (
-    <View>
-      <IconTile icon={icon} size={size} />
-      <CountBadge count={badgeCount} style={styles.badge} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingHorizontal: 4, paddingVertical: 10},
   cell: {width: '33.33%', alignItems: 'center', paddingVertical: 14},
-  title: {marginTop: 10},
+  tile: {marginBottom: 10},
   badge: {position: 'absolute', top: -6, right: -8},
 });

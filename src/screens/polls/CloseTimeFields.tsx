@@ -3,7 +3,7 @@ import type {MomentInput} from 'moment';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import * as yup from 'yup';
-import {FormDateField, Row} from '../../components';
+import {FormDateField, Row, useFontScale} from '../../components';
 import {useToday} from '../../hooks';
 import {i18n} from '../../locales/i18n';
 
@@ -32,12 +32,17 @@ export const closeTimeSchema = yup.object({
     ),
 });
 
+/** The widths below which the fields stack, at normal text size. */
+const MIN_DATE_WIDTH = 180;
+const MIN_TIME_WIDTH = 140;
+
 export function CloseTimeFields() {
   const {t} = useTranslation();
+  const fontScale = useFontScale();
   const today = useToday();
   return (
     <Row isWrapping gap={12} style={styles.row}>
-      <View style={styles.date}>
+      <View style={[styles.date, {flexBasis: MIN_DATE_WIDTH * fontScale}]}>
         <FormDateField
           name="closeDate"
           mode="date"
@@ -45,7 +50,7 @@ export function CloseTimeFields() {
           minimumDate={today}
         />
       </View>
-      <View style={styles.time}>
+      <View style={[styles.time, {flexBasis: MIN_TIME_WIDTH * fontScale}]}>
         <FormDateField name="closeTime" mode="time" label={t('polls.closeTime')} />
       </View>
     </Row>
@@ -54,6 +59,6 @@ export function CloseTimeFields() {
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start'},
-  date: {flexGrow: 3, flexBasis: 180},
-  time: {flexGrow: 2, flexBasis: 140},
+  date: {flexGrow: 3, flexShrink: 1},
+  time: {flexGrow: 2, flexShrink: 1},
 });

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {EditorScreen, Text, useForm} from '../../components';
+import {Card, EditorScreen, Text, useForm} from '../../components';
 import {setPollCloseTime} from '../../core/polls/pollThunks';
 import {useAppDispatch, useRecord, useUnsavedChangesGuard} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
@@ -23,7 +23,9 @@ export function PollCloseTimeScreen({route}: ScreenProps<'PollCloseTime'>) {
   const {closeEditor} = useUnsavedChangesGuard(form.dirty);
   return (
     <EditorScreen title={t('polls.changeCloseTime')} form={form}>
-      <Text variant="title">{poll?.question}</Text>
+      <Card>
+        <Text variant="item">{poll?.question}</Text>
+      </Card>
       <CloseTimeFields />
     </EditorScreen>
   );

@@ -33,6 +33,7 @@ export function PollResults({poll, chosenIds, isOpen}: PollResultsProps) {
             userIds={nonVoterIds}
             sheetTitle={t('polls.notVoted')}
             formatText={names => t(isOpen ? 'polls.waitingFor' : 'polls.didNotVote', {names})}
+            avatarSize={32}
             weight="medium"
           />
         ) : (

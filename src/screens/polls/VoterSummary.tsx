@@ -24,6 +24,7 @@ const MIN_TEXT_WIDTH = 90;
 interface VoterSummaryProps extends Pick<TextProps, 'variant' | 'color' | 'weight'> {
   userIds: string[];
   sheetTitle: string;
+  avatarSize?: number;
   /** Puts the list of names into a sentence. */
   formatText?(names: string): string;
 }
@@ -32,6 +33,7 @@ interface VoterSummaryProps extends Pick<TextProps, 'variant' | 'color' | 'weigh
 export function VoterSummary({
   userIds,
   sheetTitle,
+  avatarSize,
   formatText = names => names,
   ...textProps
 }: VoterSummaryProps) {
@@ -45,7 +47,7 @@ export function VoterSummary({
   const hiddenCount = userIds.length - shownIds.length;
   const summary = (
     <Row isWrapping gap={6} style={styles.summary}>
-      <AvatarStack userIds={shownIds} />
+      <AvatarStack userIds={shownIds} size={avatarSize} />
       <Text {...textProps} style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         {formatText(isShortened ? t('polls.namesAndMore', {names, count: hiddenCount}) : names)}
       </Text>

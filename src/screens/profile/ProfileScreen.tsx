@@ -14,6 +14,7 @@ import {
   ScreenHeader,
   StatusTag,
   Text,
+  useIsTextLarge,
 } from '../../components';
 import {selectActiveBand} from '../../core/bands/bandSelectors';
 import {findOrCreateDirectMessage} from '../../core/chat/directMessageThunks';
@@ -25,6 +26,7 @@ import {createStyles, radii, sizes} from '../../theme';
 import {AdminActions} from './AdminActions';
 import {BlockedDatesSection} from './BlockedDatesSection';
 
+const MAX_HEADLINE_LENGTH = 24;
 const AVATAR_SIZE = 104;
 const RING_WIDTH = 5;
 const AVATAR_OVERHANG = AVATAR_SIZE / 2 + RING_WIDTH;
@@ -41,7 +43,11 @@ function ProfileCard({member}: {member: Member}) {
         <Avatar userId={member.userId} size={AVATAR_SIZE} />
       </View>
       <View style={styles.names}>
-        <Text variant="headline" align="center" role="heading" maxFontSizeMultiplier={1.5}>
+        <Text
+          variant={displayName.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          align="center"
+          role="heading"
+          maxFontSizeMultiplier={1.5}>
           {displayName}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
@@ -69,6 +75,8 @@ function MessageButton({userId}: {userId: string}) {
   const dispatch = useAppDispatch();
   const {getShortName} = useMemberNames();
   const {runAction, isRunning} = useAction();
+  const isTextLarge = useIsTextLarge();
+  const label = t('profile.message', {name: getShortName(userId)});
 
   async function openConversation() {
     const channelId = await dispatch(findOrCreateDirectMessage([userId]));
@@ -78,7 +86,8 @@ function MessageButton({userId}: {userId: string}) {
   return (
     <Button
       icon="chat-outline"
-      label={t('profile.message', {name: getShortName(userId)})}
+      label={isTextLarge ? t('profile.messageShort') : label}
+      accessibilityLabel={label}
       isLoading={isRunning}
       onPress={() => runAction(openConversation)}
     />

@@ -13,7 +13,6 @@ import {
   Skeleton,
   Switch,
   Text,
-  useIsTextLarge,
 } from '../../components';
 import type {IconName} from '../../components';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
@@ -70,7 +69,6 @@ function SettingRows() {
   const {runAction} = useAction();
   const settings = useAppSelector(state => state.notifications.settings);
   const isOffline = useAppSelector(selectIsOffline);
-  const isTextLarge = useIsTextLarge();
   const emailHint = t(
     useDevice().pushService ? 'notifications.emailHintWithPush' : 'notifications.emailHint',
   );
@@ -97,7 +95,7 @@ function SettingRows() {
           key={name}
           title={t(`notifications.settings.${name}`)}
           subtitle={name === 'announcementEmails' ? emailHint : undefined}
-          leading={!isTextLarge && <IconTile icon={settingIcons[name]} />}
+          leading={<IconTile icon={settingIcons[name]} />}
           accessory={
             <Switch
               label={t(`notifications.settings.${name}`)}
@@ -118,7 +116,6 @@ function ReminderRow() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const leadMinutes = useAppSelector(state => state.notifications.reminderLeadMinutes);
-  const isTextLarge = useIsTextLarge();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const actions = REMINDER_LEAD_MINUTES.map(minutes => ({
     label: t(`notifications.leads.${minutes}`),
@@ -133,7 +130,7 @@ function ReminderRow() {
           hasChevron
           title={t('notifications.reminders')}
           subtitle={actions.find(action => action.isSelected)?.label}
-          leading={!isTextLarge && <IconTile icon="alarm" />}
+          leading={<IconTile icon="alarm" />}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowCard>

@@ -71,6 +71,8 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           leading={<IconTile icon="lock-outline" />}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+      </RowCard>
+      <RowCard>
         <ListRow
           title={t('settings.signOut')}
           leading={<IconTile tone="neutral" icon="logout" />}

@@ -38,7 +38,7 @@ function ThemeOption({theme}: {theme: Theme}) {
           <ThemePreview />
         </ThemeContext>
       </View>
-      <Row gap={4} style={styles.name}>
+      <Row isWrapping gap={4} style={styles.name}>
         {isSelected && <Icon name="check-circle" size={15} color="primary" />}
         <Text
           variant="label"
