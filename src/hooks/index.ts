@@ -1,3 +1,4 @@
+export * from './toasts';
 export * from './useAction';
 export * from './useConfirm';
 export * from './useDateFormats';

@@ -1,14 +1,5 @@
 import {useState} from 'react';
-import Toast from 'react-native-toast-message';
-import {getErrorText} from '../locales/i18n';
-
-export function showToast(text: string): void {
-  Toast.show({type: 'info', text1: text, visibilityTime: 2500});
-}
-
-export function showErrorToast(error: unknown): void {
-  Toast.show({type: 'error', text1: getErrorText(error), visibilityTime: 5000});
-}
+import {showErrorToast} from './toasts';
 
 export interface Action {
   /** Shows a rejection of action as a toast, and resolves with whether action succeeded. */

@@ -1,7 +1,9 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import {showLastToast} from '../../hooks';
 import {createStyles, radii, sizes} from '../../theme';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
@@ -34,6 +36,13 @@ const config: ToastConfig = {
 export function Toasts() {
   const insets = useSafeAreaInsets();
   return <Toast config={config} position="bottom" bottomOffset={insets.bottom + 92} />;
+}
+
+/** A sheet covers the app's Toasts, so it has its own. A toast outlives the sheet that showed it. */
+export function SheetToasts() {
+  const insets = useSafeAreaInsets();
+  useEffect(() => showLastToast, []);
+  return <Toast config={config} position="top" topOffset={insets.top + 12} />;
 }
 
 const useStyles = createStyles(({colors}) => ({

@@ -19,6 +19,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, radii, sizes} from '../../theme';
 import {IconButton} from '../controls/Button';
 import {Text} from '../display/Text';
+import {SheetToasts} from '../feedback/Toasts';
 import {flexStyles, Row} from './Row';
 
 const SLIDE_DURATION_MS = 280;
@@ -155,6 +156,7 @@ export function BottomSheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      {isOpen && <SheetToasts />}
     </Modal>
   );
 }
