@@ -33,6 +33,8 @@ test('calendar views', async ({openApp}) => {
   await captureScreen(page, 'calendar-month');
   await getButton(page, 'Find a date').click();
   await captureScreen(page, 'calendar-find-date');
+  await page.getByRole('checkbox', {name: 'Weeknights'}).click();
+  await captureScreen(page, 'calendar-find-date-weeknights');
   await getButton(page, 'Edit my blocked dates').click();
   await captureScreen(page, 'calendar-blocked-dates');
   await getButton(page, /Holiday/).click();
@@ -191,4 +193,26 @@ test('an edit conflict', async ({openApp}) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Keep my version').waitFor();
   await captureScreen(page, 'event-editor-conflict');
+});
+
+test('editing an event of a series', async ({openApp}) => {
+  const {admin, bandId} = await createTestBand();
+  await createGig(admin, bandId, {repeat: {intervalWeeks: 1, until: getDate(24)}});
+  const page = await openApp(admin, bandId);
+  await openEvent(page, 'Spring Fair');
+  await getButton(page, 'Edit event').click();
+  await getField(page, 'Venue').fill('Millbrook Green');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'This event only').waitFor();
+  await captureScreen(page, 'event-editor-scope');
+});
+
+test('blocking the date of a gig', async ({openApp}) => {
+  const {admin, member, bandId} = await createTestBand();
+  await createGig(admin, bandId);
+  const page = await openApp(member, bandId);
+  await openCalendarLink(page, 'Blocked dates');
+  await getButton(page, 'Block dates').click();
+  await pickDateOrTime(page, 'First day', getDate(10));
+  await captureScreen(page, 'calendar-blocked-dates-clash');
 });

@@ -1,10 +1,11 @@
-import {createLargeBand} from '../support/calendar';
+import {createGig, createLargeBand, openEvent} from '../support/calendar';
 import {
   addKittyEntry,
   addKittyEntryWithLostResponse,
   createKittyEntry,
   withdrawKittyEntry,
 } from '../support/kitty';
+import {createLongNamesBand} from '../support/longNames';
 import {
   captureScreen,
   createTestBand,
@@ -34,7 +35,7 @@ test('kitty as an admin', async ({openApp}) => {
   await getButton(page, 'More options').click();
   await captureScreen(page, 'kitty-menu');
   await getButton(page, /Totals per member/).click();
-  await getText(page, 'Shares received').first().waitFor();
+  await getText(page, 'Received').first().waitFor();
   await captureScreen(page, 'kitty-member-totals');
 });
 
@@ -98,4 +99,34 @@ test('kitty of a large band', async ({openApp}) => {
   await getField(page, 'Fee').fill('2000');
   await getButton(page, 'Show all 14').scrollIntoViewIfNeeded();
   await captureScreen(page, 'kitty-split-large-band');
+});
+
+test('a gig with many entries', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const gig = await createGig(admin, bandId);
+  for (let index = 1; index <= 20; index++) {
+    await createKittyEntry(admin, bandId, `Merch sale ${index}`, {eventId: gig.id});
+  }
+  const page = await openApp(admin, bandId);
+  await openEvent(page, 'Spring Fair');
+  await getButton(page, 'Split a fee').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'kitty-gig-many');
+  await getButton(page, 'Show all 20').click();
+  await captureScreen(page, 'kitty-gig-all');
+});
+
+test('the largest amounts and longest names', async ({openApp}) => {
+  const {bandId, admin} = await createLongNamesBand();
+  const page = await openApp(admin, bandId);
+  await getButton(page, /Kitty/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'long-home-balance');
+  await openMoreItem(page, 'Kitty');
+  await captureScreen(page, 'long-kitty-balance');
+  await getButton(page, /Entry Дост.*Pending/).click();
+  await captureScreen(page, 'long-kitty-entry');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More options').click();
+  await getButton(page, /Totals per member/).click();
+  await getText(page, 'Received').waitFor();
+  await captureScreen(page, 'long-kitty-member-totals');
 });

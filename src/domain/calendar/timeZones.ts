@@ -1,10 +1,15 @@
-import {once, uniq} from 'lodash';
+import {once, sortBy, uniq} from 'lodash';
 import moment from 'moment-timezone';
 import {createTextMatcher} from '../searchText';
 
 /** Returns "Los Angeles" for America/Los_Angeles. */
 export function getZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
+/** Returns "America" for America/Los_Angeles. */
+export function getZoneRegion(timeZone: string): string {
+  return timeZone.split('/')[0];
 }
 
 /** Returns the offset of timeZone on date, such as "UTC+05:30". */
@@ -18,6 +23,10 @@ const listTimeZones = once(() => {
   return uniq([...zones, 'UTC']).sort();
 });
 
-export function searchTimeZones(query: string): string[] {
-  return listTimeZones().filter(createTextMatcher(query));
+/** Returns the zones that match query, with those in the region of nearbyZone first. */
+export function searchTimeZones(query: string, nearbyZone: string): string[] {
+  return sortBy(
+    listTimeZones().filter(createTextMatcher(query)),
+    zone => getZoneRegion(zone) !== getZoneRegion(nearbyZone),
+  );
 }

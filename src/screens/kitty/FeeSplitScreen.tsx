@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import * as yup from 'yup';
 import {
-  Card,
+  Banner,
   createTextSchema,
   EditorScreen,
   FormDateField,
@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import {selectActiveMembers} from '../../core/bands/bandSelectors';
 import {selectAttendeeIds} from '../../core/calendar/calendarSelectors';
-import {selectEventLedgerRows, selectKittyBalance} from '../../core/kitty/kittySelectors';
+import {selectEventLedgerRows} from '../../core/kitty/kittySelectors';
 import {splitKittyFee} from '../../core/kitty/kittyThunks';
 import {calculateTotals, splitFee} from '../../domain/kitty';
 import {formatAmountInput} from '../../domain/money';
@@ -33,9 +33,9 @@ import {i18n} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
 import {fieldLimits} from '../../services/api';
 import {AmountField, createAmountSchema, readAmount} from './AmountField';
-import {DetailLine} from './DetailLine';
 import {GigField} from './GigField';
 import {PayeesField} from './PayeesField';
+import {SplitSummary} from './SplitSummary';
 
 const limits = fieldLimits.SplitKittyFeeRequest;
 
@@ -79,6 +79,9 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
   const formats = useMoneyFormats();
   const [id] = useState(() => createUuid());
   const attendeeIds = useAppSelector(state => selectAttendeeIds(state, route.params?.eventId));
+  const gigRows = useAppSelector(state => selectEventLedgerRows(state, route.params?.eventId));
+  const {incomeMinor, expenseMinor} = calculateTotals(gigRows);
+  const startsFromNet = incomeMinor > 0 && expenseMinor > 0;
   const form = useForm({
     initialValues: useInitialValues(route.params?.eventId, attendeeIds),
     schema: createSplitSchema(formats),
@@ -108,6 +111,9 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
 
   return (
     <EditorScreen title={t('kitty.split.title')} submitLabel={t('kitty.split.submit')} form={form}>
+      {startsFromNet && (
+        <Banner tone="primary" icon="information-outline" text={t('kitty.split.netHint')} />
+      )}
       <AmountField label={t('kitty.split.fee')} />
       <FormTextField
         name="description"
@@ -136,32 +142,5 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
       <FormDateField name="date" mode="date" label={t('kitty.date')} />
       <GigField />
     </EditorScreen>
-  );
-}
-
-function SplitSummary({
-  feeMinor,
-  payeeCount,
-  addsIncome,
-}: {
-  feeMinor: number;
-  payeeCount: number;
-  addsIncome: boolean;
-}) {
-  const {t} = useTranslation();
-  const {formatMoney} = useMoneyFormats();
-  const balanceMinor = useAppSelector(selectKittyBalance);
-  const {shareMinor, remainderMinor} =
-    payeeCount > 0 ? splitFee(feeMinor, payeeCount) : {shareMinor: 0, remainderMinor: feeMinor};
-  const changeMinor = (addsIncome ? feeMinor : 0) - shareMinor * payeeCount;
-  return (
-    <Card>
-      <DetailLine label={t('kitty.split.each')} value={formatMoney(shareMinor)} />
-      <DetailLine label={t('kitty.split.remainder')} value={formatMoney(remainderMinor)} />
-      <DetailLine
-        label={t('kitty.split.balanceAfter')}
-        value={formatMoney(balanceMinor + changeMinor)}
-      />
-    </Card>
   );
 }

@@ -85,7 +85,10 @@ export function KittyScreen({navigation}: ScreenProps<'Kitty'>) {
         sections={sections}
         renderItem={row => (
           <>
-            <EntryRow row={row} onPress={() => openEntry(row)} />
+            <EntryRow
+              row={row}
+              onPress={row.outboxItem?.sendState === 'failed' ? undefined : () => openEntry(row)}
+            />
             {isAdmin && row.status === 'pending' && !row.outboxItem && (
               <ReviewButtons key={row.id} entry={row} />
             )}

@@ -112,7 +112,8 @@ export function FindDateScreen({navigation, route}: ScreenProps<'FindDate'>) {
             <Button
               icon="calendar-plus"
               label={t(isPicker ? 'calendar.findDate.moveEvent' : 'calendar.findDate.addEvent', {
-                date: formatDate(selectedDate),
+                // No-break spaces keep the date on one line.
+                date: formatDate(selectedDate).replace(/ /g, '\u00a0'),
               })}
               onPress={() => openEditor(selectedDate)}
             />

@@ -54,8 +54,9 @@ function EventDetail({event}: {event: Event}) {
   const setlist = useLinkedSetlist(event);
   const canManage = useAppSelector(state => selectCanManage(state, event));
   const isCancelled = event.status === 'cancelled';
+  const isOver = isCancelled || hasEnded(event, nowMs);
   const hasSchedule = event.schedule.length > 0;
-  const hasSetlistRow = setlist !== undefined || !(isCancelled || hasEnded(event, nowMs));
+  const hasSetlistRow = setlist !== undefined || !isOver;
   const openEditor = () => navigation.navigate('EventEditor', {eventId: event.id});
 
   return (
@@ -94,7 +95,7 @@ function EventDetail({event}: {event: Event}) {
           )}
         </RowCard>
       )}
-      {!isCancelled && <OwnReply event={event} />}
+      {!isOver && <OwnReply event={event} />}
       <RepliesSection event={event} hasChecklist={!isCancelled && hasStarted(event, nowMs)} />
       <EventInfo event={event} />
       {event.type === 'gig' && <GigFinanceCard eventId={event.id} />}

@@ -1,12 +1,12 @@
 import {findLastIndex, sumBy} from 'lodash';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text, useFontScale} from '../../../components';
 import {useEventFormats} from '../../../components/calendar/useEventFormats';
 import {hasEnded, resolveSchedule} from '../../../domain/calendar/eventTime';
 import type {Event} from '../../../services/api';
-import {createStyles, radii, sizes, typography} from '../../../theme';
+import {createStyles, radii, typography} from '../../../theme';
+import {useCardContentWidth} from '../useCardContentWidth';
 
-const CARD_PADDING = 16;
 const MARKER_SIZE = 12;
 const STEP_GAP = 10;
 /** An upper estimate of a character's mean width at normal text size. */
@@ -17,7 +17,7 @@ export function EventSchedule({event, nowMs}: {event: Event; nowMs: number}) {
   const styles = useStyles();
   const fontScale = useFontScale();
   const {formatClockTime} = useEventFormats();
-  const cardWidth = useWindowDimensions().width - 2 * (sizes.screenMargin + CARD_PADDING);
+  const cardWidth = useCardContentWidth();
   const steps = resolveSchedule(event).map(item => ({...item, time: formatClockTime(item.time)}));
   const reachedIndex = findLastIndex(steps, step => step.instantMs <= nowMs);
   const currentIndex = hasEnded(event, nowMs) ? -1 : reachedIndex;

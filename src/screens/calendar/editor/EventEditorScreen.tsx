@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import {moveStart} from '../../../domain/calendar/eventForm';
 import {formatAmount} from '../../../domain/money';
-import {useDevice} from '../../../hooks';
+import {useConfirm, useDevice} from '../../../hooks';
 import type {ScreenProps} from '../../../navigation/routes';
 import {DeviceSyncCard} from '../sync/DeviceSync';
 import {ClashWarning} from './ClashWarning';
@@ -26,6 +26,7 @@ const statuses = ['tentative', 'confirmed', 'cancelled'] as const;
 
 export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'>) {
   const {t} = useTranslation();
+  const confirm = useConfirm();
   const {locale} = useDevice();
   const {eventId, date, pickedDate} = route.params ?? {};
   const editor = useEventEditor(eventId, date);
@@ -39,6 +40,18 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
     }
   }, [navigation, pickedDate, setValues]);
 
+  async function confirmDraftDiscard() {
+    const isConfirmed = await confirm({
+      title: t('calendar.editor.discardDraftTitle'),
+      text: t('common.discardText'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+    });
+    if (isConfirmed) {
+      editor.discardChanges();
+    }
+  }
+
   return (
     <EditorScreen title={t(eventId ? 'calendar.detail.edit' : 'calendar.newEvent')} form={form}>
       {eventId && !event && (
@@ -49,7 +62,7 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
           tone="primary"
           icon="history"
           text={t('calendar.editor.draftRestored')}
-          action={{label: t('calendar.editor.discardDraft'), onPress: editor.discardChanges}}
+          action={{label: t('calendar.editor.discardDraft'), onPress: confirmDraftDiscard}}
         />
       )}
       <SegmentedControl

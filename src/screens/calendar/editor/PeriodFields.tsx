@@ -10,11 +10,16 @@ import {
 } from '../../../domain/calendar/eventForm';
 import type {EventFormValues} from '../../../domain/calendar/eventForm';
 import {addDays} from '../../../domain/calendar/plainDate';
-import {formatZoneOffset, getZoneCity, searchTimeZones} from '../../../domain/calendar/timeZones';
+import {
+  formatZoneOffset,
+  getZoneCity,
+  getZoneRegion,
+  searchTimeZones,
+} from '../../../domain/calendar/timeZones';
 import {SearchableChoiceField} from './SearchableChoiceField';
 
 const MIN_DATE_WIDTH = 148;
-const MIN_TIME_WIDTH = 132;
+const MIN_TIME_WIDTH = 144;
 const DEFAULT_REPEAT_DAYS = 12 * 7;
 
 export function PeriodFields() {
@@ -80,10 +85,10 @@ export function TimeZoneField() {
       error={errors.timeZone}
       searchPlaceholder={t('calendar.editor.searchZones')}
       searchChoices={query =>
-        searchTimeZones(query).map(zone => ({
+        searchTimeZones(query, values.timeZone).map(zone => ({
           value: zone,
           title: getZoneCity(zone),
-          subtitle: zone,
+          subtitle: getZoneRegion(zone),
         }))
       }
       onChange={timeZone => setFieldValue('timeZone', timeZone)}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconTile, ListRow, RowCard, useIsTextLarge} from '../../../components';
+import {IconTile, ListRow, RowCard} from '../../../components';
 
 const links = [
   {route: 'BlockedDates', icon: 'calendar-remove-outline', textKey: 'blockedDates'},
@@ -11,7 +11,6 @@ const links = [
 export function CalendarLinks() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
   return (
     <RowCard>
       {links.map(({route, icon, textKey}) => (
@@ -19,7 +18,7 @@ export function CalendarLinks() {
           key={route}
           title={t(`calendar.${textKey}.title`)}
           subtitle={t(`calendar.${textKey}.subtitle`)}
-          leading={!isTextLarge && <IconTile icon={icon} />}
+          leading={<IconTile icon={icon} />}
           hasChevron
           onPress={() => navigation.navigate(route)}
         />
