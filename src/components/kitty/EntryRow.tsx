@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FailedItemFrame, IconTile, ListRow, Text, useIsTextLarge} from '..';
+import {FailedItemFrame, IconTile, ListRow, MAX_FONT_SCALE, Text, useIsTextLarge} from '..';
 import type {IconName, Tone} from '..';
 import type {LedgerRow} from '../../core/kitty/kittySelectors';
 import {useDateFormats, useMemberNames} from '../../hooks';
+import {isLongAmount, MAX_LONG_AMOUNT_SCALE} from './amountLength';
 import {useEntryAmountFormat} from './useEntryAmountFormat';
-
-/** A longer amount goes below the description, which would have too little room beside it. */
-const MAX_INLINE_AMOUNT_LENGTH = 14;
 
 const tiles = {
   income: {icon: 'arrow-bottom-left', tone: 'success'},
@@ -32,7 +30,8 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
   const appearance = getAppearance(row);
   const isRejected = appearance === 'rejected';
   const amountText = formatEntryAmount(row);
-  const isStacked = useIsTextLarge() || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isLong = isLongAmount(amountText);
+  const isStacked = useIsTextLarge() || isLong;
   const person = row.payeeId
     ? t('kitty.shareFor', {name: getShortName(row.payeeId)})
     : getShortName(row.payerId);
@@ -49,6 +48,7 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
           <View style={isStacked ? styles.stackedAmount : styles.amount}>
             <Text
               variant="subtitle"
+              maxFontSizeMultiplier={isLong ? MAX_LONG_AMOUNT_SCALE : MAX_FONT_SCALE}
               color={appearance === 'income' ? 'success' : 'text'}
               style={[styles.text, isRejected && styles.struck]}>
               {amountText}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, flexStyles, Row, StatusTag, Text} from '../../components';
+import {isLongAmount, MAX_LONG_AMOUNT_SCALE} from '../../components/kitty/amountLength';
 import {useEntryAmountFormat} from '../../components/kitty/useEntryAmountFormat';
 import {selectIsAdmin} from '../../core/bands/bandSelectors';
 import type {LedgerRow} from '../../core/kitty/kittySelectors';
@@ -83,6 +84,7 @@ export function EntrySheet({entry, isOpen, onClose}: EntrySheetProps) {
 function EntryDetails({entry}: {entry: LedgerRow}) {
   const {t} = useTranslation();
   const formatEntryAmount = useEntryAmountFormat();
+  const amountText = formatEntryAmount(entry);
   const {formatDate, formatDateWithWeekday, formatTime} = useDateFormats();
   const {getFullName, getShortName} = useMemberNames();
   const formatAction = (userId: string, instant: string) =>
@@ -92,10 +94,10 @@ function EntryDetails({entry}: {entry: LedgerRow}) {
     <View style={styles.details}>
       <Row isWrapping>
         <Text
-          variant="headline"
-          maxFontSizeMultiplier={1.4}
+          variant={isLongAmount(amountText) ? 'title' : 'headline'}
+          maxFontSizeMultiplier={MAX_LONG_AMOUNT_SCALE}
           style={[flexStyles.grow, flexStyles.shrink]}>
-          {formatEntryAmount(entry)}
+          {amountText}
         </Text>
         <StatusTag
           tone={statusTones[entry.status]}
