@@ -50,11 +50,10 @@ function findControlDefect(control: HTMLElement): string | undefined {
     : undefined;
 }
 
-/** react-native-web hides the overflow of a list with scrollEnabled false, as during a row's drag. */
+/** A list with scrollEnabled false, as during a row's drag, has hidden overflow and no touch action. */
 function isVerticalScroller(element: HTMLElement): boolean {
-  const {overflowY} = getComputedStyle(element);
-  const isLocked = overflowY === 'hidden' && findProp(element, 'scrollEnabled') === false;
-  return overflowY === 'auto' || (isLocked && element.scrollHeight > element.clientHeight);
+  const {overflowY, touchAction} = getComputedStyle(element);
+  return overflowY === 'auto' || (overflowY === 'hidden' && touchAction === 'none');
 }
 
 /** Compares text with each ancestor up to the first one that scrolls or overlaps by design. */

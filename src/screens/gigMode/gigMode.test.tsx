@@ -4,6 +4,7 @@ import {BackHandler} from 'react-native';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {buildSetlist, buildSong, buildSongItem} from '../../../dev/testing/setlistFixtures';
 import {startOfflineBand} from '../../../dev/testing/testCore';
+import {waitForLibraryTimers} from '../../../dev/testing/waitForLibraryTimers';
 import {openGig} from '../../core/gigMode/gigThunks';
 
 /** Starts the app during a show, so that it opens in gig mode. */
@@ -15,6 +16,7 @@ async function openGigMode(songs = [buildSong('Opener'), buildSong('Ballad')]) {
   app.store.dispatch(openGig('setlist'));
   await renderApp(app);
   await screen.findByRole('button', {name: 'Leave live gig mode'});
+  await waitForLibraryTimers();
   return app;
 }
 

@@ -2,6 +2,7 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {buildSetlist, buildSong, buildSongItem} from '../../../dev/testing/setlistFixtures';
 import {startOfflineBand} from '../../../dev/testing/testCore';
+import {waitForLibraryTimers} from '../../../dev/testing/waitForLibraryTimers';
 
 async function openBuilder() {
   const app = await startOfflineBand({
@@ -11,6 +12,7 @@ async function openBuilder() {
   await renderApp(app);
   await userEvent.press(screen.getByRole('tab', {name: 'Setlists'}));
   await userEvent.press(await screen.findByRole('button', {name: /^Friday/}));
+  await waitForLibraryTimers();
 }
 
 describe('builder', () => {
@@ -20,6 +22,7 @@ describe('builder', () => {
     fireEvent(screen.getByRole('button', {name: /^1. Opener/}), 'accessibilityAction', {
       nativeEvent: {actionName: 'moveDown'},
     });
+    await waitForLibraryTimers();
 
     expect(screen.getByRole('button', {name: /^2. Opener/})).toBeOnTheScreen();
   });
