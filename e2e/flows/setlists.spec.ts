@@ -75,6 +75,17 @@ test('builds a setlist from several songs and a break', async ({openApp}) => {
   await expect(getText(page, 'Saved')).toBeVisible();
 });
 
+test('keeps the ticked songs when the picker is closed and opened again', async ({openApp}) => {
+  const page = await openBuilder(openApp, await createSetlistBand());
+  await getButton(page, 'Add songs').click();
+  await page.getByRole('checkbox', {name: /Ballad/}).click();
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add songs').click();
+
+  await expect(page.getByRole('checkbox', {name: /Ballad/})).toBeChecked();
+});
+
 test('removes a song from the setlist after a confirmation', async ({openApp}) => {
   const band = await createSetlistBand();
   const page = await openBuilder(openApp, band);

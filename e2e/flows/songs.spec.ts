@@ -106,6 +106,20 @@ test('a draft survives a failed save and a restart', async ({openApp}) => {
   await expect(getField(page, 'Notes')).toHaveValue('Drums out');
 });
 
+test('starting again drops a restored draft after a confirmation', async ({openApp}) => {
+  const {page} = await openTide(openApp);
+  await getButton(page, 'Edit song').click();
+  await getField(page, 'Notes').fill('Drums out');
+  await restartApp(page);
+  await openSong(page, 'Tide');
+  await getButton(page, 'Edit song').click();
+
+  await getButton(page, 'Start again').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(getField(page, 'Notes')).toHaveValue('');
+});
+
 test('saving again after a lost response keeps the later typing and adds one song', async ({
   openApp,
 }) => {

@@ -58,7 +58,7 @@ test('dragging a row', async ({openApp}) => {
   await captureScreen(page, 'setlist-dragging', {
     async start() {
       const {x, y} = await liftRow(page, 'Tune 2');
-      await page.mouse.move(x, y + 24, {steps: 10});
+      await page.mouse.move(x, y + 36, {steps: 10});
     },
     async end() {
       await page.mouse.up();
@@ -134,7 +134,7 @@ test('a setlist that is deleted during an offline edit', async ({openApp}) => {
   await openSetlist(page);
   await admin.call('deleteSetlist', {bandId, setlistId: setlist.id});
   await setOffline(page, false);
-  await getButton(page, 'Compare versions').click();
+  await getButton(page, 'Save or discard it').click();
   await captureScreen(page, 'setlist-deleted-draft');
   await getButton(page, 'Discard my changes').click();
   await getText(page, 'This setlist is gone').waitFor();

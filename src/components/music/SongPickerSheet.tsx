@@ -3,7 +3,18 @@ import {xor} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {BottomSheet, Button, CheckMark, Divider, flexStyles, Row, StatusTag, Text} from '..';
+import {
+  BottomSheet,
+  Button,
+  CheckMark,
+  Divider,
+  EmptyState,
+  flexStyles,
+  Row,
+  StatusTag,
+  Text,
+  useIsTextLarge,
+} from '..';
 import {selectSongs} from '../../core/songs/songSelectors';
 import {useAppSelector} from '../../hooks';
 import type {Song} from '../../services/api';
@@ -27,29 +38,39 @@ export function SongPickerSheet({
   isOpen,
   ...props
 }: SongPickerProps & {title: string; isOpen: boolean}) {
+  // The selection outlives the sheet, so that closing it by accident loses nothing.
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   return (
     <BottomSheet isTall title={title} isOpen={isOpen} onClose={props.onClose}>
-      <SongPicker {...props} />
+      <SongPicker {...props} selectedIds={selectedIds} onSelectedIdsChange={setSelectedIds} />
     </BottomSheet>
   );
 }
 
-/** Mounts with the sheet, so each opening starts without a query or a selection. */
+interface SelectionProps {
+  selectedIds: string[];
+  onSelectedIdsChange(songIds: string[]): void;
+}
+
+/** Mounts with the sheet, so each opening starts without a query. */
 function SongPicker({
   onClose,
   onSelect,
   allowsMultiple = false,
   addedSongIds = [],
   clearAction,
-}: SongPickerProps) {
+  selectedIds,
+  onSelectedIdsChange,
+}: SongPickerProps & SelectionProps) {
   const {t} = useTranslation();
   const songs = useAppSelector(selectSongs);
   const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const isTextLarge = useIsTextLarge();
   const {matchingSongs, isSearching} = useSongSearch(songs, query);
 
   function submitSelection(songIds: string[]) {
     onSelect(songIds.flatMap(id => songs.find(song => song.id === id) ?? []));
+    onSelectedIdsChange([]);
     onClose();
   }
 
@@ -58,15 +79,17 @@ function SongPicker({
       return <SongRow song={song} onPress={() => submitSelection([song.id])} />;
     }
     const isSelected = selectedIds.includes(song.id);
+    const isAdded = addedSongIds.includes(song.id);
     return (
       <SongRow
         song={song}
         role="checkbox"
         aria-checked={isSelected}
-        onPress={() => setSelectedIds(ids => xor(ids, [song.id]))}
+        onPress={() => onSelectedIdsChange(xor(selectedIds, [song.id]))}
+        {...(isAdded && isTextLarge && {subtitle: t('songs.picker.added')})}
         trailing={
           <Row>
-            {addedSongIds.includes(song.id) && (
+            {isAdded && !isTextLarge && (
               <StatusTag tone="neutral" label={t('songs.picker.added')} />
             )}
             <CheckMark isChecked={isSelected} />
@@ -76,6 +99,11 @@ function SongPicker({
     );
   }
 
+  if (songs.length === 0) {
+    return (
+      <EmptyState icon="music" title={t('songs.emptyTitle')} text={t('songs.picker.emptyText')} />
+    );
+  }
   return (
     <>
       <SongSearchField value={query} onChangeText={setQuery} />
@@ -92,7 +120,7 @@ function SongPicker({
           ListEmptyComponent={
             isSearching ? null : (
               <Text color="textMuted" align="center" style={styles.emptyText}>
-                {t(songs.length > 0 ? 'songs.picker.noMatchText' : 'songs.picker.emptyText')}
+                {t('songs.picker.noMatchText')}
               </Text>
             )
           }

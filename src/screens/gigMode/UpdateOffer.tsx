@@ -40,5 +40,10 @@ export function UpdateOffer() {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  offer: {paddingLeft: 16, borderRadius: radii.banner, backgroundColor: colors.primaryContainer},
+  offer: {
+    paddingLeft: 16,
+    paddingVertical: 4,
+    borderRadius: radii.banner,
+    backgroundColor: colors.primaryContainer,
+  },
 }));

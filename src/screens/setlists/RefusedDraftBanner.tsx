@@ -50,7 +50,10 @@ export function RefusedDraftBanner({draft, onCopy}: RefusedDraftBannerProps) {
         {...getBannerTexts()}
         tone="danger"
         icon="alert-circle-outline"
-        action={{label: t('setlists.conflict.compare'), onPress: () => setSheet({isOpen: true})}}
+        action={{
+          label: t(stored ? 'setlists.conflict.compare' : 'setlists.conflict.deletedAction'),
+          onPress: () => setSheet({isOpen: true}),
+        }}
       />
       <VersionsSheet
         draftContent={draft.content}

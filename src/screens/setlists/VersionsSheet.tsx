@@ -9,7 +9,7 @@ import type {SetlistContent, SongsById} from '../../domain/setlists';
 import {joinDetails} from '../../domain/text';
 import {useAppSelector, useMemberNames} from '../../hooks';
 import type {Setlist} from '../../services/api';
-import {createStyles, radii} from '../../theme';
+import {createStyles} from '../../theme';
 import {formatRowDuration} from './setlistTexts';
 
 export type Resolution = 'overwrite' | 'discard' | 'copy';
@@ -95,7 +95,7 @@ export function VersionsSheet({draftContent, stored, onClose, ...sheetProps}: Ve
   return (
     <ListSheet
       {...sheetProps}
-      title={t('setlists.conflict.sheetTitle')}
+      title={t(stored ? 'setlists.conflict.sheetTitle' : 'setlists.conflict.deletedSheetTitle')}
       onClose={() => onClose()}
       items={tableRows.map((cells, index) => ({key: String(index), cells}))}
       getKey={({key}) => key}
@@ -122,10 +122,7 @@ function VersionCell({cell}: {cell: Cell | undefined}) {
           {cell.text}
         </Text>
       ) : (
-        <Text
-          variant="caption"
-          weight={isDifferent ? 'semiBold' : 'regular'}
-          color={isDifferent ? 'onPrimaryContainer' : 'text'}>
+        <Text variant="caption" weight={isDifferent ? 'semiBold' : 'regular'}>
           {cell?.text}
         </Text>
       )}
@@ -135,7 +132,7 @@ function VersionCell({cell}: {cell: Cell | undefined}) {
 
 const useStyles = createStyles(({colors}) => ({
   tableRow: {alignItems: 'stretch', paddingBottom: 4},
-  cell: {flex: 1, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radii.banner},
-  differentCell: {backgroundColor: colors.primaryContainer},
+  cell: {flex: 1, paddingHorizontal: 10, paddingVertical: 6, borderRadius: 6},
+  differentCell: {backgroundColor: colors.warningContainer},
   discardButton: {flexGrow: 1, flexShrink: 1},
 }));

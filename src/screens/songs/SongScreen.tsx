@@ -110,7 +110,7 @@ function SongHero({song}: {song: Song}) {
   return (
     <Hero>
       {song.title.length > MAX_HEADER_TITLE_LENGTH && (
-        <Text variant="title" color="onGradient" align="center">
+        <Text variant="subtitle" color="onGradient" align="center">
           {song.title}
         </Text>
       )}

@@ -29,8 +29,8 @@ export interface SongEditor {
   form: FormikProps<SongFormValues>;
   baseValues: SongFormValues;
   hasRestoredDraft: boolean;
-  /** Drops the restored draft, and shows the stored song or an empty form. */
-  resetDraft(): void;
+  /** After a confirmation, drops the restored draft and shows the stored song or an empty form. */
+  resetDraft(): Promise<void>;
   /** The newer stored song that refused the last save. */
   conflictingSong: Song | undefined;
   dismissConflict(): void;
@@ -130,7 +130,16 @@ export function useSongEditor(song: Song | undefined, draft: Draft<SongDraft>): 
     baseValues: base.values,
     hasRestoredDraft,
     conflictingSong,
-    resetDraft() {
+    async resetDraft() {
+      const isConfirmed = await confirm({
+        title: t('common.discardTitle'),
+        text: t('common.discardText'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+      });
+      if (!isConfirmed) {
+        return;
+      }
       const newBase = createBase(song);
       setBase(newBase);
       setHasRestoredDraft(false);
