@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"gigbag/server/internal/api"
-	"gigbag/server/internal/database"
 )
 
 const readinessTimeout = 3 * time.Second
@@ -19,8 +18,5 @@ type nodeHandlers struct {
 func (h nodeHandlers) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
 	defer cancel()
-	if !h.app.hub.IsListening() {
-		return nil, database.ErrUnavailable
-	}
-	return api.GetReadiness204Response{}, h.app.pool.Ping(ctx)
+	return api.GetReadiness204Response{}, h.app.hub.ProbeListener(ctx)
 }

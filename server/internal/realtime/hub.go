@@ -55,6 +55,8 @@ type Hub struct {
 	connectionsByUserID map[uuid.UUID][]*connection
 	// isListening is false while events from other nodes would be missed. The hub then holds no sockets.
 	isListening bool
+	// probeReceived is closed and replaced whenever the listener receives a probe of this node.
+	probeReceived chan struct{}
 }
 
 // NewHub returns a stopped Hub without frame handlers.
@@ -67,6 +69,7 @@ func NewHub(apiContract *contract.Contract, pool *pgxpool.Pool, pingInterval tim
 		nodeID:              uuid.New(),
 		relayBuffer:         make(chan relayMessage, relayBufferMessages),
 		connectionsByUserID: map[uuid.UUID][]*connection{},
+		probeReceived:       make(chan struct{}),
 	}
 }
 
@@ -92,13 +95,6 @@ func (h *Hub) Stop() {
 	h.receivers.Wait()
 	h.stopRelaying()
 	h.relaySender.Wait()
-}
-
-// IsListening reports whether the hub accepts sockets.
-func (h *Hub) IsListening() bool {
-	h.mutex.RLock()
-	defer h.mutex.RUnlock()
-	return h.isListening
 }
 
 // Publish sends event to every connection of userIDs. It never blocks, and delivery is best effort.

@@ -68,13 +68,16 @@ func (h *Hub) receiveNotifications(ctx context.Context, listener *pgx.Conn) erro
 		waitCtx, cancelWait := context.WithTimeout(ctx, listenerIdleTimeout)
 		notification, err := listener.WaitForNotification(waitCtx)
 		cancelWait()
-		if errors.Is(err, context.DeadlineExceeded) {
-			err = pingListener(ctx, listener)
-		}
-		if err != nil {
+		switch {
+		case errors.Is(err, context.DeadlineExceeded):
+			if err := pingListener(ctx, listener); err != nil {
+				return err
+			}
+		case err != nil:
 			return err
-		}
-		if notification != nil && !strings.HasPrefix(notification.Payload, formatSender(h.nodeID)) {
+		case notification.Payload == formatProbe(h.nodeID):
+			h.signalProbeReceived()
+		case !strings.HasPrefix(notification.Payload, formatSender(h.nodeID)):
 			if err := h.deliverNotification(notification.Payload); err != nil {
 				slog.Error("decode notification", "error", err)
 			}
