@@ -52,21 +52,3 @@ SELECT * FROM messages WHERE parent_id = @parent_id AND sequence > @sequence ORD
 -- A reply and its parent share a version, and WITH TIES keeps them on one page.
 SELECT * FROM messages WHERE channel_id = @channel_id AND version > @after_version
 ORDER BY version FETCH FIRST (@page_size::integer) ROWS WITH TIES;
-
--- name: SearchMessages :many
--- MATERIALIZED keeps the planner on the search index. It would otherwise walk a channel's history for a rare word.
-WITH matches AS MATERIALIZED (
-    SELECT candidates.id, candidates.channel_id, candidates.sequence FROM messages AS candidates
-    WHERE array_to_tsvector(list_search_terms(candidates.band_id, candidates.text)) @@ (
-        SELECT string_agg(quote_literal(term) || ':*', ' & ')::tsquery
-        FROM unnest(list_search_terms(@band_id::uuid, @query::text)) AS term
-    )
-)
-SELECT messages.* FROM messages
-WHERE messages.id = ANY (ARRAY(
-    SELECT matches.id FROM matches JOIN channels ON channels.id = matches.channel_id
-    WHERE channels.band_id = @band_id::uuid AND (kind = 'channel' OR @user_id::uuid = ANY (member_ids))
-        AND channels.id = coalesce(sqlc.narg(channel_id)::uuid, channels.id) AND matches.sequence < @before_sequence::bigint
-    ORDER BY matches.sequence DESC LIMIT @row_limit::integer
-))
-ORDER BY messages.sequence DESC;

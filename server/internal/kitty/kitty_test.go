@@ -130,6 +130,34 @@ func TestWritesThatTakeTheConfirmedTotalPast15DigitsAreRefused(t *testing.T) {
 	}
 }
 
+func TestRejectedEntryNoLongerCountsTowardsTheConfirmedTotal(t *testing.T) {
+	server := apptest.NewServer(t)
+	band := server.CreateBand()
+	entry := createEntry(band, band.Admin, nil)
+	_, err := server.DB.Exec(t.Context(), "UPDATE kitty_entries SET amount_minor = 999999999999999")
+	require.NoError(t, err)
+
+	band.Admin.Patch(getEntryPath(band, entry), rejection).RequireStatus(http.StatusOK)
+
+	postEntry(band, band.Admin, nil).RequireStatus(http.StatusCreated)
+}
+
+func TestStoredTotalIsTheSumOfConfirmedEntries(t *testing.T) {
+	server := apptest.NewServer(t)
+	band := server.CreateBand()
+	member := band.AddMember("B")
+
+	createEntry(band, band.Admin, apptest.JSON{"amountMinor": 1})
+	createEntry(band, member, apptest.JSON{"amountMinor": 20})
+	confirmedEntry := createEntry(band, member, apptest.JSON{"amountMinor": 300})
+	band.Admin.Patch(getEntryPath(band, confirmedEntry), confirmation).RequireStatus(http.StatusOK)
+	postSplit(band, band.Admin, apptest.JSON{"feeMinor": 4000, "payeeIds": []uuid.UUID{band.Admin.User.ID, member.User.ID}}).RequireStatus(http.StatusCreated)
+
+	var totalMinor int
+	require.NoError(t, server.DB.QueryRow(t.Context(), "SELECT kitty_total_minor FROM bands").Scan(&totalMinor))
+	assert.Equal(t, 4301, totalMinor)
+}
+
 func TestMemberCannotSetStatus(t *testing.T) {
 	band := apptest.NewServer(t).CreateBand()
 	member := band.AddMember("B")

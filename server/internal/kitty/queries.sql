@@ -24,8 +24,8 @@ SELECT * FROM kitty_entries WHERE band_id = @band_id AND id = ANY (@ids::uuid[])
 -- name: ListKittyEntriesOfSplit :many
 SELECT * FROM kitty_entries WHERE band_id = @band_id AND split_id = @split_id::uuid ORDER BY created_at;
 
--- name: SumConfirmedKittyAmounts :one
-SELECT coalesce(sum(amount_minor), 0)::bigint FROM kitty_entries WHERE band_id = $1 AND status = 'confirmed';
+-- name: GetKittyTotal :one
+SELECT kitty_total_minor FROM bands WHERE id = $1;
 
 -- name: ConfirmKittyEntry :one
 UPDATE kitty_entries SET status = 'confirmed', confirmed_by = $3, confirmed_at = clock_timestamp(), version = $4

@@ -171,9 +171,9 @@ func validateEventAndCurrency(ctx context.Context, tx *changefeed.Transaction, e
 }
 
 func requireLedgerCapacity(ctx context.Context, tx *changefeed.Transaction, addedMinor int64) error {
-	totalMinor, err := tx.Queries.SumConfirmedKittyAmounts(ctx, tx.Member.BandID)
+	totalMinor, err := tx.Queries.GetKittyTotal(ctx, tx.Member.BandID)
 	if err != nil {
-		return fmt.Errorf("sum kitty entries of band %s: %w", tx.Member.BandID, err)
+		return fmt.Errorf("load kitty total of band %s: %w", tx.Member.BandID, err)
 	}
 	if totalMinor+addedMinor > maxConfirmedTotalMinor {
 		return errLedgerFull

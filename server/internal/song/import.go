@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/changefeed"
@@ -28,17 +27,17 @@ func (s *service) importSongs(ctx context.Context, member changefeed.Member, req
 		if err != nil {
 			return nil, err
 		}
-		isUsedIdentity, err := loadUsedIdentities(ctx, tx)
+		songs := convert.MapSlice(request.Songs, func(song api.CreateSongRequest) db.UpdateSongParams { return newWriteParams(tx, song) })
+		isUsedIdentity, err := loadUsedIdentities(ctx, tx, songs)
 		if err != nil {
 			return nil, err
 		}
 		var newSongs []db.UpdateSongParams
-		for _, song := range request.Songs {
-			params := newWriteParams(tx, song)
-			songIdentity := newIdentity(params.Title, params.Artist)
+		for _, song := range songs {
+			songIdentity := newIdentity(song.Title, song.Artist)
 			if !isUsedID[song.ID] && !isUsedIdentity[songIdentity] {
 				isUsedID[song.ID], isUsedIdentity[songIdentity] = true, true
-				newSongs = append(newSongs, params)
+				newSongs = append(newSongs, song)
 			}
 		}
 		if err := insertSongs(ctx, tx, newSongs, request.ImportID); err != nil {
@@ -63,8 +62,11 @@ func loadUsedIDs(ctx context.Context, tx *changefeed.Transaction, ids []uuid.UUI
 	return isUsed, nil
 }
 
-func loadUsedIdentities(ctx context.Context, tx *changefeed.Transaction) (map[identity]bool, error) {
-	rows, err := tx.Queries.ListSongNames(ctx, tx.Member.BandID)
+// loadUsedIdentities covers the stored songs that share a title with one of songs.
+func loadUsedIdentities(ctx context.Context, tx *changefeed.Transaction, songs []db.UpdateSongParams) (map[identity]bool, error) {
+	rows, err := tx.Queries.ListSongNamesByTitle(ctx, db.ListSongNamesByTitleParams{
+		BandID: tx.Member.BandID, Titles: convert.MapSlice(songs, func(song db.UpdateSongParams) string { return song.Title }),
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list song names of band %s: %w", tx.Member.BandID, err)
 	}
@@ -75,19 +77,22 @@ func loadUsedIdentities(ctx context.Context, tx *changefeed.Transaction) (map[id
 	return isUsed, nil
 }
 
-// insertSongs stores songs in one round trip and adds them to the timeline. importID is uuid.Nil outside an import.
+// insertSongs stores songs in one statement and adds them to the timeline. importID is uuid.Nil outside an import.
 func insertSongs(ctx context.Context, tx *changefeed.Transaction, songs []db.UpdateSongParams, importID uuid.UUID) error {
 	if len(songs) == 0 {
 		return nil
 	}
-	batch := &pgx.Batch{}
+	rows := make([]db.InsertSongsParams, len(songs))
 	ids := make([]uuid.UUID, len(songs))
 	for index, song := range songs {
 		ids[index] = song.ID
-		batch.Queue(db.InsertSong, song.ID, song.BandID, song.Title, song.Artist, song.Key, song.Tempo,
-			song.DurationSec, song.Lyrics, song.Notes, song.Tags, song.UpdatedBy, song.UpdatedAt, song.Version)
+		rows[index] = db.InsertSongsParams{
+			ID: song.ID, BandID: song.BandID, Title: song.Title, Artist: song.Artist, Key: song.Key, Tempo: song.Tempo,
+			DurationSec: song.DurationSec, Lyrics: song.Lyrics, Notes: song.Notes, Tags: song.Tags,
+			CreatedBy: song.UpdatedBy, UpdatedBy: song.UpdatedBy, UpdatedAt: song.UpdatedAt, Version: song.Version,
+		}
 	}
-	if err := tx.Tx.SendBatch(ctx, batch).Close(); err != nil {
+	if _, err := tx.Queries.InsertSongs(ctx, rows); err != nil {
 		return fmt.Errorf("insert %d songs: %w", len(songs), err)
 	}
 	tx.MarkChanged(changefeed.Songs, ids...)

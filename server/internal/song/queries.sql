@@ -7,15 +7,18 @@ SELECT * FROM songs WHERE band_id = @band_id AND id = ANY (@ids::uuid[]);
 -- name: GetSong :one
 SELECT * FROM songs WHERE band_id = $1 AND id = $2;
 
--- name: ListSongNames :many
-SELECT title, artist FROM songs WHERE band_id = $1;
+-- name: ListSongNamesByTitle :many
+SELECT title, artist FROM songs
+WHERE band_id = @band_id AND lower(title COLLATE "und-x-icu") = ANY (ARRAY(
+    SELECT lower(requested_title COLLATE "und-x-icu") FROM unnest(@titles::text[]) AS requested_title
+));
 
--- name: InsertSong :exec
+-- name: InsertSongs :copyfrom
 INSERT INTO songs (
     id, band_id, title, artist, key, tempo, duration_sec, lyrics, notes, tags,
     created_by, updated_by, updated_at, version
 )
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11, $12, $13);
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14);
 
 -- name: UpdateSong :one
 UPDATE songs
