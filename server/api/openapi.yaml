@@ -49,6 +49,15 @@ paths:
           schema:
             type: string
             maxLength: 100
+        - name: pageBytes
+          in: query
+          description: The page ends with the version that takes its estimated JSON size
+            to this value. The default is the maximum.
+          schema:
+            type: integer
+            format: int64
+            minimum: 1
+            maximum: 8388608
       responses:
         "200":
           description: One page, which ends on a version boundary.

@@ -20,6 +20,7 @@ import {emailLinkSlice} from './session/emailLinkSlice';
 import {sessionSlice, signedOut} from './session/sessionSlice';
 import {setlistDraftsSlice} from './setlists/setlistDraftsSlice';
 import {songViewsSlice} from './songs/songViewsSlice';
+import {interruptedPullsSlice} from './sync/interruptedPullsSlice';
 
 function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
   return (state, action) => reducer(signedOut.match(action) ? undefined : state, action);
@@ -48,6 +49,7 @@ export function createRootReducer(target: PersistTarget) {
     drafts: persistUserSlice(draftsSlice, {depths: {values: 2}}),
     emailLink: persistUserSlice(emailLinkSlice, {transientFields: ['step', 'passwordPrompt']}),
     gig: persistUserSlice(gigSlice, {depths: {songsById: 1}, transientFields: ['live']}),
+    interruptedPulls: resetOnSignOut(interruptedPullsSlice.reducer),
     notifications: persistUserSlice(notificationsSlice, {transientFields: ['pressedTarget']}),
     outbox: persistUserSlice(outboxSlice, {depths: {items: 1}}),
     preferences: persistSlice(target, preferencesSlice.name, preferencesSlice.reducer),

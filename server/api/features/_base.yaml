@@ -39,6 +39,12 @@ paths:
       description: A cursor that the server cannot honour gets 410 cursor_expired.
       parameters:
         - {name: cursor, in: query, schema: {type: string, maxLength: 100}}
+        - name: pageBytes
+          in: query
+          description: >-
+            The page ends with the version that takes its estimated JSON size to this value.
+            The default is the maximum.
+          schema: {type: integer, format: int64, minimum: 1, maximum: 8388608}
       responses:
         '200':
           description: One page, which ends on a version boundary.

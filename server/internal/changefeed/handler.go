@@ -12,10 +12,12 @@ import (
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
+	"gigbag/server/internal/convert"
 	"gigbag/server/internal/db"
 )
 
-const changesPageSize = 1000
+// defaultPageBytes holds the first sync of a band with 2,000 songs, and is about 2 MB when compressed.
+const defaultPageBytes = 8 << 20
 
 var errCursorExpired = apierror.New(http.StatusGone, "cursor_expired", "cursor is not valid here: pull again without one")
 
@@ -29,7 +31,7 @@ func NewHandler(feed *Feed) *ChangesHandler { return &ChangesHandler{feed: feed}
 func (h *ChangesHandler) ListChanges(ctx context.Context, request api.ListChangesRequestObject) (api.ListChangesResponseObject, error) {
 	var changes api.Changes
 	err := h.feed.RunSnapshot(ctx, func(queries *db.Queries) (err error) {
-		changes, err = h.feed.loadChanges(ctx, queries, GetMember(ctx), request.Params.Cursor)
+		changes, err = h.feed.loadChanges(ctx, queries, GetMember(ctx), request.Params)
 		return err
 	})
 	return api.ListChanges200JSONResponse(changes), err
@@ -41,24 +43,28 @@ func (f *Feed) RunSnapshot(ctx context.Context, read func(queries *db.Queries) e
 	return pgx.BeginTxFunc(ctx, f.pool, options, func(tx pgx.Tx) error { return read(db.New(tx)) })
 }
 
-func (f *Feed) loadChanges(ctx context.Context, queries *db.Queries, member Member, cursor *string) (api.Changes, error) {
+func (f *Feed) loadChanges(ctx context.Context, queries *db.Queries, member Member, params api.ListChangesParams) (api.Changes, error) {
 	position, err := queries.GetSyncPosition(ctx, member.BandID)
 	if err != nil {
 		return api.Changes{}, fmt.Errorf("load version of band %s: %w", member.BandID, err)
 	}
-	afterVersion, err := parseCursor(cursor, position)
+	afterVersion, err := parseCursor(params.Cursor, position)
 	if err != nil {
 		return api.Changes{}, err
 	}
 	rows, err := queries.ListBandChanges(ctx, db.ListBandChangesParams{
-		BandID: member.BandID, UserID: member.UserID, AfterVersion: afterVersion, PageSize: changesPageSize,
+		BandID:       member.BandID,
+		UserID:       member.UserID,
+		AfterVersion: afterVersion,
+		BandVersion:  position.Version,
+		PageBytes:    convert.GetOrDefault(params.PageBytes, defaultPageBytes),
 	})
 	if err != nil {
 		return api.Changes{}, fmt.Errorf("list changes of band %s after version %d: %w", member.BandID, afterVersion, err)
 	}
 
 	changes := api.Changes{Version: position.Version, Deletions: []api.Deletion{}}
-	if len(rows) >= changesPageSize {
+	if len(rows) > 0 && rows[0].IsPageFull {
 		changes.Version = rows[len(rows)-1].Version
 		changes.HasMore = changes.Version < position.Version
 	}

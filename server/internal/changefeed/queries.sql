@@ -30,14 +30,30 @@ WHERE band_id = @band_id AND resource_type = @resource_type AND resource_id = AN
 SELECT bands.version, sync_epoch.id AS epoch FROM bands, sync_epoch WHERE bands.id = $1;
 
 -- name: ListBandChanges :many
--- WITH TIES extends the page to the end of its last version.
-SELECT resource_type, resource_id, version,
-    (deleted OR (visible_to IS NOT NULL AND @user_id::uuid <> ALL (visible_to)))::boolean AS deleted
-FROM band_changes
-WHERE band_id = @band_id AND version > @after_version
-    AND (visible_to IS NULL OR was_public OR @user_id::uuid = ANY (visible_to))
-ORDER BY version
-FETCH FIRST (@page_size::integer) ROWS WITH TIES;
+-- The page ends with the version that takes its estimated JSON size to page_bytes.
+-- A record counts as 500 bytes plus its long fields.
+WITH visible AS NOT MATERIALIZED (
+    SELECT * FROM band_changes
+    WHERE band_changes.band_id = @band_id AND band_changes.version > @after_version
+        AND (visible_to IS NULL OR was_public OR @user_id::uuid = ANY (visible_to))
+), running_totals AS (
+    SELECT visible.version, sum(500 + coalesce(CASE resource_type
+        WHEN 'announcements' THEN (SELECT octet_length(text) FROM announcements WHERE announcements.id = resource_id)
+        WHEN 'events' THEN (SELECT octet_length(notes) FROM events WHERE events.id = resource_id)
+        WHEN 'setlists' THEN (SELECT octet_length(items::text) FROM setlists WHERE setlists.id = resource_id)
+        WHEN 'songs' THEN (SELECT octet_length(lyrics) + octet_length(notes) FROM songs WHERE songs.id = resource_id)
+    END, 0)) OVER (ORDER BY visible.version) AS total_bytes
+    FROM visible
+), page_end AS (
+    SELECT running_totals.version FROM running_totals WHERE total_bytes >= @page_bytes::bigint
+    ORDER BY running_totals.version LIMIT 1
+)
+SELECT resource_type, resource_id, visible.version,
+    (deleted OR (visible_to IS NOT NULL AND @user_id::uuid <> ALL (visible_to)))::boolean AS deleted,
+    EXISTS (SELECT FROM page_end) AS is_page_full
+FROM visible
+WHERE visible.version <= coalesce((SELECT page_end.version FROM page_end), @band_version::bigint)
+ORDER BY visible.version;
 
 -- name: UpsertTimelineItem :exec
 INSERT INTO timeline_items (id, band_id, kind, ref_id, actor_id, item_count, version)

@@ -63,6 +63,65 @@ it('keeps the old cache while its replacement is incomplete', async () => {
   expect(listMemberIds()).toEqual([testUser.id, 'old']);
 });
 
+describe('after the network fails on the second page', () => {
+  const firstPage = buildChanges({
+    version: 2,
+    hasMore: true,
+    resources: {members: [buildMember('first')]},
+  });
+  const lastPage = buildChanges({version: 3, resources: {members: [buildMember('last')]}});
+
+  async function interruptPull() {
+    const band = await startBand();
+    mockFetch(route => {
+      if (route.endsWith('epoch.1')) {
+        return {body: firstPage};
+      }
+      throw new TypeError('Network request failed');
+    });
+    await band.store.dispatch(syncBand(testBand.id));
+    return band;
+  }
+
+  it('asks for a small page after the last one that arrived', async () => {
+    const {store} = await interruptPull();
+    const handler = jest.fn().mockReturnValue({body: lastPage});
+    mockFetch(handler);
+
+    await store.dispatch(syncBand(testBand.id));
+
+    expect(handler.mock.calls[0][0]).toMatch(/\?cursor=epoch\.2&pageBytes=524288$/);
+  });
+
+  it('applies the pages of both attempts', async () => {
+    const {store, listMemberIds} = await interruptPull();
+    mockFetch(() => ({body: lastPage}));
+
+    await store.dispatch(syncBand(testBand.id));
+
+    expect(listMemberIds()).toEqual([testUser.id, 'old', 'first', 'last']);
+  });
+
+  it('discards the first page when its cursor has expired', async () => {
+    const {store, listMemberIds} = await interruptPull();
+    mockFetch(route =>
+      route.includes('cursor=') ? buildRefusal(410, 'cursor_expired') : {body: lastPage},
+    );
+
+    await store.dispatch(syncBand(testBand.id));
+
+    expect(listMemberIds()).toEqual(['last']);
+  });
+
+  it('discards the first page on sign-out', async () => {
+    const {store} = await interruptPull();
+
+    await store.dispatch(clearSession());
+
+    expect(store.getState().interruptedPulls).toEqual({});
+  });
+});
+
 it('drops the band on membership_required', async () => {
   const {store} = await startBand();
   mockFetch(() => buildRefusal(403, 'membership_required'));

@@ -5,6 +5,7 @@ import {callApi, dropBand} from '../callApi';
 import {bandAdded, bandSynced, cursorReplaced} from '../resources/resourcesSlice';
 import {selectIsSignedIn} from '../session/sessionSlice';
 import type {AppThunk, RootState} from '../types';
+import {fetchPages} from './fetchPages';
 
 const selectBandIds = (state: RootState) => Object.keys(state.resources.records);
 
@@ -32,18 +33,6 @@ export const runPull =
         return error.isRetryable && getState().connection.isInForeground ? 'retry' : undefined;
       }
     });
-
-const fetchPages =
-  (bandId: string, firstCursor: string | undefined): AppThunk<Promise<Changes[]>> =>
-  async dispatch => {
-    const pages: Changes[] = [];
-    let page: Changes | undefined;
-    do {
-      page = await dispatch(callApi('listChanges', {bandId, cursor: page?.cursor ?? firstCursor}));
-      pages.push(page);
-    } while (page.hasMore);
-    return pages;
-  };
 
 /**
  * Keeps expiredCursor until every slice has stored its replacement. Slices are stored separately,
