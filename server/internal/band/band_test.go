@@ -43,6 +43,14 @@ func TestCreateBandRefusesUnknownCurrency(t *testing.T) {
 	apptest.NewServer(t).SignUp("A").Post("/bands", apptest.JSON{"name": "A", "currency": "QQQ"}).RequireFieldError("currency")
 }
 
+func TestCreateBandAcceptsRecentlyIntroducedCurrencies(t *testing.T) {
+	user := apptest.NewServer(t).CreateUser("A")
+
+	for _, code := range []string{"MRU", "SLE", "VES", "XCG", "ZWG"} {
+		user.Post("/bands", apptest.JSON{"name": "A", "currency": code}).RequireStatus(http.StatusCreated)
+	}
+}
+
 func TestUpdateBandReachesOtherMembers(t *testing.T) {
 	band := apptest.NewServer(t).CreateBand()
 	member := band.AddMember("B")

@@ -7,12 +7,12 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/currency"
 
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/convert"
+	"gigbag/server/internal/currency"
 	"gigbag/server/internal/db"
 )
 
@@ -42,7 +42,7 @@ func (s *service) createBand(ctx context.Context, userID uuid.UUID, request api.
 		Currency:   convert.GetOrDefault(request.Currency, defaultCurrency),
 		CreatedBy:  userID,
 	}
-	if err := validateCurrency(params.Currency); err != nil {
+	if err := currency.ValidateCode("currency", params.Currency); err != nil {
 		return api.Band{}, false, err
 	}
 	err = s.feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
@@ -120,13 +120,6 @@ func (s *service) deleteBand(ctx context.Context, member changefeed.Member) erro
 	return err
 }
 
-func validateCurrency(code string) error {
-	if _, err := currency.ParseISO(code); err != nil {
-		return apierror.NewFieldError("currency", "is not an ISO 4217 code")
-	}
-	return nil
-}
-
 func validateCurrencyChange(ctx context.Context, tx *changefeed.Transaction, code string) error {
 	hasEntries, err := tx.Queries.HasResourceOfType(ctx, db.HasResourceOfTypeParams{
 		BandID: tx.Member.BandID, ResourceType: string(changefeed.KittyEntries),
@@ -137,7 +130,7 @@ func validateCurrencyChange(ctx context.Context, tx *changefeed.Transaction, cod
 	if hasEntries {
 		return errCurrencyLocked
 	}
-	return validateCurrency(code)
+	return currency.ValidateCode("currency", code)
 }
 
 func getBand(ctx context.Context, queries *db.Queries, bandID uuid.UUID) (api.Band, error) {

@@ -7,12 +7,11 @@ import (
 	"time"
 	_ "time/tzdata" // The host may have no time zone database.
 
-	"golang.org/x/text/currency"
-
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/convert"
+	"gigbag/server/internal/currency"
 	"gigbag/server/internal/db"
 )
 
@@ -56,8 +55,8 @@ func validateEvent(event db.Event) error {
 		return apierror.NewFieldError("end", fmt.Sprintf("must be at most %d days after start", maxEventDays))
 	}
 	if event.Fee != nil {
-		if _, err := currency.ParseISO(event.Fee.Currency); err != nil {
-			return apierror.NewFieldError("fee.currency", "is not an ISO 4217 code")
+		if err := currency.ValidateCode("fee.currency", event.Fee.Currency); err != nil {
+			return err
 		}
 	}
 	_, err := loadLocation(event.TimeZone)
