@@ -34,17 +34,17 @@ func (s *service) requestLink(ctx context.Context, typedEmail string) error {
 	if err != nil {
 		return err
 	}
-	return s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		return s.enqueueLink(ctx, tx, email, purposeSignIn)
+	return s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		return s.enqueueLink(ctx, outer, email, purposeSignIn)
 	})
 }
 
-func (s *service) enqueueLink(ctx context.Context, tx *changefeed.OuterTransaction, email, purpose string) error {
-	linkID, err := tx.Queries.CreateEmailLink(ctx, db.CreateEmailLinkParams{Email: email, Purpose: purpose})
+func (s *service) enqueueLink(ctx context.Context, outer *changefeed.OuterTransaction, email, purpose string) error {
+	linkID, err := outer.Queries.CreateEmailLink(ctx, db.CreateEmailLinkParams{Email: email, Purpose: purpose})
 	if err != nil {
 		return fmt.Errorf("create %s link: %w", purpose, err)
 	}
-	if _, err := s.Jobs.InsertTx(ctx, tx.Tx, sendLinkArgs{LinkID: linkID}, nil); err != nil {
+	if _, err := s.Jobs.InsertTx(ctx, outer.Tx, sendLinkArgs{LinkID: linkID}, nil); err != nil {
 		return fmt.Errorf("enqueue mail of link %s: %w", linkID, err)
 	}
 	return nil
@@ -53,26 +53,26 @@ func (s *service) enqueueLink(ctx context.Context, tx *changefeed.OuterTransacti
 // verifyLink consumes token and signs its address in. caller is the zero Session when the request has none.
 func (s *service) verifyLink(ctx context.Context, caller session.Session, token string) (result api.EmailLinkResult, err error) {
 	var revokedIDs []uuid.UUID
-	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		user, err := consumeLink(ctx, tx, token)
+	err = s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		user, err := consumeLink(ctx, outer, token)
 		if err != nil {
 			return err
 		}
-		linkSession, err := resumeOrCreateSession(ctx, tx, user.ID, caller)
+		linkSession, err := resumeOrCreateSession(ctx, outer, user.ID, caller)
 		if err != nil {
 			return err
 		}
 		// Anyone can sign up with an address. Its first verified link therefore revokes all earlier credentials.
 		if user.EmailVerifiedAt == nil && linkSession != caller {
 			result.IsPasswordCleared = user.PasswordHash != nil
-			if _, revokedIDs, err = replacePassword(ctx, tx, linkSession, nil); err != nil {
+			if _, revokedIDs, err = replacePassword(ctx, outer, linkSession, nil); err != nil {
 				return err
 			}
 		}
-		if err := tx.Queries.GrantPasswordReset(ctx, linkSession.ID); err != nil {
+		if err := outer.Queries.GrantPasswordReset(ctx, linkSession.ID); err != nil {
 			return fmt.Errorf("grant password reset to session %s: %w", linkSession.ID, err)
 		}
-		if user, err = tx.Queries.MarkUserEmailVerified(ctx, user.ID); err != nil {
+		if user, err = outer.Queries.MarkUserEmailVerified(ctx, user.ID); err != nil {
 			return fmt.Errorf("mark email of user %s verified: %w", linkSession.UserID, err)
 		}
 		result.User = toAPIUser(user)
@@ -86,8 +86,8 @@ func (s *service) verifyLink(ctx context.Context, caller session.Session, token 
 }
 
 // consumeLink deletes the link of token and returns the locked user of its address, who may be new.
-func consumeLink(ctx context.Context, tx *changefeed.OuterTransaction, token string) (db.User, error) {
-	link, err := tx.Queries.ConsumeEmailLink(ctx, hashLinkToken(token))
+func consumeLink(ctx context.Context, outer *changefeed.OuterTransaction, token string) (db.User, error) {
+	link, err := outer.Queries.ConsumeEmailLink(ctx, hashLinkToken(token))
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return db.User{}, errLinkInvalid
@@ -96,7 +96,7 @@ func consumeLink(ctx context.Context, tx *changefeed.OuterTransaction, token str
 	case link.IsExpired:
 		return db.User{}, errLinkExpired
 	}
-	user, err := tx.Queries.LockOrCreateUserByEmail(ctx, &link.Email)
+	user, err := outer.Queries.LockOrCreateUserByEmail(ctx, &link.Email)
 	if err != nil {
 		return db.User{}, fmt.Errorf("lock user of link: %w", err)
 	}
@@ -104,12 +104,12 @@ func consumeLink(ctx context.Context, tx *changefeed.OuterTransaction, token str
 }
 
 // resumeOrCreateSession returns caller if it is a session of userID, and otherwise a new session.
-func resumeOrCreateSession(ctx context.Context, tx *changefeed.OuterTransaction, userID uuid.UUID, caller session.Session) (session.Session, error) {
-	isOwnSession, err := hasSession(ctx, tx, userID, caller.ID)
+func resumeOrCreateSession(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID, caller session.Session) (session.Session, error) {
+	isOwnSession, err := hasSession(ctx, outer, userID, caller.ID)
 	if err != nil || isOwnSession {
 		return caller, err
 	}
-	return createSession(ctx, tx, userID)
+	return createSession(ctx, outer, userID)
 }
 
 func hashLinkToken(token string) []byte {

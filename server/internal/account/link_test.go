@@ -82,13 +82,21 @@ func TestLinkExpiresAfter15Minutes(t *testing.T) {
 	verifyLink(server.NewClient(""), token).RequireError(http.StatusUnauthorized, "link_expired")
 }
 
-func TestLinkPageOpensAppAndConsumesNothing(t *testing.T) {
+func TestLinkPageOpensApp(t *testing.T) {
 	server := newServerWithJobs(t)
 	token := requestLinkToken(t, server, "nia@example.com")
 
 	page := server.NewClient("").Get("/auth/link/open?token=" + token)
 
 	assert.Contains(t, string(page.Body), `href="gigbag://sign-in?server=https%3A%2F%2Fgigbag.example.com&amp;token=`+token+`"`)
+}
+
+func TestLinkPageConsumesNothing(t *testing.T) {
+	server := newServerWithJobs(t)
+	token := requestLinkToken(t, server, "nia@example.com")
+
+	server.NewClient("").Get("/auth/link/open?token=" + token).RequireStatus(http.StatusOK)
+
 	verifyLink(server.NewClient(""), token).RequireStatus(http.StatusOK)
 }
 

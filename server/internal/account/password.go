@@ -36,18 +36,18 @@ func (s *service) setPassword(ctx context.Context, caller session.Session, reque
 		request.CurrentPassword != nil && isPasswordCorrect(checkedUser.PasswordHash, *request.CurrentPassword)
 
 	var revokedIDs []uuid.UUID
-	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		if err := lockCaller(ctx, tx, caller); err != nil {
+	err = s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		if err := lockCaller(ctx, outer, caller); err != nil {
 			return err
 		}
-		resetCount, err := tx.Queries.ConsumePasswordReset(ctx, caller.ID)
+		resetCount, err := outer.Queries.ConsumePasswordReset(ctx, caller.ID)
 		if err != nil {
 			return fmt.Errorf("consume password reset of session %s: %w", caller.ID, err)
 		}
 		if !isAuthorized && resetCount == 0 {
 			return errWrongPassword
 		}
-		user, revokedIDs, err = replacePassword(ctx, tx, caller, &passwordHash)
+		user, revokedIDs, err = replacePassword(ctx, outer, caller, &passwordHash)
 		return err
 	})
 	if err == nil {
@@ -57,11 +57,11 @@ func (s *service) setPassword(ctx context.Context, caller session.Session, reque
 }
 
 // lockCaller locks the user and returns ErrUnauthenticated if caller was revoked during the wait.
-func lockCaller(ctx context.Context, tx *changefeed.OuterTransaction, caller session.Session) error {
-	if err := tx.LockUser(ctx, caller.UserID); err != nil {
+func lockCaller(ctx context.Context, outer *changefeed.OuterTransaction, caller session.Session) error {
+	if err := outer.LockUser(ctx, caller.UserID); err != nil {
 		return err
 	}
-	isActive, err := hasSession(ctx, tx, caller.UserID, caller.ID)
+	isActive, err := hasSession(ctx, outer, caller.UserID, caller.ID)
 	if err == nil && !isActive {
 		return apierror.ErrUnauthenticated
 	}
@@ -70,13 +70,13 @@ func lockCaller(ctx context.Context, tx *changefeed.OuterTransaction, caller ses
 
 // replacePassword stores passwordHash, which is nil for no password, and revokes every session except keptSession.
 func replacePassword(
-	ctx context.Context, tx *changefeed.OuterTransaction, keptSession session.Session, passwordHash *string,
+	ctx context.Context, outer *changefeed.OuterTransaction, keptSession session.Session, passwordHash *string,
 ) (user db.User, revokedIDs []uuid.UUID, err error) {
-	user, err = tx.Queries.SetUserPasswordHash(ctx, db.SetUserPasswordHashParams{ID: keptSession.UserID, PasswordHash: passwordHash})
+	user, err = outer.Queries.SetUserPasswordHash(ctx, db.SetUserPasswordHashParams{ID: keptSession.UserID, PasswordHash: passwordHash})
 	if err != nil {
 		return user, nil, fmt.Errorf("set password of user %s: %w", keptSession.UserID, err)
 	}
-	revokedIDs, err = deleteSessions(ctx, tx.Queries, keptSession.UserID, keptSession.ID)
+	revokedIDs, err = deleteSessions(ctx, outer.Queries, keptSession.UserID, keptSession.ID)
 	return user, revokedIDs, err
 }
 

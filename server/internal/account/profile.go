@@ -32,17 +32,17 @@ func (s *service) updateProfile(ctx context.Context, userID uuid.UUID, request a
 	}
 	isVisibleToBands := params.DisplayName != nil || params.Instruments != nil || params.Bio != nil
 
-	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		if err := tx.LockUser(ctx, userID); err != nil {
+	err = s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		if err := outer.LockUser(ctx, userID); err != nil {
 			return err
 		}
-		if user, err = tx.Queries.UpdateUserProfile(ctx, params); err != nil {
+		if user, err = outer.Queries.UpdateUserProfile(ctx, params); err != nil {
 			return fmt.Errorf("update profile of user %s: %w", userID, err)
 		}
 		if !isVisibleToBands {
 			return nil
 		}
-		return MarkProfileChanged(ctx, tx, userID)
+		return MarkProfileChanged(ctx, outer, userID)
 	})
 	return user, err
 }

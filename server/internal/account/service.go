@@ -16,7 +16,6 @@ import (
 	"gigbag/server/internal/changefeed"
 	"gigbag/server/internal/convert"
 	"gigbag/server/internal/db"
-	"gigbag/server/internal/session"
 )
 
 var (
@@ -36,18 +35,18 @@ func (s *service) signUp(ctx context.Context, request api.SignUpRequest) (result
 	if err != nil {
 		return result, err
 	}
-	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		user, err := tx.Queries.CreateUser(ctx, db.CreateUserParams{Email: &email, PasswordHash: &passwordHash, DisplayName: displayName})
+	err = s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		user, err := outer.Queries.CreateUser(ctx, db.CreateUserParams{Email: &email, PasswordHash: &passwordHash, DisplayName: displayName})
 		if errors.Is(err, pgx.ErrNoRows) {
 			return errEmailTaken
 		}
 		if err != nil {
 			return fmt.Errorf("create user: %w", err)
 		}
-		if err := s.enqueueLink(ctx, tx, email, purposeConfirmation); err != nil {
+		if err := s.enqueueLink(ctx, outer, email, purposeConfirmation); err != nil {
 			return err
 		}
-		result, err = s.startSession(ctx, tx, user)
+		result, err = s.startSession(ctx, outer, user)
 		return err
 	})
 	return result, err
@@ -65,8 +64,8 @@ func (s *service) logIn(ctx context.Context, request api.LogInRequest) (result a
 	if !isPasswordCorrect(user.PasswordHash, request.Password) {
 		return result, errInvalidCredentials
 	}
-	err = s.Feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		lockedUser, err := lockUser(ctx, tx, user.ID)
+	err = s.Feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		lockedUser, err := lockUser(ctx, outer, user.ID)
 		if err != nil {
 			return err
 		}
@@ -74,63 +73,10 @@ func (s *service) logIn(ctx context.Context, request api.LogInRequest) (result a
 		if !hasSamePassword(lockedUser, user) {
 			return errInvalidCredentials
 		}
-		result, err = s.startSession(ctx, tx, lockedUser)
+		result, err = s.startSession(ctx, outer, lockedUser)
 		return err
 	})
 	return result, err
-}
-
-func (s *service) logOut(ctx context.Context, caller session.Session) error {
-	if err := s.Feed.Queries.DeleteSession(ctx, caller.ID); err != nil {
-		return fmt.Errorf("delete session %s: %w", caller.ID, err)
-	}
-	s.Hub.DisconnectSessions(caller.UserID, caller.ID)
-	return nil
-}
-
-func (s *service) logOutEverywhere(ctx context.Context, userID uuid.UUID) error {
-	revokedIDs, err := deleteSessions(ctx, s.Feed.Queries, userID, uuid.Nil)
-	if err != nil {
-		return err
-	}
-	s.Hub.DisconnectSessions(userID, revokedIDs...)
-	return nil
-}
-
-func (s *service) startSession(ctx context.Context, tx *changefeed.OuterTransaction, user db.User) (api.AuthResult, error) {
-	started, err := createSession(ctx, tx, user.ID)
-	if err != nil {
-		return api.AuthResult{}, err
-	}
-	token, err := s.Sessions.SignToken(started)
-	return api.AuthResult{Token: token, User: toAPIUser(user)}, err
-}
-
-func createSession(ctx context.Context, tx *changefeed.OuterTransaction, userID uuid.UUID) (session.Session, error) {
-	sessionID, err := tx.Queries.CreateSession(ctx, userID)
-	if err != nil {
-		return session.Session{}, fmt.Errorf("create session for user %s: %w", userID, err)
-	}
-	return session.Session{ID: sessionID, UserID: userID}, nil
-}
-
-// deleteSessions revokes the sessions of userID except keptSessionID, which may be uuid.Nil.
-// The caller closes the sockets of the returned IDs after the commit.
-func deleteSessions(ctx context.Context, queries *db.Queries, userID, keptSessionID uuid.UUID) ([]uuid.UUID, error) {
-	revokedIDs, err := queries.DeleteOtherSessions(ctx, db.DeleteOtherSessionsParams{UserID: userID, KeptSessionID: keptSessionID})
-	if err != nil {
-		return nil, fmt.Errorf("delete sessions of user %s: %w", userID, err)
-	}
-	return revokedIDs, nil
-}
-
-// hasSession reports whether sessionID is an unrevoked session of userID.
-func hasSession(ctx context.Context, tx *changefeed.OuterTransaction, userID, sessionID uuid.UUID) (bool, error) {
-	exists, err := tx.Queries.HasSession(ctx, db.HasSessionParams{ID: sessionID, UserID: userID})
-	if err != nil {
-		return false, fmt.Errorf("load session %s: %w", sessionID, err)
-	}
-	return exists, nil
 }
 
 func loadUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (db.User, error) {
@@ -141,11 +87,11 @@ func loadUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (db.Us
 	return user, nil
 }
 
-func lockUser(ctx context.Context, tx *changefeed.OuterTransaction, userID uuid.UUID) (db.User, error) {
-	if err := tx.LockUser(ctx, userID); err != nil {
+func lockUser(ctx context.Context, outer *changefeed.OuterTransaction, userID uuid.UUID) (db.User, error) {
+	if err := outer.LockUser(ctx, userID); err != nil {
 		return db.User{}, err
 	}
-	return loadUser(ctx, tx.Queries, userID)
+	return loadUser(ctx, outer.Queries, userID)
 }
 
 func normalizeEmail(typedEmail string) (string, error) {

@@ -81,7 +81,7 @@ func (a *App) initialize(ctx context.Context) (err error) {
 		return err
 	}
 	a.attempts = attempts.NewLimiter(a.feed.Queries, a.Jobs)
-	handlers, err := a.newHandlers(ctx)
+	handlers, err := a.newHandlers()
 	if err != nil {
 		return err
 	}

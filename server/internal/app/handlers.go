@@ -38,7 +38,7 @@ type handlers struct {
 	*timeline.TimelineHandler
 }
 
-func (a *App) newHandlers(_ context.Context) (*handlers, error) {
+func (a *App) newHandlers() (*handlers, error) {
 	files, err := a.newFileHandler()
 	if err != nil {
 		return nil, err

@@ -1,11 +1,8 @@
 package app
 
 import (
-	"context"
-	"errors"
 	"fmt"
 	"net/http"
-	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
@@ -14,15 +11,9 @@ import (
 	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/contract"
-	"gigbag/server/internal/database"
-	"gigbag/server/internal/telemetry"
 )
 
-const (
-	minCompressedBytes = 1024
-	// statusClientClosedRequest keeps abandoned requests out of the 5xx count. No client receives it.
-	statusClientClosedRequest = 499
-)
+const minCompressedBytes = 1024
 
 func (a *App) newRouter(handlers api.StrictServerInterface) (http.Handler, error) {
 	gin.SetMode(gin.ReleaseMode)
@@ -74,49 +65,8 @@ func forbidCaching(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 }
 
-// route is the operation of the contract that a request matches.
-type route struct {
-	contract.Operation
-	isTransfer bool
-}
-
-type routeKey struct{}
-
-func (a *App) newRouteResolver() gin.HandlerFunc {
-	toGinPath := strings.NewReplacer("{", ":", "}", "")
-	routes := map[string]*route{}
-	for _, operation := range a.contract.Operations {
-		routes[operation.Method+toGinPath.Replace(operation.Path)] = &route{Operation: operation, isTransfer: operation.IsTransfer()}
-	}
-	return func(c *gin.Context) { c.Set(routeKey{}, routes[c.Request.Method+c.FullPath()]) }
-}
-
-// getRoute returns nil when the request matches no operation.
-func getRoute(c *gin.Context) *route { return c.MustGet(routeKey{}).(*route) }
-
 // copyContext gives handlers a context that outlives the request. Gin reuses the original,
 // while pgxpool may still read it when it finishes opening a connection.
 func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
-}
-
-// writePanic replaces Gin's own report, which prints the request's URL and headers.
-func writePanic(c *gin.Context, recovered any) {
-	writeError(c, telemetry.ConvertPanic(c.Request.Context(), recovered))
-}
-
-func writeError(c *gin.Context, err error) {
-	ctx := c.Request.Context()
-	switch {
-	case c.Writer.Written():
-		c.Abort()
-	case errors.Is(err, context.Canceled):
-		c.AbortWithStatus(statusClientClosedRequest)
-	default:
-		refusal := apierror.Classify(ctx, database.ConvertOutage(ctx, err))
-		if refusal.Status == http.StatusServiceUnavailable {
-			c.Header("Retry-After", "1")
-		}
-		c.AbortWithStatusJSON(refusal.Status, refusal.ToBody())
-	}
 }

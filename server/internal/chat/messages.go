@@ -3,7 +3,6 @@ package chat
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -72,31 +71,6 @@ func (s *service) deleteMessage(ctx context.Context, member changefeed.Member, c
 		tx.RequestPull(listRecipients(tx, channel))
 		return erased, updateReplySummary(ctx, tx, channel, stored.ParentID)
 	})
-}
-
-func (s *service) setReaction(ctx context.Context, member changefeed.Member, channelID, messageID uuid.UUID, kind api.ReactionKind, isSet bool) (api.Message, error) {
-	return s.updateMessage(ctx, member, channelID, messageID, func(tx *changefeed.Transaction, _ db.Channel, stored db.Message) (db.Message, error) {
-		if stored.Deleted {
-			return db.Message{}, apierror.ErrResourceDeleted
-		}
-		return tx.Queries.SetMessageReactions(ctx, db.SetMessageReactionsParams{
-			BandID: member.BandID, ID: messageID, Reactions: applyReaction(stored.Reactions, kind, member.UserID, isSet), Version: tx.Version,
-		})
-	})
-}
-
-// applyReaction adds or removes userID under kind. Kinds keep the order of their first use.
-func applyReaction(reactions []api.MessageReaction, kind api.ReactionKind, userID uuid.UUID, isSet bool) []api.MessageReaction {
-	index := slices.IndexFunc(reactions, func(reaction api.MessageReaction) bool { return reaction.Kind == kind })
-	if index < 0 {
-		index, reactions = len(reactions), append(reactions, api.MessageReaction{Kind: kind})
-	}
-	userIDs := slices.DeleteFunc(reactions[index].UserIds, func(id uuid.UUID) bool { return id == userID })
-	if isSet {
-		userIDs = append(userIDs, userID)
-	}
-	reactions[index].UserIds = userIDs
-	return slices.DeleteFunc(reactions, func(reaction api.MessageReaction) bool { return len(reaction.UserIds) == 0 })
 }
 
 func publishUpdate(tx *changefeed.Transaction, channel db.Channel, message db.Message) {

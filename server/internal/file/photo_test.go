@@ -63,14 +63,22 @@ func TestNewPhotoDeletesThePreviousObject(t *testing.T) {
 	f.waitForObjectCount(1)
 }
 
-func TestDeletePhotoClearsTheProfileAndTheObject(t *testing.T) {
+func TestDeletePhotoClearsTheProfile(t *testing.T) {
+	f := newFixture(t)
+	f.uploadPhoto(f.Admin)
+
+	f.Admin.Delete("/me/photo").RequireStatus(http.StatusNoContent)
+
+	assert.Nil(t, apptest.Decode[api.User](f.Admin.Get("/me"), http.StatusOK).PhotoURL)
+}
+
+func TestDeletePhotoDeletesTheObject(t *testing.T) {
 	f := newFixture(t)
 	f.uploadPhoto(f.Admin)
 
 	f.Admin.Delete("/me/photo").RequireStatus(http.StatusNoContent)
 	f.server.StartJobs()
 
-	assert.Nil(t, apptest.Decode[api.User](f.Admin.Get("/me"), http.StatusOK).PhotoURL)
 	f.waitForObjectCount(0)
 }
 

@@ -77,11 +77,11 @@ func (h *NotificationHandler) SetNotificationSettings(ctx context.Context, reque
 
 func (h *NotificationHandler) SetPushToken(ctx context.Context, request api.SetPushTokenRequestObject) (api.SetPushTokenResponseObject, error) {
 	sessionID := session.FromContext(ctx).ID
-	err := h.service.feed.RunTransaction(ctx, func(tx *changefeed.OuterTransaction) error {
-		if err := tx.Queries.DeletePushTokenOfSession(ctx, sessionID); err != nil {
+	err := h.service.feed.RunTransaction(ctx, func(outer *changefeed.OuterTransaction) error {
+		if err := outer.Queries.DeletePushTokenOfSession(ctx, sessionID); err != nil {
 			return fmt.Errorf("delete push token of session %s: %w", sessionID, err)
 		}
-		return tx.Queries.SetPushToken(ctx, db.SetPushTokenParams{SessionID: sessionID, Token: request.Body.PushToken})
+		return outer.Queries.SetPushToken(ctx, db.SetPushTokenParams{SessionID: sessionID, Token: request.Body.PushToken})
 	})
 	return api.SetPushToken204Response{}, err
 }

@@ -46,12 +46,21 @@ func TestImportLeavesKeyAndTempoAbsent(t *testing.T) {
 	assert.Nil(t, song.Tempo)
 }
 
-func TestRepeatedBatchReturnsTheStoredSongsAndCountsThemOnce(t *testing.T) {
+func TestRepeatedBatchReturnsTheStoredSongs(t *testing.T) {
 	band := apptest.NewServer(t).CreateBand()
 	importID, songs := uuid.New(), newSongBodies(0, 2)
 	stored := importSongs(band, importID, songs)
 
 	assert.ElementsMatch(t, stored, importSongs(band, importID, songs))
+}
+
+func TestRepeatedBatchIsCountedOnceInTheTimeline(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+	importID, songs := uuid.New(), newSongBodies(0, 2)
+	importSongs(band, importID, songs)
+
+	importSongs(band, importID, songs)
+
 	assert.Equal(t, 2, listSongTimelineItems(band)[0].ItemCount)
 }
 

@@ -55,12 +55,19 @@ func TestCreateSongAddsATimelineItem(t *testing.T) {
 	assert.Equal(t, song.ID, items[0].RefID)
 }
 
-func TestCreateSongNormalizesSpacesAndTags(t *testing.T) {
+func TestCreateSongCollapsesSpacesInTheTitle(t *testing.T) {
 	band := apptest.NewServer(t).CreateBand()
 
-	song := createSong(band, band.Admin, apptest.JSON{"title": " Low\n Tide ", "tags": []string{"Cover", " cover", ""}})
+	song := createSong(band, band.Admin, apptest.JSON{"title": " Low\n Tide "})
 
 	assert.Equal(t, "Low Tide", song.Title)
+}
+
+func TestCreateSongDropsBlankAndRepeatedTags(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+
+	song := createSong(band, band.Admin, apptest.JSON{"title": "Low Tide", "tags": []string{"Cover", " cover", ""}})
+
 	assert.Equal(t, []string{"Cover"}, song.Tags)
 }
 
