@@ -12,9 +12,6 @@ Dimensions.addEventListener('change', ({window}) => {
 });
 
 function getMultiplier(element: Element): number {
-  if (findProp(element, 'allowFontScaling') === false) {
-    return 1;
-  }
   return Math.min(fontScale, findProp<number>(element, 'maxFontSizeMultiplier') || Infinity);
 }
 
@@ -31,10 +28,12 @@ function clearScaledText(): void {
 /** Sets the variables that the data-scaled-text rule of index.html reads. */
 function scaleText(): void {
   clearScaledText();
-  const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].map(element => {
-    const {fontSize, lineHeight} = getComputedStyle(element);
-    return {element, fontSize, lineHeight};
-  });
+  const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)]
+    .filter(element => findProp(element, 'allowFontScaling') !== false)
+    .map(element => {
+      const {fontSize, lineHeight} = getComputedStyle(element);
+      return {element, fontSize, lineHeight};
+    });
   for (const {element, fontSize, lineHeight} of texts) {
     const multiplier = getMultiplier(element);
     element.style.setProperty('--font-size', multiplyLength(fontSize, multiplier));

@@ -66,6 +66,10 @@
         font-size: var(--font-size) !important;
         line-height: var(--line-height) !important;
       }
+      /* A sheet that opens without a click gives the focus to its backdrop. */
+      [aria-hidden='true'] {
+        outline: none;
+      }
       * {
         scrollbar-width: none;
       }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
+import {selectIsAwaitingFirstSync} from '../../core/resources/resourceSelectors';
 import {useAppSelector} from '../../hooks';
 import {radii, sizes, useTheme} from '../../theme';
 import {Touchable} from '../controls/Touchable';
@@ -68,6 +69,7 @@ export function ConnectionBanner({offlineText}: {offlineText?: string}) {
   const {t} = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const hasStorageError = useAppSelector(state => state.connection.hasStorageError);
+  const isAwaitingFirstSync = useAppSelector(selectIsAwaitingFirstSync);
   if (hasStorageError) {
     return (
       <Banner
@@ -85,7 +87,11 @@ export function ConnectionBanner({offlineText}: {offlineText?: string}) {
         tone="warning"
         icon="cloud-off-outline"
         title={t('common.offlineTitle')}
-        text={offlineText ?? t('common.offlineText')}
+        text={
+          isAwaitingFirstSync
+            ? t('common.offlineFirstSyncText')
+            : (offlineText ?? t('common.offlineText'))
+        }
       />
     );
   }

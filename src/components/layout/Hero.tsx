@@ -113,7 +113,7 @@ const useStyles = createStyles(() => ({
   fading: {paddingBottom: FADE_HEIGHT, marginBottom: -FADE_HEIGHT},
   fade: {position: 'absolute', left: 0, right: 0, bottom: -1, height: FADE_HEIGHT - sizes.cardGap},
   rings: {position: 'absolute', top: -110, right: -150, pointerEvents: 'none'},
-  titleRow: {minHeight: sizes.touchTarget},
+  titleRow: {minHeight: sizes.touchTarget, alignContent: 'center'},
   titles: {flexGrow: 1, flexShrink: 1, gap: 4, paddingHorizontal: 4},
   baseline: {alignItems: 'baseline'},
 }));

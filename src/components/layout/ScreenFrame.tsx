@@ -58,7 +58,8 @@ const useStyles = createStyles(({colors}) => ({
   banners: {
     zIndex: 1,
     paddingTop: radii.header + 10,
-    marginBottom: -radii.header,
+    paddingBottom: 6,
+    marginBottom: -radii.header - 6,
     paddingHorizontal: sizes.screenMargin,
     backgroundColor: colors.background,
   },

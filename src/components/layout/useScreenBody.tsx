@@ -6,7 +6,10 @@ import {RefreshControl, StyleSheet, View} from 'react-native';
 import type {RefreshControlProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
-import {selectActiveBandId, selectIsActiveBandSynced} from '../../core/resources/resourceSelectors';
+import {
+  selectActiveBandId,
+  selectIsAwaitingFirstSync,
+} from '../../core/resources/resourceSelectors';
 import {syncAllBands} from '../../core/sync/syncThunks';
 import {useAppDispatch, useAppSelector} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
@@ -60,9 +63,7 @@ export function useScreenBody({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
-  const isAwaitingSync = useAppSelector(
-    state => selectActiveBandId(state) !== '' && !selectIsActiveBandSynced(state),
-  );
+  const isAwaitingSync = useAppSelector(selectIsAwaitingFirstSync);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshBands() {

@@ -36,6 +36,9 @@ export function createRecordListSelector<Type extends ResourceType>(
 export const selectIsActiveBandSynced = (state: RootState) =>
   selectActiveBandId(state) in state.resources.cursors;
 
+export const selectIsAwaitingFirstSync = (state: RootState) =>
+  selectActiveBandId(state) !== '' && !selectIsActiveBandSynced(state);
+
 /** The version of the active band that the cached records cover. */
 export const selectSyncedVersion = (state: RootState) =>
   state.resources.cursors[selectActiveBandId(state)]?.version ?? 0;
