@@ -5,7 +5,7 @@ import type {Network} from '../device/types';
 import type {ErrorBody} from './api.generated';
 import {ApiError, createNoResponseError} from './ApiError';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
 
 interface StateWithSession {
   session: {serverUrl: string; token: string | null};
@@ -20,13 +20,16 @@ function isErrorBody(data: unknown): data is ErrorBody {
   return isObject(data) && 'code' in data && 'message' in data;
 }
 
-function toApiError(error: FetchBaseQueryError): ApiError {
+function toApiError(error: FetchBaseQueryError, request: Request | undefined): ApiError {
   if (typeof error.status === 'number' && isErrorBody(error.data)) {
     return new ApiError(error.status, error.data);
   }
+  // Only the timeout aborts a request. React Native's signals have no reason, so error.status is never TIMEOUT_ERROR there.
+  if (request?.signal?.aborted) {
+    return createNoResponseError('timeout', `request got no response in ${REQUEST_TIMEOUT_MS} ms`);
+  }
   // Any other response came from something in between, such as a proxy or a venue's Wi-Fi login page.
-  const code = error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'unreachable';
-  return createNoResponseError(code, `request got no API response (${error.status})`);
+  return createNoResponseError('unreachable', `request got no API response (${error.status})`);
 }
 
 /** Reads the server address and the token from the store for each request. */
@@ -39,7 +42,9 @@ const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api,
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? {Authorization: `Bearer ${token}`} : {},
   })(args, api, extraOptions);
-  return result.error ? {error: toApiError(result.error)} : {data: result.data};
+  return result.error
+    ? {error: toApiError(result.error, result.meta?.request)}
+    : {data: result.data};
 };
 
 export const baseApi = createApi({baseQuery: sendRequest, endpoints: () => ({})});

@@ -1,4 +1,4 @@
-const REQUEST_TIMEOUT_MS = 30_000;
+import {REQUEST_TIMEOUT_MS} from './baseApi';
 
 export interface SessionCredentials {
   serverUrl: string;
