@@ -11,7 +11,7 @@ import {selectChannel} from '../chat/chatSelectors';
 import {selectTable} from '../resources/resourceSelectors';
 import type {RootState} from '../types';
 
-const subjectTypes: Record<NotificationKind, NotificationTarget['subjectType']> = {
+export const subjectTypes: Record<NotificationKind, NotificationTarget['subjectType']> = {
   announcement: 'announcement',
   direct_message: 'message',
   mention: 'message',

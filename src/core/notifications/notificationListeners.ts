@@ -3,7 +3,7 @@ import {bandOpened} from '../bands/bandsSlice';
 import {foregroundChanged, frameReceived, socketOpened} from '../connection/connectionSlice';
 import {bandDropped, bandSynced, recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import {selectIsSignedIn, signedOut} from '../session/sessionSlice';
-import {runPull, syncBand} from '../sync/syncThunks';
+import {runPull} from '../sync/syncThunks';
 import type {RootState, StartListening} from '../types';
 import {permissionAsked, reminderLeadChanged} from './notificationsSlice';
 import {
@@ -34,8 +34,7 @@ export function addNotificationListeners(startListening: StartListening): void {
     actionCreator: frameReceived,
     effect: async ({payload: frame}, {dispatch}) => {
       if (frame.type === 'notification.new') {
-        // The pull brings the subject that the notification describes, and then triggers the fetch above.
-        await dispatch(syncBand(frame.payload.bandId));
+        await dispatch(pullNotifications(frame.payload.bandId, frame.payload.version));
       }
     },
   });

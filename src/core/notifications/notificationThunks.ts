@@ -3,9 +3,9 @@ import type {NotificationTarget} from '../../services/device/notificationTypes';
 import {bandOpened} from '../bands/bandsSlice';
 import {callApi} from '../callApi';
 import {selectUserId} from '../session/sessionSlice';
-import {runPull} from '../sync/syncThunks';
+import {runPull, syncBand} from '../sync/syncThunks';
 import type {AppThunk, RootState} from '../types';
-import {describeNotification} from './describeNotification';
+import {describeNotification, subjectTypes} from './describeNotification';
 import {
   notificationHandled,
   notificationsFetched,
@@ -49,19 +49,31 @@ export const showNotification =
     }
   };
 
-/** Shows the new notifications of bandId, whose latest has lastVersion. */
-export const pullNotifications = (bandId: string, lastVersion: number) =>
-  runPull(`${bandId}/notifications`, async (dispatch, getState) => {
+const fetchNotifications =
+  (bandId: string, lastVersion: number): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
     const afterVersion = getState().notifications.fetchedVersions[bandId] ?? lastVersion;
-    if (afterVersion >= lastVersion) {
+    const {items} = await dispatch(callApi('listNotifications', {bandId, afterVersion}));
+    const syncedVersion = getState().resources.cursors[bandId]?.version ?? 0;
+    if (syncedVersion < lastVersion && items.some(({kind}) => subjectTypes[kind] === 'event')) {
+      // An event's time and venue come from the cache. The pull updates it and then repeats this fetch.
+      dispatch(syncBand(bandId));
       return;
     }
-    const {items} = await dispatch(callApi('listNotifications', {bandId, afterVersion}));
     for (const notification of items) {
       await dispatch(showNotification(notification));
     }
-    dispatch(notificationsFetched({bandId, version: lastVersion}));
-  });
+    dispatch(notificationsFetched({bandId, version: Math.max(afterVersion, lastVersion)}));
+  };
+
+/** Shows the new notifications of bandId, whose latest has lastVersion. It does nothing before the band's first sync. */
+export const pullNotifications =
+  (bandId: string, lastVersion: number): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (lastVersion > (getState().notifications.fetchedVersions[bandId] ?? Infinity)) {
+      await dispatch(runPull(`${bandId}/notifications`, fetchNotifications(bandId, lastVersion)));
+    }
+  };
 
 export const requestNotificationPermission =
   (): AppThunk<Promise<boolean>> =>

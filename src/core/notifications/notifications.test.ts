@@ -1,5 +1,7 @@
+import {waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {createFakePushService} from '../../../dev/fakes/fakePushService';
+import {buildEvent as buildGig} from '../../../dev/testing/calendarFixtures';
 import {connectWithoutSocket} from '../../../dev/testing/connectWithoutSocket';
 import {mockFetch} from '../../../dev/testing/mockFetch';
 import {
@@ -9,6 +11,7 @@ import {
   testBand,
   testUser,
 } from '../../../dev/testing/testCore';
+import {frameReceived} from '../connection/connectionSlice';
 import {bandDropped, recordsDeleted, recordsSaved} from '../resources/resourcesSlice';
 import {clearSession} from '../session/sessionThunks';
 import {showNotification} from './notificationThunks';
@@ -82,6 +85,39 @@ describe('delivery', () => {
     await waitForListeners();
 
     expect(listBodies(device)).toEqual([]);
+  });
+});
+
+describe('a notification.new frame', () => {
+  /** Resolves once notification is displayed. The server has moved the cached gig to another venue. */
+  async function receiveFrame(notification) {
+    const gig = buildGig({id: 'e1', venue: 'Old Tram Shed', version: 1});
+    const {device, store} = await startOfflineBand({events: [gig]});
+    const resources = {events: [{...gig, venue: 'The Copper Room', version: 2}]};
+    const routes = [];
+    mockFetch(route => {
+      routes.push(route);
+      return route.includes('/changes')
+        ? {body: buildChanges({version: 2, lastNotificationVersion: 2, resources})}
+        : {body: {items: [notification]}};
+    });
+    connectWithoutSocket(device);
+
+    store.dispatch(frameReceived({type: 'notification.new', payload: {bandId, version: 2}}));
+    await waitFor(() => expect(listBodies(device)).toHaveLength(1));
+    return {routes, body: listBodies(device)[0]};
+  }
+
+  it('fetches only the notifications for a mention', async () => {
+    const {routes} = await receiveFrame({...announcement, kind: 'mention'});
+
+    expect(routes).toEqual(['GET /bands/band-1/notifications?afterVersion=1']);
+  });
+
+  it('describes a changed event with its new values', async () => {
+    const {body} = await receiveFrame({...announcement, kind: 'event_changed', subjectId: 'e1'});
+
+    expect(body).toContain('The Copper Room');
   });
 });
 
