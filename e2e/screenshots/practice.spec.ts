@@ -4,6 +4,7 @@ import {
   getButton,
   getDemoBand,
   getField,
+  getText,
   openMoreItem,
   setOffline,
   test,
@@ -35,4 +36,23 @@ test('practice empty and offline on a small phone', async ({openApp}) => {
   await getField(page, 'Minutes').fill('30');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'practice-offline-small');
+});
+
+test('a log that the server refuses', async ({openApp}) => {
+  const {bandId, member} = await createTestBand();
+  const page = await openApp(member, bandId);
+  await page.route('**/practice-logs', route =>
+    route.fulfill({
+      status: 400,
+      headers: {'Access-Control-Allow-Origin': '*'},
+      json: {code: 'validation_failed', message: 'date is in the future'},
+    }),
+  );
+  await openMoreItem(page, 'Practice');
+  await getButton(page, 'Log practice').click();
+  await getField(page, 'Minutes').fill('30');
+  await getButton(page, 'Save').click();
+  await getText(page, 'Not sent').hover();
+  await page.mouse.wheel(0, 500);
+  await captureScreen(page, 'practice-failed');
 });

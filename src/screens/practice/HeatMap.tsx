@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {flexStyles, Row, Text} from '../../components';
+import {Row, Text} from '../../components';
 import type {PracticeDay} from '../../domain/practice';
 import {applyOpacity, useTheme} from '../../theme';
 
@@ -37,7 +37,7 @@ export function HeatMap({weeks}: {weeks: PracticeDay[][]}) {
               <View
                 key={week[0].date}
                 style={[styles.monthLabel, {left: `${(100 * index) / weeks.length}%`}]}>
-                <Label text={moment(week[6].date).format('MMM')} />
+                <Label isAxis text={moment(week[6].date).format('MMM')} />
               </View>
             ),
         )}
@@ -45,7 +45,7 @@ export function HeatMap({weeks}: {weeks: PracticeDay[][]}) {
       {weeks[0].map(({date}, dayIndex) => (
         <Row key={date} gap={CELL_GAP}>
           <View style={styles.weekday}>
-            {dayIndex % 2 === 0 && <Label text={moment(date).format('dd')[0]} />}
+            {dayIndex % 2 === 0 && <Label isAxis text={moment(date).format('dd')[0]} />}
           </View>
           {weeks.map(({[dayIndex]: day}) => (
             <View
@@ -55,23 +55,24 @@ export function HeatMap({weeks}: {weeks: PracticeDay[][]}) {
           ))}
         </Row>
       ))}
-      <Row gap={4} style={styles.legend}>
-        <View style={flexStyles.fill}>
-          <Label text={t('practice.heatMapRange', {weeks: weeks.length})} />
-        </View>
-        <Label text={t('practice.less')} />
-        {levelColors.map(backgroundColor => (
-          <View key={backgroundColor} style={[styles.swatch, {backgroundColor}]} />
-        ))}
-        <Label text={t('practice.more')} />
+      <Row isWrapping gap={4} style={styles.legend}>
+        <Label text={t('practice.heatMapRange', {weeks: weeks.length})} />
+        <Row gap={4}>
+          <Label text={t('practice.less')} />
+          {levelColors.map(backgroundColor => (
+            <View key={backgroundColor} style={[styles.swatch, {backgroundColor}]} />
+          ))}
+          <Label text={t('practice.more')} />
+        </Row>
       </Row>
     </View>
   );
 }
 
-function Label({text}: {text: string}) {
+/** An axis label keeps its size, because the grid does. */
+function Label({text, isAxis = false}: {text: string; isAxis?: boolean}) {
   return (
-    <Text variant="micro" weight="regular" color="textMuted" allowFontScaling={false}>
+    <Text variant="micro" weight="regular" color="textMuted" allowFontScaling={!isAxis}>
       {text}
     </Text>
   );
@@ -83,6 +84,6 @@ const styles = StyleSheet.create({
   monthLabel: {position: 'absolute', width: 32},
   weekday: {width: WEEKDAY_COLUMN_WIDTH, marginVertical: -4},
   cell: {flex: 1, aspectRatio: 1, borderRadius: 4.5},
-  legend: {marginTop: 6},
+  legend: {justifyContent: 'space-between', marginTop: 6},
   swatch: {width: 11, height: 11, borderRadius: 3.5},
 });

@@ -2,7 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {DateTile, FailedItemFrame, ListRow, OutboxStatus, Text} from '../../components';
+import {
+  DateTile,
+  FailedItemFrame,
+  ListRow,
+  OutboxStatus,
+  Text,
+  useIsTextLarge,
+} from '../../components';
 import type {PracticeRow} from '../../core/practice/practiceSelectors';
 import {useRecord} from '../../hooks';
 
@@ -10,6 +17,7 @@ export function PracticeLogRow({row, isToday}: {row: PracticeRow; isToday: boole
   const {t} = useTranslation();
   const navigation = useNavigation();
   const song = useRecord('songs', row.songId);
+  const isTextLarge = useIsTextLarge();
   const {outboxItem} = row;
   const date = moment(row.date);
   return (
@@ -26,7 +34,7 @@ export function PracticeLogRow({row, isToday}: {row: PracticeRow; isToday: boole
         }
         onPress={() => navigation.navigate('PracticeLogEditor', {logId: row.id})}
         trailing={
-          <View style={styles.minutes}>
+          <View style={!isTextLarge && styles.minutes}>
             <Text variant="subtitle">
               {row.minutes}{' '}
               <Text variant="caption" color="textMuted">

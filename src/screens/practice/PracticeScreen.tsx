@@ -3,7 +3,7 @@ import moment from 'moment';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActionBar, Button, Card, Hero, ListScreen, Row, ScreenHeader, Text} from '../../components';
+import {ActionBar, Button, Card, Hero, ListScreen, ScreenHeader, Text} from '../../components';
 import {
   selectCountedLogs,
   selectPracticeRows,
@@ -14,8 +14,9 @@ import {useAppSelector, useToday} from '../../hooks';
 import type {ScreenProps} from '../../navigation/routes';
 import {HeatMap} from './HeatMap';
 import {PracticeLogRow} from './PracticeLogRow';
+import {PracticeStats} from './PracticeStats';
 import {SongSuggestions} from './SongSuggestions';
-import {RING_SIZE, StreakRing} from './StreakRing';
+import {StreakRing} from './StreakRing';
 
 const WEEK_COUNT = 17;
 
@@ -47,16 +48,7 @@ export function PracticeScreen({navigation}: ScreenProps<'Practice'>) {
       header={<ScreenHeader title={t('practice.title')} subtitle={t('practice.subtitle')} />}
       hero={
         <Hero isFading>
-          <Row gap={RING_SIZE + 8} style={styles.stats}>
-            <Stat
-              value={t('practice.days', {count: streaks.bestStreakDays})}
-              label={t('practice.bestStreak')}
-            />
-            <Stat
-              value={t('practice.minutesValue', {minutes: weekMinutes})}
-              label={t('practice.thisWeek')}
-            />
-          </Row>
+          <PracticeStats bestStreakDays={streaks.bestStreakDays} weekMinutes={weekMinutes} />
         </Hero>
       }
       listHeader={
@@ -95,22 +87,7 @@ export function PracticeScreen({navigation}: ScreenProps<'Practice'>) {
   );
 }
 
-function Stat({value, label}: {value: string; label: string}) {
-  return (
-    <View accessible style={styles.stat}>
-      <Text variant="title" color="onGradient" align="center" maxFontSizeMultiplier={1.3}>
-        {value}
-      </Text>
-      <Text variant="caption" color="onGradient" align="center" maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  stats: {minHeight: 72, paddingBottom: 4},
-  stat: {flex: 1},
   ring: {alignItems: 'center', marginTop: -100, marginBottom: 4},
   empty: {gap: 6, paddingVertical: 24, paddingHorizontal: 16},
 });
