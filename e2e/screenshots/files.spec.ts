@@ -1,4 +1,6 @@
 import fs from 'node:fs/promises';
+import {times} from 'lodash';
+import {posterBytes, uploadFile} from '../../dev/seed/uploadFile';
 import {chooseFiles, posterFile, uploadFromFilesScreen} from '../support/files';
 import {
   captureScreen,
@@ -19,7 +21,10 @@ test('files', async ({openApp}) => {
   await captureScreen(page, 'files');
   await getButton(page, 'Options for Tech rider.pdf').click();
   await captureScreen(page, 'files-menu');
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Delete').click();
+  await expect(getButton(page, 'Delete file')).toBeVisible();
+  await captureScreen(page, 'files-delete');
+  await getButton(page, 'Cancel').click();
 
   await setOffline(page, true);
   await captureScreen(page, 'files-offline');
@@ -67,6 +72,35 @@ test('uploads', async ({openApp}, testInfo) => {
     mimeType: 'audio/mp4',
     buffer: Buffer.alloc(5_000_000),
   });
-  await expect(getText(page, /^Uploading · [\d.]+ MB/)).toBeVisible();
+  await expect(getText(page, /^Uploading · [\d.]+\sMB/)).toBeVisible();
   await captureScreen(page, 'files-uploading');
+});
+
+test('many uploads', async ({openApp}) => {
+  const {bandId, member} = await createTestBand();
+  const page = await openApp(member, bandId);
+  await openMoreItem(page, 'Files');
+  await page.route(/\/files\?/, () => {});
+  await uploadFromFilesScreen(
+    page,
+    times(30, index => ({...posterFile, name: `Chart ${index + 1}.png`})),
+  );
+  await expect(getText(page, '25 more files to upload')).toBeVisible();
+  await captureScreen(page, 'files-uploading-many');
+});
+
+test('another member’s image, as a member', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  const {id: fileId} = await uploadFile(admin, {bandId}, new File([posterBytes], 'Poster.png'));
+  const page = await openApp(member, bandId);
+  await openMoreItem(page, 'Files');
+  await getButton(page, 'Options for Poster.png').click();
+  await captureScreen(page, 'files-menu-member');
+  await getButton(page, 'Close').click();
+  await page.route(`**/files/${fileId}`, () => {});
+  await getButton(page, /^Poster\.png/).click();
+  await captureScreen(page, 'files-preview-loading');
+  await admin.call('deleteFile', {fileId});
+  await expect(getText(page, 'This file was deleted')).toBeVisible();
+  await captureScreen(page, 'files-preview-deleted');
 });

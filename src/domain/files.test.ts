@@ -3,13 +3,13 @@ import {filterFiles, formatFileSize, getFileKind, isInlineImage, toLocalFileName
 
 describe('formatFileSize', () => {
   it.each([
-    [0, '0 KB'],
-    [1, '1 KB'],
-    [245_760, '240 KB'],
-    [1_048_575, '1 MB'],
-    [52_428_800, '50 MB'],
-    [52_428_801, '50.1 MB'],
-    [222_000_000, '212 MB'],
+    [0, '0\u00a0KB'],
+    [1, '1\u00a0KB'],
+    [245_760, '240\u00a0KB'],
+    [1_048_575, '1\u00a0MB'],
+    [52_428_800, '50\u00a0MB'],
+    [52_428_801, '50.1\u00a0MB'],
+    [222_000_000, '212\u00a0MB'],
   ])('formats %d bytes as %s', (sizeBytes, expected) => {
     expect(formatFileSize(sizeBytes)).toBe(expected);
   });

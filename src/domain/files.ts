@@ -22,14 +22,14 @@ export function isInlineImage(mime: string): boolean {
   return INLINE_IMAGE_MIMES.includes(mime);
 }
 
-/** Rounds up, so that a size over a limit never reads the same as the limit. */
+/** Rounds up, so that a size over a limit never reads the same as the limit. The space does not break. */
 export function formatFileSize(sizeBytes: number): string {
   const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
   if (sizeKb < 1000) {
-    return `${sizeKb} KB`;
+    return `${sizeKb}\u00a0KB`;
   }
   const sizeMb = sizeBytes / BYTES_PER_MB;
-  return `${sizeMb < 100 ? Math.ceil(sizeMb * 10) / 10 : Math.ceil(sizeMb)} MB`;
+  return `${sizeMb < 100 ? Math.ceil(sizeMb * 10) / 10 : Math.ceil(sizeMb)}\u00a0MB`;
 }
 
 /** Returns name as one path element that a file system and a file:// URI both take, with its extension. */

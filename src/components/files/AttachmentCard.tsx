@@ -10,6 +10,7 @@ import {Touchable} from '../controls/Touchable';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
 import {IconTile} from '../display/Tiles';
+import {useIsTextLarge} from '../display/useFontScale';
 import {flexStyles} from '../layout/Row';
 import {FileTile, useDownloadPercent} from './FileTile';
 import {useFileActions} from './useFileActions';
@@ -56,6 +57,7 @@ interface AttachmentCardProps {
 export function AttachmentCard({fileId, sentVersion, onLongPress}: AttachmentCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {openFile} = useFileActions();
   const file = useRecord('files', fileId);
   const percent = useDownloadPercent(fileId);
@@ -85,7 +87,7 @@ export function AttachmentCard({fileId, sentVersion, onLongPress}: AttachmentCar
   }
   return (
     <Touchable {...pressProps} disabled={percent !== undefined} style={styles.card}>
-      <FileTile file={file} tone="primary" />
+      {!isTextLarge && <FileTile file={file} tone="primary" />}
       <View style={flexStyles.fill}>
         <Text variant="label" weight="semiBold" numberOfLines={2}>
           {file.name}

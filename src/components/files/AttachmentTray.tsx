@@ -6,7 +6,7 @@ import {useAction, useAppDispatch, useRecord} from '../../hooks';
 import {IconButton} from '../controls/Button';
 import {ListRow} from '../layout/ListRow';
 import {FileTile} from './FileTile';
-import {UploadRow} from './UploadCard';
+import {UploadRow} from './UploadRow';
 import type {FileUploads} from './useFileUploads';
 
 function DraftAttachmentRow({fileId}: {fileId: string}) {

@@ -3,6 +3,7 @@ export * from './AttachmentTray';
 export * from './FileRow';
 export * from './FileSourceSheet';
 export * from './UploadCard';
+export * from './UploadList';
 export * from './useFileActions';
 export * from './useFileUploads';
 export * from './usePhotoPicker';

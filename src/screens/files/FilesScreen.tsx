@@ -14,7 +14,7 @@ import {
   FileMenuSheet,
   FileRow,
   FileSourceSheet,
-  UploadCard,
+  UploadList,
   useFileUploads,
 } from '../../components/files';
 import type {FileMenu} from '../../components/files';
@@ -85,7 +85,7 @@ export function FilesScreen() {
     <>
       <ListScreen
         isRefreshable
-        offlineText={t('files.offlineText')}
+        offlineText={t('files.listOfflineText')}
         header={
           <ScreenHeader
             title={t('files.title')}
@@ -97,9 +97,7 @@ export function FilesScreen() {
           (!!filter || hasUploads) && (
             <>
               {filter && <FilterControls filter={filter} onChange={setFilter} />}
-              {fileUploads.uploads.map(upload => (
-                <UploadCard key={upload.id} upload={upload} />
-              ))}
+              <UploadList uploads={fileUploads.uploads} />
             </>
           )
         }
@@ -132,8 +130,8 @@ export function FilesScreen() {
         footer={
           <ActionBar>
             <Button
-              icon={isOffline ? 'cloud-off-outline' : 'tray-arrow-up'}
-              label={t(isOffline ? 'files.uploadOffline' : 'files.upload')}
+              icon="tray-arrow-up"
+              label={t('files.upload')}
               isDisabled={isOffline}
               onPress={() => setIsSourceSheetOpen(true)}
             />

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {Banner, ErrorState, MissingRecordScreen, ScreenFrame, ScreenHeader} from '../../components';
 import {FileMenuSheet, useFileActions, useFileSummary} from '../../components/files';
 import {getFileSource, loadDownload} from '../../core/files/downloadThunks';
@@ -9,8 +10,13 @@ import {useAppDispatch, useDownload, useRecord} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
 import type {FileItem} from '../../services/api';
-import {sizes, useTheme} from '../../theme';
+import {radii, sizes, useTheme} from '../../theme';
 import {ZoomableImage} from './ZoomableImage';
+
+/** Centres children, and scrolls when large text makes them taller than the screen. */
+function StatusFrame({children}: {children: ReactNode}) {
+  return <ScrollView contentContainerStyle={styles.status}>{children}</ScrollView>;
+}
 
 function ImageContent({file}: {file: FileItem}) {
   const {t} = useTranslation();
@@ -21,35 +27,41 @@ function ImageContent({file}: {file: FileItem}) {
 
   if (download?.status === 'failed') {
     return (
-      <ErrorState
-        title={t('files.imageFailed')}
-        text={getErrorCodeText(download.errorCode)}
-        onRetry={() => dispatch(loadDownload(getFileSource(file)))}
-      />
+      <StatusFrame>
+        <ErrorState
+          title={t('files.imageFailed')}
+          text={getErrorCodeText(download.errorCode)}
+          onRetry={() => dispatch(loadDownload(getFileSource(file)))}
+        />
+      </StatusFrame>
     );
   }
   if (download?.status !== 'stored') {
     return (
-      <ActivityIndicator
-        size="large"
-        color={colors.textMuted}
-        accessible
-        accessibilityLabel={t('common.loading')}
-      />
+      <StatusFrame>
+        <ActivityIndicator
+          size="large"
+          color={colors.textMuted}
+          accessible
+          accessibilityLabel={t('common.loading')}
+        />
+      </StatusFrame>
     );
   }
   if (isUnreadable) {
     return (
-      <Banner
-        tone="danger"
-        icon="image-broken-variant"
-        title={t('files.imageFailed')}
-        text={t('files.imageUnreadable')}
-      />
+      <StatusFrame>
+        <Banner
+          tone="danger"
+          icon="image-broken-variant"
+          title={t('files.imageFailed')}
+          text={t('files.imageUnreadable')}
+        />
+      </StatusFrame>
     );
   }
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.image}>
       <ZoomableImage uri={download.uri} label={file.name} onError={() => setIsUnreadable(true)} />
     </View>
   );
@@ -82,9 +94,7 @@ function ImagePreview({file}: {file: FileItem}) {
           ]}
         />
       }>
-      <View style={styles.frame}>
-        <ImageContent file={file} />
-      </View>
+      <ImageContent file={file} />
       <FileMenuSheet
         file={file}
         isOpen={isMenuOpen}
@@ -111,5 +121,11 @@ export function ImagePreviewScreen({route}: ScreenProps<'ImagePreview'>) {
 }
 
 const styles = StyleSheet.create({
-  frame: {flex: 1, justifyContent: 'center', padding: sizes.screenMargin, overflow: 'hidden'},
+  image: {flex: 1, overflow: 'hidden'},
+  status: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: sizes.screenMargin,
+    paddingVertical: radii.header + sizes.cardGap,
+  },
 });
