@@ -1,8 +1,9 @@
+import type {Page} from '@playwright/test';
 import {times} from 'lodash';
 import {
+  createChannel,
   getGeneralChannelId,
   LONG_PRESS,
-  openLongPressSheet,
   openConversation,
   postMessages,
   searchMessages,
@@ -20,6 +21,7 @@ import {
   setOffline,
   test,
 } from '../support/test';
+import type {OpenApp} from '../support/test';
 
 const listNumberedTexts = (count: number) => times(count, index => `Message ${index}`);
 
@@ -96,48 +98,103 @@ test('a long press mutes a channel', async ({openApp}) => {
   await expect(getButton(page, /^general, Muted/)).toBeVisible();
 });
 
-test('an admin creates, renames and deletes a channel', async ({openApp}) => {
+test('an admin creates a channel', async ({openApp}) => {
   const {bandId, admin} = await createTestBand();
   const page = await openApp(admin, bandId);
   await openTab(page, 'Chat');
+
   await getButton(page, 'New conversation').click();
   await getButton(page, /^New channel/).click();
   await getField(page, 'Channel name').fill('gear');
   await getButton(page, 'Create').click();
 
+  await expect(page.getByRole('heading', {name: '#gear'})).toBeVisible();
+});
+
+async function openChannelMenu(openApp: OpenApp): Promise<Page> {
+  const {bandId, admin} = await createTestBand();
+  await createChannel(admin, bandId, 'gear');
+  const page = await openConversation(await openApp(admin, bandId), 'gear');
   await getButton(page, 'More options').click();
+  return page;
+}
+
+test('an admin renames a channel', async ({openApp}) => {
+  const page = await openChannelMenu(openApp);
+
   await getButton(page, 'Rename channel').click();
   await getField(page, 'Channel name').fill('pedals');
   await getButton(page, 'Save').click();
+
   await expect(page.getByRole('heading', {name: '#pedals'})).toBeVisible();
-  await getButton(page, 'More options').click();
+});
+
+test('an admin deletes a channel', async ({openApp}) => {
+  const page = await openChannelMenu(openApp);
+
   await getButton(page, 'Delete channel').click();
   await getButton(page, 'Delete').click();
 
   await expect(getButton(page, /^general,/)).toBeVisible();
-  await expect(getButton(page, /^pedals,/)).toHaveCount(0);
+  await expect(getButton(page, /^gear,/)).toHaveCount(0);
 });
 
-test('an edit, a reaction and a deletion reach the other member', async ({openApp}) => {
+test('a message queued for a deleted channel can be copied', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  const channelId = await createChannel(admin, bandId, 'gear');
+  const page = await openConversation(await openApp(member, bandId), 'gear');
+  await setOffline(page, true);
+  await typeAndSend(page, 'Selling my fuzz');
+  await getButton(page, 'Back').click();
+
+  await admin.call('deleteChannel', {bandId, channelId});
+  await setOffline(page, false);
+  await getButton(page, /Selling my fuzz.*deleted/).click();
+  await getButton(page, 'Copy text').click();
+
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Selling my fuzz');
+});
+
+/** Opens #general, which holds one message, for its author and for another member. */
+async function openSharedMessage(openApp: OpenApp): Promise<{author: Page; reader: Page}> {
   const {bandId, admin, member} = await createTestBand();
   await postMessages(admin, bandId, ['Doors at 7']);
   const author = await openConversation(await openApp(admin, bandId), 'general');
   const reader = await openConversation(await openApp(member, bandId), 'general');
+  await expect(getText(reader, 'Doors at 7')).toBeVisible();
+  return {author, reader};
+}
 
-  await openLongPressSheet(getText(reader, 'Doors at 7'));
+test('a reaction reaches the author', async ({openApp}) => {
+  const {author, reader} = await openSharedMessage(openApp);
+
+  await getText(reader, 'Doors at 7').click(LONG_PRESS);
   await getButton(reader, 'Fire').click();
-  await expect(getButton(author, 'Fire: Ben')).toBeVisible();
 
-  await openLongPressSheet(getText(author, 'Doors at 7'));
+  await expect(getButton(author, 'Fire: Ben')).toBeVisible();
+});
+
+test('an edit reaches the other member', async ({openApp}) => {
+  const {author, reader} = await openSharedMessage(openApp);
+
+  await getText(author, 'Doors at 7').click(LONG_PRESS);
   await getButton(author, 'Edit message').click();
   await author.getByRole('textbox', {name: 'Edit message'}).fill('Doors at 8');
   await getButton(author, 'Save changes').click();
-  await expect(getText(reader, /^Doors at 8\s+edited$/)).toBeVisible();
 
-  await openLongPressSheet(getText(author, /^Doors at 8\s+edited$/));
+  await expect(getText(reader, /^Doors at 8\s+edited$/)).toBeVisible();
+});
+
+test('a deletion reaches the other member', async ({openApp}) => {
+  const {author, reader} = await openSharedMessage(openApp);
+
+  await getText(author, 'Doors at 7').click(LONG_PRESS);
   await getButton(author, 'Delete message').click();
   await getButton(author, 'Delete').click();
-  await expect(getText(reader, /^Doors at 8/)).toHaveCount(0);
+
+  await expect(getText(reader, 'Doors at 7')).toHaveCount(0);
 });
 
 test('a chosen mention is stored as a user ID', async ({openApp}) => {
@@ -190,6 +247,34 @@ test('opens at the first unread message and jumps to the latest', async ({openAp
   await getButton(page, 'Jump to latest').click();
 
   await expect(getText(page, 'Message 59')).toBeInViewport();
+});
+
+test('a short conversation with an unread message opens without scrolling', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  await postMessages(admin, bandId, ['Doors at 7']);
+  const page = await openApp(member, bandId);
+  const scrollEvents = await page.evaluateHandle(() => {
+    const events: Event[] = [];
+    document.addEventListener('scroll', event => events.push(event), {capture: true});
+    return events;
+  });
+  const readMarkResponse = page.waitForResponse('**/read-mark');
+
+  await openConversation(page, 'general');
+  await readMarkResponse;
+
+  expect(await scrollEvents.evaluate(events => events.length)).toBe(0);
+});
+
+test('a conversation that outgrows the screen follows new messages', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  await postMessages(admin, bandId, listNumberedTexts(12));
+  const page = await openConversation(await openApp(admin, bandId), 'general');
+
+  for (const text of times(8, index => `Take ${index}`)) {
+    await postMessages(member, bandId, [text]);
+    await expect(getText(page, text)).toBeInViewport();
+  }
 });
 
 test('a long conversation follows new messages, also after a visit to a thread', async ({

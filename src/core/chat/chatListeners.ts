@@ -5,15 +5,13 @@ import type {StartListening} from '../types';
 import {storeChannel} from './channelThunks';
 import {channelSaved, messageReceived, readMarksReceived} from './chatSlice';
 import {syncChannel} from './historyThunks';
-import {removeOrphanedMessages} from './outboxMessages';
 import {sendReadMarks} from './readThunks';
 import {TYPING_TIMEOUT_MS, typingStarted, typingTimedOut} from './typingSlice';
 
 export function addChatListeners(startListening: StartListening): void {
   startListening({
     actionCreator: bandSynced,
-    effect: ({payload: {bandId, pages}}, {dispatch}) => {
-      dispatch(removeOrphanedMessages(bandId));
+    effect: ({payload: {pages}}, {dispatch}) => {
       pages[pages.length - 1].channels.forEach(channel => dispatch(syncChannel(channel.id)));
       dispatch(sendReadMarks());
     },

@@ -1,12 +1,12 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
 import type {RangeScope} from '../../domain/chat/messageRange';
 import type {DisplayedMessage} from '../../domain/chat/messageRows';
 import type {SendMessageRequest} from '../../services/api';
-import {createOutboxSelector, itemRemoved, selectOutboxItems} from '../outbox/outboxSlice';
+import {createOutboxSelector} from '../outbox/outboxSlice';
 import {enqueueItem} from '../outbox/outboxThunks';
 import type {OutboxItem} from '../outbox/types';
-import type {AppThunk} from '../types';
-import {selectChannel} from './chatSelectors';
+import {selectUserId} from '../session/sessionSlice';
 
 export type MessageContent = Pick<SendMessageRequest, 'text' | 'attachmentIds' | 'card'>;
 
@@ -19,20 +19,12 @@ export const queueMessage = ({bandId, channelId, parentId}: RangeScope, content:
 
 export const selectQueuedMessages = createOutboxSelector('message');
 
-/** Removes the queued messages of bandId whose channel is deleted: no screen could retry or delete them. */
-export const removeOrphanedMessages =
-  (bandId: string): AppThunk =>
-  (dispatch, getState) => {
-    for (const item of selectOutboxItems(getState())) {
-      if (
-        item.kind === 'message' &&
-        item.bandId === bandId &&
-        !selectChannel(getState(), item.payload.channelId)
-      ) {
-        dispatch(itemRemoved(item.payload.id));
-      }
-    }
-  };
+/** The active band's refused messages, oldest first. They outlive their channel. */
+export const selectFailedMessages = createSelector(
+  [selectQueuedMessages, selectUserId],
+  (items, userId) =>
+    items.filter(item => item.sendState === 'failed').map(item => toDisplayedMessage(item, userId)),
+);
 
 /** Keeps one object per item, so that its row does not render again when the list changes. */
 const messagesByItem = new WeakMap<OutboxItem<'message'>, DisplayedMessage>();
@@ -55,6 +47,7 @@ export function toDisplayedMessage(
     sequence: 0,
     version: 0,
     sendState: item.sendState,
+    errorCode: item.errorCode,
   };
   messagesByItem.set(item, message);
   return message;

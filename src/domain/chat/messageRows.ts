@@ -5,6 +5,8 @@ const GROUP_GAP_MS = 5 * 60_000;
 /** A stored message, or one that waits in the outbox, which has sendState and sequence 0. */
 export interface DisplayedMessage extends Message {
   sendState?: 'pending' | 'failed';
+  /** The server's reason for refusing a failed message. */
+  errorCode?: string;
 }
 
 /** Every field but message is a primitive, so a shallow comparison tells whether a row must render again. */

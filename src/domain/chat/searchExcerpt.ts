@@ -13,7 +13,9 @@ export function buildSearchExcerpt(text: string, query: string): ExcerptPart[] {
   const parts = text.split(pattern).map((part, index) => ({text: part, isMatch: index % 2 === 1}));
   const leadingCharacters = [...parts[0].text];
   if (parts.length > 1 && leadingCharacters.length > LEADING_CONTEXT_LENGTH) {
-    parts[0].text = `…${leadingCharacters.slice(-LEADING_CONTEXT_LENGTH).join('')}`;
+    const context = leadingCharacters.slice(-LEADING_CONTEXT_LENGTH).join('');
+    // The cut may fall inside a word, which is then left out.
+    parts[0].text = `…${context.replace(/^\S*\s/, '')}`;
   }
   return parts.filter(part => part.text !== '');
 }

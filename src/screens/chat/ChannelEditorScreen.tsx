@@ -6,8 +6,9 @@ import {createTextSchema, EditorScreen, FormTextField, useForm} from '../../comp
 import {createChannel, renameChannel} from '../../core/chat/channelThunks';
 import {selectChannel} from '../../core/chat/chatSelectors';
 import {useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
+import {getErrorText} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/routes';
-import {fieldLimits} from '../../services/api';
+import {fieldLimits, hasErrorCode} from '../../services/api';
 import {MissingChannelScreen} from './channels/MissingChannelScreen';
 
 const schema = yup.object({name: createTextSchema(fieldLimits.RenameChannelRequest.name)});
@@ -21,20 +22,31 @@ export function ChannelEditorScreen({navigation, route}: ScreenProps<'ChannelEdi
     initialValues: {name: channel?.name ?? ''},
     schema,
     async onSubmit({name}) {
-      if (channel) {
-        await dispatch(renameChannel(channel, name));
-        closeEditor();
-      } else {
-        await dispatch(createChannel({id: newChannelId, kind: 'channel', name}));
-        markSaved();
-        navigation.replace('Conversation', {channelId: newChannelId});
+      try {
+        await saveChannel(name);
+      } catch (error) {
+        if (!hasErrorCode(error, 'channel_name_taken')) {
+          throw error;
+        }
+        form.setFieldError('name', getErrorText(error));
       }
     },
   });
   const {markSaved, closeEditor} = useUnsavedChangesGuard(form.dirty);
 
+  async function saveChannel(name: string) {
+    if (channel) {
+      await dispatch(renameChannel(channel, name));
+      closeEditor();
+    } else {
+      await dispatch(createChannel({id: newChannelId, kind: 'channel', name}));
+      markSaved();
+      navigation.replace('Conversation', {channelId: newChannelId});
+    }
+  }
+
   if (route.params.channelId && !channel) {
-    return <MissingChannelScreen />;
+    return <MissingChannelScreen channelId={route.params.channelId} />;
   }
 
   return (

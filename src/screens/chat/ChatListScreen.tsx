@@ -11,24 +11,33 @@ import {
   TabHeader,
   Text,
 } from '../../components';
+import type {ListSection} from '../../components';
 import {selectIsAdmin} from '../../core/bands/bandSelectors';
 import {selectChannels, selectUnreadCount} from '../../core/chat/chatSelectors';
+import {selectFailedMessages} from '../../core/chat/outboxMessages';
+import type {CachedChannel} from '../../domain/chat/channelSummary';
+import type {DisplayedMessage} from '../../domain/chat/messageRows';
 import {useAppSelector} from '../../hooks';
 import {ChannelRow} from './channels/ChannelRow';
+import {FailedMessageRow} from './channels/FailedMessageRow';
+import {FailedMessageSheet} from './channels/FailedMessageSheet';
 
 export function ChatListScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const channels = useAppSelector(selectChannels);
+  const failedMessages = useAppSelector(selectFailedMessages);
   const unreadCount = useAppSelector(selectUnreadCount);
   const isAdmin = useAppSelector(selectIsAdmin);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [failedSheet, setFailedSheet] = useState<{message: DisplayedMessage; isOpen: boolean}>();
   const sections = useMemo(
-    () => [
+    (): ListSection<CachedChannel | DisplayedMessage>[] => [
+      {title: t('common.notSent'), items: failedMessages},
       {title: t('chat.channels'), items: channels.filter(channel => channel.kind === 'channel')},
       {title: t('chat.directMessages'), items: channels.filter(channel => channel.kind === 'dm')},
     ],
-    [channels, t],
+    [channels, failedMessages, t],
   );
   const startDirectMessage = () => navigation.navigate('NewDirectMessage');
 
@@ -59,7 +68,16 @@ export function ChatListScreen() {
           </Hero>
         }
         sections={sections}
-        renderItem={channel => <ChannelRow channel={channel} />}
+        renderItem={item =>
+          'kind' in item ? (
+            <ChannelRow channel={item} />
+          ) : (
+            <FailedMessageRow
+              message={item}
+              onPress={() => setFailedSheet({message: item, isOpen: true})}
+            />
+          )
+        }
         listFooter={
           <>
             {!channels.some(channel => channel.kind === 'dm') && (
@@ -95,6 +113,12 @@ export function ChatListScreen() {
           },
         ]}
       />
+      {failedSheet && (
+        <FailedMessageSheet
+          {...failedSheet}
+          onClose={() => setFailedSheet({...failedSheet, isOpen: false})}
+        />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {times} from 'lodash';
 import {buildChannel, buildMessage} from '../../../dev/fakes/chatRecords';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {startOfflineBand, testBand} from '../../../dev/testing/testCore';
+import {buildMember, startOfflineBand, testBand} from '../../../dev/testing/testCore';
 import {channelSaved, messageReceived, rangeLoaded} from '../../core/chat/chatSlice';
 import type {AppStore} from '../../core/createCore';
 import {MessageBubble} from './messages/MessageBubble';
@@ -13,11 +13,12 @@ jest.mock('./messages/MessageBubble', () => ({
 }));
 
 const renderBubble = jest.mocked(MessageBubble);
+const members = times(30, index => buildMember(`user-${index + 1}`));
 const scope = {bandId: testBand.id, channelId: 'general'};
 
 /** Opens #general offline, scrolled so that its view holds messageCount messages. */
 async function openConversation(messageCount: number): Promise<AppStore> {
-  const core = await startOfflineBand();
+  const core = await startOfflineBand({members});
   const {store} = core;
   const messages = times(messageCount, index => buildMessage(index + 1, scope));
   const range = {...scope, messages, hasOlder: false, hasNewer: false, version: messageCount};
@@ -27,6 +28,8 @@ async function openConversation(messageCount: number): Promise<AppStore> {
     ),
   );
   store.dispatch(rangeLoaded({address: {table: 'caches', key: 'general'}, range}));
+  // The list reports its visible rows from a timer, which must fire only inside act.
+  jest.useFakeTimers();
   await renderApp(core);
   await userEvent.press(screen.getByRole('tab', {name: 'Chat'}));
   await userEvent.press(await screen.findByRole('button', {name: /^general/}));
@@ -35,6 +38,8 @@ async function openConversation(messageCount: number): Promise<AppStore> {
   await act(async () => store.dispatch(rangeLoaded({address: {table: 'views', key}, range})));
   return store;
 }
+
+afterEach(() => jest.useRealTimers());
 
 it.each([5, 5000])('renders at most 3 rows for a message that follows %i', async messageCount => {
   const store = await openConversation(messageCount);
@@ -71,4 +76,12 @@ it('keeps a message of 4,001 characters and says how far over it is', async () =
 
   expect(await screen.findByText('1 character too long')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});
+
+it('suggests 10 of 29 other members for a mention', async () => {
+  await openConversation(0);
+
+  await userEvent.type(screen.getByLabelText('Message'), '@');
+
+  expect(screen.getAllByRole('button', {name: /^Mention /})).toHaveLength(10);
 });

@@ -18,7 +18,7 @@ export function ConversationScreen({navigation, route}: ScreenProps<'Conversatio
   const memberCount = useAppSelector(selectActiveMembers).length;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!channel) {
-    return <MissingChannelScreen />;
+    return <MissingChannelScreen channelId={channelId} />;
   }
 
   const header = (

@@ -13,7 +13,7 @@ export function ThreadScreen({route}: ScreenProps<'Thread'>) {
   const {channelId, parentId, messageId} = route.params;
   const channel = useAppSelector(state => selectChannel(state, channelId));
   if (!channel) {
-    return <MissingChannelScreen />;
+    return <MissingChannelScreen channelId={channelId} parentId={parentId} />;
   }
   const header = <ScreenHeader title={t('chat.thread')} subtitle={getChannelTitle(channel)} />;
   return (

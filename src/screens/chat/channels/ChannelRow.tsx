@@ -12,6 +12,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsTextLarge,
 } from '../../../components';
 import {selectTypingUserIds} from '../../../core/chat/typingSlice';
 import {selectUserId} from '../../../core/session/sessionSlice';
@@ -26,6 +27,8 @@ export const ChannelRow = memo(function ChannelRowContent({channel}: {channel: C
   const navigation = useNavigation();
   const labels = useChatLabels();
   const {getShortNameOrYou} = useMemberNames();
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 2 : 1;
   const toggleMute = useMuteToggle(channel);
   const userId = useAppSelector(selectUserId);
   const hasTypist = useAppSelector(state => selectTypingUserIds(state, channel.id).length > 0);
@@ -73,25 +76,27 @@ export const ChannelRow = memo(function ChannelRowContent({channel}: {channel: C
         />
       )}
       <View style={styles.texts}>
-        <Row>
+        <View style={styles.titleRow}>
           <Text
             variant="item"
             weight={isHighlighted ? 'semiBold' : 'medium'}
             color={muted ? 'textMuted' : 'text'}
-            numberOfLines={1}
-            style={flexStyles.fill}>
+            numberOfLines={lineCount}
+            style={isTextLarge ? styles.wrappingTitle : flexStyles.fill}>
             {title}
           </Text>
-          <Text variant="micro" color={isHighlighted ? 'primary' : 'textMuted'}>
-            {time}
-          </Text>
-        </Row>
+          {time && (
+            <Text variant="micro" color={isHighlighted ? 'primary' : 'textMuted'}>
+              {time}
+            </Text>
+          )}
+        </View>
         <Row style={styles.previewRow}>
           <Text
             variant="label"
             weight="regular"
             color={hasTypist ? 'primary' : previewColor}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={flexStyles.fill}>
             {hasTypist ? t('chat.typingPreview') : preview}
           </Text>
@@ -109,5 +114,8 @@ export const ChannelRow = memo(function ChannelRowContent({channel}: {channel: C
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11},
   texts: {flex: 1},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  // The time moves below a title that needs the whole width.
+  wrappingTitle: {flexGrow: 1, flexShrink: 1},
   previewRow: {minHeight: 20},
 });

@@ -3,6 +3,9 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Avatar, ListRow} from '../../../components';
 import type {Member} from '../../../services/api';
 
+/** Typing more of a name finds the other members. */
+const MAX_SUGGESTION_COUNT = 10;
+
 export function MentionSuggestions({
   members,
   onPick,
@@ -13,7 +16,7 @@ export function MentionSuggestions({
   const {t} = useTranslation();
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
-      {members.map(member => (
+      {members.slice(0, MAX_SUGGESTION_COUNT).map(member => (
         <ListRow
           key={member.id}
           aria-label={t('chat.mention', {name: member.displayName})}

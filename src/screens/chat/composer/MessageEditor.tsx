@@ -3,7 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {IconButton, Text} from '../../../components';
 import {editMessage} from '../../../core/chat/messageThunks';
 import {decodeMentions, parseMessageText} from '../../../domain/chat/messageText';
-import {useAction, useAppDispatch, useMemberNames, useUnsavedChangesGuard} from '../../../hooks';
+import {
+  useAction,
+  useAppDispatch,
+  useConfirm,
+  useMemberNames,
+  useUnsavedChangesGuard,
+} from '../../../hooks';
 import type {Channel, Message} from '../../../services/api';
 import {MessageInput} from './MessageInput';
 import {useMentions} from './useMentions';
@@ -17,6 +23,7 @@ interface MessageEditorProps {
 export function MessageEditor({channel, message, onEnd}: MessageEditorProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const {runAction, isRunning} = useAction();
   const initialText = decodeMentions(message.text, useMemberNames().getFullName);
   const [text, setText] = useState(initialText);
@@ -26,7 +33,22 @@ export function MessageEditor({channel, message, onEnd}: MessageEditorProps) {
     ),
   );
   const {storedText, ...mentions} = useMentions(channel, text, pickedUserIds);
-  useUnsavedChangesGuard(text !== initialText);
+  const hasChanges = text !== initialText;
+  useUnsavedChangesGuard(hasChanges);
+
+  async function cancelEdit() {
+    const canDiscard =
+      !hasChanges ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        text: t('common.discardText'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+      }));
+    if (canDiscard) {
+      onEnd();
+    }
+  }
 
   async function saveEdit() {
     await dispatch(editMessage(message, storedText));
@@ -48,7 +70,12 @@ export function MessageEditor({channel, message, onEnd}: MessageEditorProps) {
           setPickedUserIds(pickedUserIds.concat(pickedUserId ?? []));
         }}
         leading={
-          <IconButton icon="close" variant="neutral" label={t('chat.cancelEdit')} onPress={onEnd} />
+          <IconButton
+            icon="close"
+            variant="neutral"
+            label={t('chat.cancelEdit')}
+            onPress={cancelEdit}
+          />
         }
         submitButton={{
           icon: 'check',

@@ -2,7 +2,14 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {BareTextInput, IconButton, Row, Text} from '../../../components';
+import {
+  BareTextInput,
+  IconButton,
+  Row,
+  Text,
+  useFontScale,
+  useIsTextLarge,
+} from '../../../components';
 import type {IconButtonProps} from '../../../components';
 import {
   completeMention,
@@ -13,11 +20,13 @@ import type {Member} from '../../../services/api';
 import {createStyles, sizes, typography} from '../../../theme';
 import {MentionSuggestions} from './MentionSuggestions';
 
+/** At normal text size. Larger text gets fewer, so that the field still fits above the keyboard. */
 const MAX_VISIBLE_LINES = 5;
 const BORDER_WIDTH = 1;
 
 interface MessageInputProps {
   label: string;
+  /** Large text shows the shorter label instead. */
   placeholder?: string;
   text: string;
   /** pickedUserId is set when the change inserts a suggested mention. */
@@ -33,7 +42,7 @@ interface MessageInputProps {
 /** The text field between two buttons, with mention suggestions and the length error above it. */
 export function MessageInput({
   label,
-  placeholder = '',
+  placeholder = label,
   text,
   onChangeText,
   excessLength,
@@ -44,11 +53,14 @@ export function MessageInput({
 }: MessageInputProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const lineCount = Math.ceil(MAX_VISIBLE_LINES / useFontScale());
+  const isTextLarge = useIsTextLarge();
   const [isFocused, setIsFocused] = useState(false);
   const [cursorIndex, setCursorIndex] = useState(text.length);
   const mentionQuery = findMentionQuery(text, cursorIndex);
   const suggestions =
     mentionQuery === undefined ? [] : filterMentionables(mentionables, mentionQuery);
+  const shownPlaceholder = isTextLarge ? label : placeholder;
   const isDisabled = submitButton.isDisabled || excessLength > 0;
 
   function insertMention(member: Member) {
@@ -73,13 +85,15 @@ export function MessageInput({
           <Text
             aria-hidden
             variant="message"
-            numberOfLines={MAX_VISIBLE_LINES}
-            style={styles.sizer}>{`${text || placeholder}\u200b`}</Text>
+            color="textMuted"
+            numberOfLines={text ? lineCount : 1}
+            style={[styles.sizer, text !== '' && styles.invisible]}>
+            {text ? `${text}\u200b` : shownPlaceholder}
+          </Text>
           <BareTextInput
             multiline
             hitSlop={BORDER_WIDTH}
             aria-label={label}
-            placeholder={placeholder}
             autoFocus={autoFocus}
             value={text}
             onChangeText={onChangeText}
@@ -113,7 +127,9 @@ const useStyles = createStyles(({colors}) => ({
   focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.danger},
   // An invisible copy of the text gives the box its height, which so follows the user's text size.
-  sizer: {...textPadding, opacity: 0, pointerEvents: 'none'},
+  // It also draws the placeholder, which a multiline TextInput would wrap instead of truncating.
+  sizer: {...textPadding, pointerEvents: 'none'},
+  invisible: {opacity: 0},
   input: {
     ...textPadding,
     position: 'absolute',

@@ -5,19 +5,18 @@ import {selectIsAdmin} from '../../../core/bands/bandSelectors';
 import {deleteMessage} from '../../../core/chat/messageThunks';
 import {selectUserId} from '../../../core/session/sessionSlice';
 import type {DisplayedMessage} from '../../../domain/chat/messageRows';
-import {decodeMentions} from '../../../domain/chat/messageText';
 import {
   showErrorToast,
-  showToast,
   useAppDispatch,
   useAppSelector,
   useConfirm,
   useDateFormats,
-  useDevice,
   useMemberNames,
   useOnlineOnlyAction,
 } from '../../../hooks';
 import type {Channel, Message} from '../../../services/api';
+import {useCopyText} from '../useCopyText';
+import {MessageQuote} from './MessageQuote';
 import {ReactionPicker} from './Reactions';
 
 interface MessageActionsSheetProps {
@@ -41,19 +40,14 @@ export function MessageActionsSheet({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const {clipboard} = useDevice();
+  const copyText = useCopyText();
   const {formatTime} = useDateFormats();
-  const {getFullName, getShortNameOrYou} = useMemberNames();
+  const {getShortNameOrYou} = useMemberNames();
   const isOwn = useAppSelector(selectUserId) === message.authorId;
   const isModerator = useAppSelector(selectIsAdmin) && channel.kind === 'channel';
 
   const onlineOnly = useOnlineOnlyAction();
   const isStored = !message.sendState;
-
-  function copyText() {
-    clipboard.copyText(decodeMentions(message.text, getFullName));
-    showToast(t('common.copied'));
-  }
 
   async function confirmAndDelete() {
     if (
@@ -80,7 +74,11 @@ export function MessageActionsSheet({
             onPress: () =>
               navigation.navigate('Thread', {channelId: channel.id, parentId: message.id}),
           },
-        message.text !== '' && {label: t('chat.copyText'), icon: 'content-copy', onPress: copyText},
+        message.text !== '' && {
+          label: t('chat.copyText'),
+          icon: 'content-copy',
+          onPress: () => copyText(message.text),
+        },
         isStored &&
           isOwn && {
             label: t('chat.editMessage'),
@@ -97,6 +95,7 @@ export function MessageActionsSheet({
             ...onlineOnly,
           },
       ]}>
+      <MessageQuote message={message} />
       {isStored && (
         <ReactionPicker message={message} isDisabled={onlineOnly.isDisabled} onPick={onClose} />
       )}

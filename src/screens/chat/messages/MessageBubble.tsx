@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AvatarStack, flexStyles, Text, Touchable} from '../../../components';
+import {AvatarStack, flexStyles, Text, Touchable, useFontScale} from '../../../components';
 import type {DisplayedMessage} from '../../../domain/chat/messageRows';
 import {useMemberNames} from '../../../hooks';
 import type {Message} from '../../../services/api';
@@ -9,6 +9,9 @@ import {createStyles, useTheme} from '../../../theme';
 import type {ColorName} from '../../../theme';
 import {useChatLabels} from '../useChatLabels';
 import {MessageAttachments, MessageText} from './MessageContent';
+
+/** The width of a bubble with a card or an attachment, at normal text size. */
+const WIDE_BUBBLE_WIDTH = 288;
 
 const bubbleColors = {
   other: {background: 'surface', text: 'text', accent: 'primary', muted: 'textMuted'},
@@ -35,6 +38,7 @@ export function MessageBubble({message, isOwn, onOpenActions}: MessageBubbleProp
   const navigation = useNavigation();
   const labels = useChatLabels();
   const {getShortNameOrYou} = useMemberNames();
+  const fontScale = useFontScale();
   const palette = bubbleColors[message.sendState ?? (isOwn && !message.deleted ? 'own' : 'other')];
   const hasText = message.deleted || message.text.trim() !== '';
   const hasAttachments = !!message.card || message.attachmentIds.length > 0;
@@ -55,7 +59,7 @@ export function MessageBubble({message, isOwn, onOpenActions}: MessageBubbleProp
       style={[
         styles.bubble,
         isOwn ? styles.ownCorner : styles.otherCorner,
-        hasAttachments && styles.wide,
+        hasAttachments && {width: WIDE_BUBBLE_WIDTH * Math.max(fontScale, 1)},
         message.sendState === 'failed' && styles.failed,
         {backgroundColor: colors[palette.background]},
       ]}>
@@ -106,7 +110,6 @@ const useStyles = createStyles(({colors}) => ({
     paddingVertical: 7,
     borderRadius: 20,
   },
-  wide: {width: 288},
   ownCorner: {borderBottomRightRadius: 6},
   otherCorner: {borderTopLeftRadius: 6},
   failed: {borderWidth: 1, borderColor: colors.danger},

@@ -5,6 +5,7 @@ import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {Button, flexStyles} from '../../../components';
 import type {RangeScope} from '../../../domain/chat/messageRange';
 import type {MessageRow} from '../../../domain/chat/messageRows';
@@ -22,7 +23,7 @@ import {useReadTracking} from './useReadTracking';
 const AUTOSCROLL_THRESHOLD = 0.25;
 const HIDDEN_ROWS_FOR_JUMP_BUTTON = 3;
 /** Keeps the first row to show clear of the header, with some context above it. */
-const initialScrollParams = {viewOffset: -60};
+const INITIAL_VIEW_OFFSET = -60;
 const viewabilityConfig = {minimumViewTime: 150};
 
 export interface MessageListHandle {
@@ -37,6 +38,21 @@ interface MessageListProps {
   onOpenActions(message: Message): void;
   onJumpToLatest(): void;
   ref: Ref<MessageListHandle>;
+}
+
+/** Opens at focusedId or the first unread row. Without one, a channel opens at its end and a thread at its parent. */
+function getInitialScrollProps(
+  rows: MessageRow[],
+  scope: RangeScope,
+  focusedId: string | undefined,
+) {
+  const index = rows.findIndex(row =>
+    focusedId ? row.message.id === focusedId : row.startsUnread,
+  );
+  if (index >= 0) {
+    return {initialScrollIndex: index, initialScrollIndexParams: {viewOffset: INITIAL_VIEW_OFFSET}};
+  }
+  return scope.parentId ? {} : {initialScrollIndex: rows.length - 1};
 }
 
 function PageButton({loader, label}: {loader: PageLoader; label: string}) {
@@ -68,9 +84,8 @@ export function MessageList({
   const list = useRef<FlashListRef<MessageRow>>(null);
   const olderLoader = usePageLoader(view.key, 'older', hasOlder);
   const newerLoader = usePageLoader(view.key, 'newer', hasNewer);
-  const [initialIndex] = useState(() =>
-    rows.findIndex(row => (focusedId ? row.message.id === focusedId : row.startsUnread)),
-  );
+  const isMotionReduced = useReducedMotion();
+  const [initialScrollProps] = useState(() => getInitialScrollProps(rows, scope, focusedId));
   const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
   useReadTracking(rows, lastVisibleIndex);
   useImperativeHandle(ref, () => ({
@@ -107,10 +122,10 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={row => row.message.id}
         getItemType={row => (row.isOwn ? 'own' : 'other')}
-        initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
-        initialScrollIndexParams={initialIndex >= 0 ? initialScrollParams : undefined}
+        {...initialScrollProps}
+        contentContainerStyle={scope.parentId ? undefined : styles.bottomAligned}
         maintainVisibleContentPosition={{
-          startRenderingFromBottom: !scope.parentId,
+          animateAutoScrollToBottom: !isMotionReduced,
           autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
         }}
         viewabilityConfig={viewabilityConfig}
@@ -150,6 +165,9 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
+  // FlashList's startRenderingFromBottom ignores the footer. A short conversation would overflow
+  // and scroll just after opening, which cancels a long press.
+  bottomAligned: {flexGrow: 1, justifyContent: 'flex-end'},
   // The height includes the page button, so that nothing moves when the last page removes it.
   header: {
     minHeight: radii.header + 12 + sizes.touchTarget,

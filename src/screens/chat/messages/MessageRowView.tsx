@@ -1,7 +1,15 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, flexStyles, Icon, OutboxStatus, Row, Text} from '../../../components';
+import {
+  Avatar,
+  flexStyles,
+  Icon,
+  OutboxStatus,
+  Row,
+  Text,
+  useIsTextLarge,
+} from '../../../components';
 import type {DisplayedMessage, MessageRow} from '../../../domain/chat/messageRows';
 import {joinDetails} from '../../../domain/text';
 import {useAppSelector, useDateFormats, useMemberNames} from '../../../hooks';
@@ -45,7 +53,7 @@ function SentStatus({
           color={readerCount ? 'primary' : 'textMuted'}
         />
       )}
-      <Text variant="micro" color="textMuted">
+      <Text variant="micro" color="textMuted" style={flexStyles.shrink}>
         {joinDetails(
           formatTime(message.createdAt),
           readerCount !== undefined && (readerCount ? readText : t('chat.sent')),
@@ -72,6 +80,7 @@ export const MessageRowView = memo(function MessageRowContent(props: MessageRowV
   const styles = useStyles();
   const {formatDay, formatTime} = useDateFormats();
   const {getShortName} = useMemberNames();
+  const isTextLarge = useIsTextLarge();
   const hasStatus = isOwn && (endsGroup || message.sendState === 'failed');
 
   return (
@@ -86,7 +95,7 @@ export const MessageRowView = memo(function MessageRowContent(props: MessageRowV
             {startsGroup && <Avatar userId={message.authorId} size={AVATAR_SIZE} />}
           </View>
         )}
-        <View style={[styles.column, isOwn && styles.ownColumn]}>
+        <View style={[styles.column, isOwn && styles.ownColumn, isTextLarge && styles.wideColumn]}>
           {!isOwn && startsGroup && (
             <Row gap={6} style={styles.byline}>
               <Text variant="caption" weight="semiBold" numberOfLines={1} style={flexStyles.shrink}>
@@ -119,5 +128,6 @@ const useStyles = createStyles(({colors}) => ({
   avatar: {width: AVATAR_SIZE},
   column: {flex: 1, alignItems: 'flex-start', gap: 3, paddingRight: 28},
   ownColumn: {alignItems: 'flex-end', paddingRight: 0, paddingLeft: 56},
+  wideColumn: {paddingRight: 0, paddingLeft: 0},
   byline: {maxWidth: '100%', paddingHorizontal: 4},
 }));

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Icon, IconButton, Row, Text, Touchable} from '../../../components';
+import {StyleSheet, View} from 'react-native';
+import {flexStyles, Icon, IconButton, Row, Text, Touchable} from '../../../components';
 import type {IconName} from '../../../components';
 import {toggleReaction} from '../../../core/chat/messageThunks';
 import {selectUserId} from '../../../core/session/sessionSlice';
@@ -24,12 +24,14 @@ function useReactions(message: Message) {
   const {getShortNameOrYou} = useMemberNames();
   const listUserIds = (kind: ReactionKind) =>
     message.reactions.find(reaction => reaction.kind === kind)?.userIds ?? [];
+  const formatNames = (kind: ReactionKind) => listUserIds(kind).map(getShortNameOrYou).join(', ');
   return {
+    formatNames,
     isChosen: (kind: ReactionKind) => listUserIds(kind).includes(userId),
     describeKind: (kind: ReactionKind) =>
       t('chat.reactionLabel', {
         reaction: t(`chat.reactions.${kind}`),
-        names: listUserIds(kind).map(getShortNameOrYou).join(', '),
+        names: formatNames(kind),
       }),
     toggleKind: (kind: ReactionKind) =>
       dispatch(toggleReaction(message, kind)).catch(showErrorToast),
@@ -78,7 +80,7 @@ export function ReactionPicker({
   onPick(): void;
 }) {
   const {t} = useTranslation();
-  const {isChosen, describeKind, toggleKind} = useReactions(message);
+  const {isChosen, describeKind, formatNames, toggleKind} = useReactions(message);
   return (
     <>
       <Row gap={0} style={styles.picker}>
@@ -97,9 +99,16 @@ export function ReactionPicker({
         ))}
       </Row>
       {message.reactions.length > 0 && (
-        <Text variant="caption" color="textMuted" style={styles.reactors}>
-          {message.reactions.map(({kind}) => describeKind(kind)).join('\n')}
-        </Text>
+        <View style={styles.reactors}>
+          {message.reactions.map(({kind}) => (
+            <Row key={kind} accessible aria-label={describeKind(kind)} gap={12}>
+              <Icon name={reactionIcons[kind]} size={16} color="primary" />
+              <Text variant="caption" color="textMuted" style={flexStyles.fill}>
+                {formatNames(kind)}
+              </Text>
+            </Row>
+          ))}
+        </View>
       )}
     </>
   );
@@ -116,6 +125,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },
-  picker: {justifyContent: 'space-between', paddingHorizontal: 8},
-  reactors: {paddingHorizontal: 8},
+  picker: {justifyContent: 'space-between'},
+  reactors: {gap: 4, paddingHorizontal: 12},
 });

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {callApi} from '../../core/callApi';
-import {selectActiveBandId} from '../../core/resources/resourceSelectors';
-import {useAppDispatch, useAppSelector} from '../../hooks';
-import type {Message} from '../../services/api';
+import {callApi} from '../../../core/callApi';
+import {selectActiveBandId} from '../../../core/resources/resourceSelectors';
+import {useAppDispatch, useAppSelector} from '../../../hooks';
+import type {Message} from '../../../services/api';
 
 const DEBOUNCE_MS = 250;
 
