@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {selectCanDeleteFile} from '../../core/files/fileSelectors';
 import {formatFileSize} from '../../domain/files';
-import {useAppSelector, useDateFormats, useMemberNames, useOnlineOnlyAction} from '../../hooks';
+import {joinDetails} from '../../domain/text';
+import {useDateFormats, useMemberNames} from '../../hooks';
 import type {FileItem} from '../../services/api';
 import {IconButton} from '../controls/Button';
-import {ActionSheet} from '../layout/ActionSheet';
 import {ListRow} from '../layout/ListRow';
 import {FileTile, useDownloadPercent} from './FileTile';
 import {useFileActions} from './useFileActions';
@@ -14,11 +13,11 @@ import {useFileActions} from './useFileActions';
 export function useFileSummary(file: FileItem): string {
   const {getShortNameOrYou} = useMemberNames();
   const {formatDay} = useDateFormats();
-  return [
+  return joinDetails(
     getShortNameOrYou(file.uploaderId),
     formatFileSize(file.sizeBytes),
     formatDay(file.createdAt),
-  ].join(' · ');
+  );
 }
 
 export function FileRow({file, onOpenMenu}: {file: FileItem; onOpenMenu(file: FileItem): void}) {
@@ -43,42 +42,6 @@ export function FileRow({file, onOpenMenu}: {file: FileItem; onOpenMenu(file: Fi
           onPress={() => onOpenMenu(file)}
         />
       }
-    />
-  );
-}
-
-export interface FileMenu {
-  /** Stays set while the sheet closes. */
-  file: FileItem;
-  isOpen: boolean;
-}
-
-interface FileMenuSheetProps extends FileMenu {
-  onClose(): void;
-  onDeleted?(): void;
-}
-
-export function FileMenuSheet({file, isOpen, onClose, onDeleted}: FileMenuSheetProps) {
-  const {t} = useTranslation();
-  const {saveFile, shareFile, confirmAndDelete} = useFileActions();
-  const canDelete = useAppSelector(state => selectCanDeleteFile(state, file));
-  const onlineOnly = useOnlineOnlyAction();
-  return (
-    <ActionSheet
-      title={file.name}
-      isOpen={isOpen}
-      onClose={onClose}
-      actions={[
-        {label: t('files.save'), icon: 'tray-arrow-down', onPress: () => saveFile(file)},
-        {label: t('common.share'), icon: 'share-variant-outline', onPress: () => shareFile(file)},
-        canDelete && {
-          label: t('common.delete'),
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          ...onlineOnly,
-          onPress: async () => (await confirmAndDelete(file)) && onDeleted?.(),
-        },
-      ]}
     />
   );
 }

@@ -3,7 +3,14 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
-import {Banner, ErrorState, MissingRecordScreen, ScreenFrame, ScreenHeader} from '../../components';
+import {
+  Banner,
+  ErrorState,
+  MissingRecordScreen,
+  ScreenFrame,
+  ScreenHeader,
+  Text,
+} from '../../components';
 import {FileMenuSheet, useFileActions, useFileSummary} from '../../components/files';
 import {getFileSource, loadDownload} from '../../core/files/downloadThunks';
 import {useAppDispatch, useDownload, useRecord} from '../../hooks';
@@ -45,6 +52,9 @@ function ImageContent({file}: {file: FileItem}) {
           accessible
           accessibilityLabel={t('common.loading')}
         />
+        <Text variant="caption" color="textMuted" align="center">
+          {t('files.downloading', {percent: Math.round((download?.progress ?? 0) * 100)})}
+        </Text>
       </StatusFrame>
     );
   }
@@ -124,6 +134,7 @@ const styles = StyleSheet.create({
   image: {flex: 1, overflow: 'hidden'},
   status: {
     flexGrow: 1,
+    gap: 12,
     justifyContent: 'center',
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: radii.header + sizes.cardGap,

@@ -7,7 +7,7 @@ import {
   FileMenuSheet,
   FileRow,
   FileSourceSheet,
-  UploadCard,
+  UploadList,
   useFileUploads,
 } from '../../components/files';
 import type {FileMenu} from '../../components/files';
@@ -42,9 +42,7 @@ export function useSongFileList(songId: string): SongFileList {
     heading: (
       <>
         <SectionHeader title={t('files.title')} />
-        {fileUploads.uploads.map(upload => (
-          <UploadCard key={upload.id} upload={upload} />
-        ))}
+        <UploadList uploads={fileUploads.uploads} />
       </>
     ),
     sections,
