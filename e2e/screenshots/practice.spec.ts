@@ -52,7 +52,6 @@ test('a log that the server refuses', async ({openApp}) => {
   await getButton(page, 'Log practice').click();
   await getField(page, 'Minutes').fill('30');
   await getButton(page, 'Save').click();
-  await getText(page, 'Not sent').hover();
-  await page.mouse.wheel(0, 500);
+  await getText(page, 'Not sent').waitFor();
   await captureScreen(page, 'practice-failed');
 });

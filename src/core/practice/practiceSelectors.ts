@@ -39,9 +39,11 @@ export const selectPracticeRows = createSelector(
   },
 );
 
-/** The logs that count towards streaks: all but those that the server refused. */
+/** Every log counts towards streaks and totals, except one that the server refused. */
+export const isCounted = (row: PracticeRow) => row.outboxItem?.sendState !== 'failed';
+
 export const selectCountedLogs = createSelector([selectPracticeRows], rows =>
-  rows.filter(row => row.outboxItem?.sendState !== 'failed'),
+  rows.filter(isCounted),
 );
 
 /** today is the device's date, as YYYY-MM-DD. */

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionBar, Button, Card, Hero, ListScreen, ScreenHeader, Text} from '../../components';
 import {
+  isCounted,
   selectCountedLogs,
   selectPracticeRows,
   selectStreaks,
@@ -34,7 +35,7 @@ export function PracticeScreen({navigation}: ScreenProps<'Practice'>) {
     () =>
       Object.values(groupBy(rows, row => row.date.slice(0, 'YYYY-MM'.length))).map(items => ({
         title: moment(items[0].date).format('MMMM YYYY'),
-        detail: t('practice.minutesValue', {minutes: sumBy(items, item => item.minutes)}),
+        detail: t('practice.minutesValue', {minutes: sumBy(items.filter(isCounted), 'minutes')}),
         items,
       })),
     [rows, t],
