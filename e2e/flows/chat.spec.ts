@@ -277,6 +277,25 @@ test('a conversation that outgrows the screen follows new messages', async ({ope
   }
 });
 
+for (const messageCount of [8, 45]) {
+  test(`the last of ${messageCount} messages stays visible when a keyboard takes space`, async ({
+    openApp,
+  }) => {
+    const {bandId, admin, member} = await createTestBand();
+    const messages = await postMessages(admin, bandId, listNumberedTexts(messageCount));
+    const {channelId, id: messageId} = messages[messageCount - 2];
+    await member.call('advanceReadMark', {bandId, channelId, advanceReadMarkRequest: {messageId}});
+    const page = await openApp(member, bandId);
+    const readMarkResponse = page.waitForResponse('**/read-mark');
+    await openConversation(page, 'general');
+    await readMarkResponse;
+
+    await page.setViewportSize({width: 390, height: 400});
+
+    await expect(getText(page, `Message ${messageCount - 1}`)).toBeInViewport();
+  });
+}
+
 test('a long conversation follows new messages, also after a visit to a thread', async ({
   openApp,
 }) => {

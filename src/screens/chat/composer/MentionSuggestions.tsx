@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 import {Avatar, ListRow} from '../../../components';
 import type {Member} from '../../../services/api';
+import {createStyles} from '../../../theme';
 
 /** Typing more of a name finds the other members. */
 const MAX_SUGGESTION_COUNT = 10;
@@ -14,6 +15,7 @@ export function MentionSuggestions({
   onPick(member: Member): void;
 }) {
   const {t} = useTranslation();
+  const styles = useStyles();
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       {members.slice(0, MAX_SUGGESTION_COUNT).map(member => (
@@ -29,4 +31,6 @@ export function MentionSuggestions({
   );
 }
 
-const styles = StyleSheet.create({list: {maxHeight: 136, paddingHorizontal: 6}});
+const useStyles = createStyles(({colors}) => ({
+  list: {maxHeight: 140, paddingHorizontal: 6, borderBottomWidth: 1, borderColor: colors.outline},
+}));

@@ -5,6 +5,7 @@ import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {LayoutChangeEvent} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {Button, flexStyles} from '../../../components';
 import type {RangeScope} from '../../../domain/chat/messageRange';
@@ -82,6 +83,7 @@ export function MessageList({
   const {range, rows} = view;
   const {hasOlder = false, hasNewer = false, parent} = range ?? {};
   const list = useRef<FlashListRef<MessageRow>>(null);
+  const listHeight = useRef(0);
   const olderLoader = usePageLoader(view.key, 'older', hasOlder);
   const newerLoader = usePageLoader(view.key, 'newer', hasNewer);
   const isMotionReduced = useReducedMotion();
@@ -111,11 +113,19 @@ export function MessageList({
     [focusedId, isOneToOne, onOpenActions],
   );
 
+  // FlashList keeps its offset when the keyboard or the composer takes space, which hides the last rows.
+  function keepLatestVisible({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.height < listHeight.current && !hasNewer && lastVisibleIndex === rows.length - 1) {
+      list.current?.scrollToEnd({animated: false});
+    }
+    listHeight.current = layout.height;
+  }
+
   const isFarFromLatest =
     hasNewer ||
     (lastVisibleIndex >= 0 && rows.length - lastVisibleIndex > HIDDEN_ROWS_FOR_JUMP_BUTTON);
   return (
-    <View style={flexStyles.fill}>
+    <View style={flexStyles.fill} onLayout={keepLatestVisible}>
       <FlashList
         ref={list}
         data={rows}
@@ -153,6 +163,7 @@ export function MessageList({
       />
       {isFarFromLatest && (
         <Button
+          variant="outlined"
           size="small"
           icon="arrow-down"
           label={t('chat.jumpToLatest')}

@@ -101,7 +101,7 @@ export function ReactionPicker({
       {message.reactions.length > 0 && (
         <View style={styles.reactors}>
           {message.reactions.map(({kind}) => (
-            <Row key={kind} accessible aria-label={describeKind(kind)} gap={12}>
+            <Row key={kind} accessible aria-label={describeKind(kind)} gap={14}>
               <Icon name={reactionIcons[kind]} size={16} color="primary" />
               <Text variant="caption" color="textMuted" style={flexStyles.fill}>
                 {formatNames(kind)}

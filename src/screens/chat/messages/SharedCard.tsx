@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {IconButton, IconTile, ListRow, useIsTextLarge} from '../../../components';
+import {IconButton, IconTile, ListRow} from '../../../components';
 import {useAppSelector} from '../../../hooks';
 import type {MessageCard} from '../../../services/api';
 import {createStyles} from '../../../theme';
@@ -20,7 +20,6 @@ export function SharedCard({card, onLongPress, onRemove}: SharedCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
   const describeCard = useCardDescriber();
   const description = useAppSelector(state => describeCard(state, card), shallowEqual);
   const title = description?.title ?? t(`chat.cardTypes.${card.type}`);
@@ -38,12 +37,7 @@ export function SharedCard({card, onLongPress, onRemove}: SharedCardProps) {
         title={title}
         subtitle={description?.detail ?? t('chat.cardGone')}
         leading={
-          !isTextLarge && (
-            <IconTile
-              icon={cardTypes[card.type].icon}
-              tone={description ? 'gradient' : 'neutral'}
-            />
-          )
+          <IconTile icon={cardTypes[card.type].icon} tone={description ? 'gradient' : 'neutral'} />
         }
         accessory={
           onRemove && (
