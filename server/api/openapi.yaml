@@ -52,7 +52,7 @@ paths:
         - name: pageBytes
           in: query
           description: The page ends with the version that takes its estimated JSON size
-            to this value. The default is the maximum.
+            to this value. The default is 524288.
           schema:
             type: integer
             format: int64

@@ -43,7 +43,7 @@ paths:
           in: query
           description: >-
             The page ends with the version that takes its estimated JSON size to this value.
-            The default is the maximum.
+            The default is 524288.
           schema: {type: integer, format: int64, minimum: 1, maximum: 8388608}
       responses:
         '200':

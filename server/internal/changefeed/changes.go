@@ -16,8 +16,8 @@ import (
 	"gigbag/server/internal/db"
 )
 
-// defaultPageBytes holds the first sync of a band with 2,000 songs, and is about 2 MB when compressed.
-const defaultPageBytes = 8 << 20
+// defaultPageBytes is about 130 kB when compressed, which arrives within 30 seconds at 40 kbit/s.
+const defaultPageBytes = 512 << 10
 
 var errCursorExpired = apierror.New(http.StatusGone, "cursor_expired", "cursor is not valid here: pull again without one")
 

@@ -42,18 +42,18 @@ func TestPageEndsOnVersionBoundary(t *testing.T) {
 	assert.Equal(t, []bool{true, false}, []bool{firstPage.HasMore, secondPage.HasMore})
 }
 
-func TestDefaultPageHolds10000ShortRecords(t *testing.T) {
+func TestLargestPageHolds10000ShortRecords(t *testing.T) {
 	server := apptest.NewServer(t)
 	band := server.CreateBand()
 	insertDeletions(t, server, 10_000, 1)
 
-	assert.Len(t, band.PullChanges(band.Admin, "").Deletions, 10_000)
+	assert.Len(t, pullPage(band, "", 8<<20).Deletions, 10_000)
 }
 
 func TestDefaultPageIsLimited(t *testing.T) {
 	server := apptest.NewServer(t)
 	band := server.CreateBand()
-	insertDeletions(t, server, 20_000, 1)
+	insertDeletions(t, server, 2000, 1)
 
 	assert.True(t, band.PullChanges(band.Admin, "").HasMore)
 }

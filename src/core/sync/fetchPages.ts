@@ -5,12 +5,12 @@ import {callApi} from '../callApi';
 import type {AppThunk} from '../types';
 import {pullInterrupted, pullResumed} from './interruptedPullsSlice';
 
-/** About 130 kB when compressed, which arrives within the request timeout at 40 kbit/s. */
-const RESUMED_PAGE_BYTES = 512 * 1024;
+/** Holds a band with 2,000 songs. Compressed to about 2 MB, it meets the request timeout at 550 kbit/s. */
+const LARGE_PAGE_BYTES = 8 * 1024 * 1024;
 
 /**
  * Returns every page of changes after firstCursor. When the network fails, the next call with that
- * cursor continues after the last page that arrived, and asks for small pages.
+ * cursor continues after the last page that arrived, with the server's small default pages.
  */
 export const fetchPages =
   (bandId: string, firstCursor: string | undefined): AppThunk<Promise<Changes[]>> =>
@@ -18,7 +18,7 @@ export const fetchPages =
     const interrupted = getState().interruptedPulls[bandId];
     const isResumed = interrupted !== undefined && interrupted.firstCursor === firstCursor;
     const pages = isResumed ? [...interrupted.pages] : [];
-    const pageBytes = isResumed ? RESUMED_PAGE_BYTES : undefined;
+    const pageBytes = isResumed ? undefined : LARGE_PAGE_BYTES;
     if (isResumed) {
       dispatch(pullResumed(bandId));
     }

@@ -26,7 +26,7 @@ async function startBand() {
 it('applies the records and deletions of every page', async () => {
   const {store, listMemberIds} = await startBand();
   mockFetch(route => ({
-    body: route.endsWith('epoch.1')
+    body: route.includes('cursor=epoch.1')
       ? buildChanges({version: 2, hasMore: true, resources: {members: [buildMember('new')]}})
       : buildChanges({version: 3, deletions: [{resourceType: 'members', id: 'old', version: 3}]}),
   }));
@@ -74,7 +74,7 @@ describe('after the network fails on the second page', () => {
   async function interruptPull() {
     const band = await startBand();
     mockFetch(route => {
-      if (route.endsWith('epoch.1')) {
+      if (route.includes('cursor=epoch.1')) {
         return {body: firstPage};
       }
       throw new TypeError('Network request failed');
@@ -90,7 +90,7 @@ describe('after the network fails on the second page', () => {
 
     await store.dispatch(syncBand(testBand.id));
 
-    expect(handler.mock.calls[0][0]).toMatch(/\?cursor=epoch\.2&pageBytes=524288$/);
+    expect(handler.mock.calls[0][0]).toMatch(/\?cursor=epoch\.2$/);
   });
 
   it('applies the pages of both attempts', async () => {
