@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 10,
     paddingVertical: 4,
-    borderRadius: radii.pill,
+    borderRadius: radii.banner,
     flexShrink: 1,
   },
   tagLabel: {flexShrink: 1},
