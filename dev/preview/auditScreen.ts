@@ -50,10 +50,9 @@ function findControlDefect(control: HTMLElement): string | undefined {
     : undefined;
 }
 
-/** A list with scrollEnabled false, as during a row's drag, has hidden overflow and no touch action. */
+/** A ScrollView hides its overflow while a row is dragged, so its method identifies it then. */
 function isVerticalScroller(element: HTMLElement): boolean {
-  const {overflowY, touchAction} = getComputedStyle(element);
-  return overflowY === 'auto' || (overflowY === 'hidden' && touchAction === 'none');
+  return getComputedStyle(element).overflowY === 'auto' || 'getScrollResponder' in element;
 }
 
 /** Compares text with each ancestor up to the first one that scrolls or overlaps by design. */
