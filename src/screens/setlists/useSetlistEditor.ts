@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import {v4 as createUuid} from 'uuid';
 import {editSetlist} from '../../core/setlists/setlistThunks';
 import {moveItem} from '../../domain/setlists';
 import type {OrderedItem} from '../../domain/setlists';
-import {useAppDispatch} from '../../hooks';
+import {showToast, useAppDispatch} from '../../hooks';
 import {fieldLimits} from '../../services/api';
 import type {Song} from '../../services/api';
 
@@ -33,8 +32,8 @@ export function useSetlistEditor(setlistId: string): SetlistEditor {
     const insertItems = (newItems: OrderedItem[], precedingItemId?: string) =>
       editItems(items => {
         if (items.length + newItems.length > maxItems) {
-          const text1 = t('setlists.tooManyRows', {max: maxItems, count: maxItems - items.length});
-          Toast.show({type: 'error', text1});
+          const text = t('setlists.tooManyRows', {max: maxItems, count: maxItems - items.length});
+          showToast(text, 'error');
           return items;
         }
         const precedingIndex = items.findIndex(item => item.id === precedingItemId);
