@@ -18,8 +18,10 @@ import (
 )
 
 const (
-	maxHeaderBytes    = 32 << 10
-	readHeaderTimeout = 10 * time.Second
+	maxHeaderBytes = 32 << 10
+	// readHeaderTimeout also limits the TLS handshake, which is slow when every client reconnects at once.
+	// It matches the app's request timeout, so the server never closes a connection that the app still waits for.
+	readHeaderTimeout = 30 * time.Second
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 30 * time.Second
 )

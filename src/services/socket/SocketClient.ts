@@ -4,7 +4,8 @@ import type {ClientEvents, ServerEvents} from '../api';
 import type {Network} from '../device/types';
 
 export const ACK_TIMEOUT_MS = 10_000;
-const CONNECT_TIMEOUT_MS = 15_000;
+/** A server that all its clients reconnect to can need half of this, and a second attempt would add to its load. */
+const CONNECT_TIMEOUT_MS = 30_000;
 
 type Frame<Events> = {
   [Type in keyof Events]-?: {type: Type; payload: NonNullable<Events[Type]>};
