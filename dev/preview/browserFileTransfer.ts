@@ -80,8 +80,14 @@ async function cropCentre(file: PickedFile, sizePx: number): Promise<PickedFile>
   return {uri: URL.createObjectURL(blob), name: 'photo.jpg', mime: blob.type, sizeBytes: blob.size};
 }
 
+/** Set it to "denied" to try a refusal. */
+const PHOTO_PERMISSION_KEY = 'gigbag.photoPermission';
+
 export const browserPhotoPicker: PhotoPicker = {
   async pickPhoto({squareSizePx}) {
+    if (localStorage.getItem(PHOTO_PERMISSION_KEY) === 'denied') {
+      return {status: 'denied'};
+    }
     const [file] = await browserFilePicker.pickFiles({allowsMultiple: false});
     if (!file) {
       return {status: 'cancelled'};

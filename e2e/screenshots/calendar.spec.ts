@@ -1,4 +1,5 @@
 import type {Page, Route} from '@playwright/test';
+import {calendarSyncFinished} from '../../src/core/calendar/deviceCalendarSlice';
 import {
   blockDates,
   buildPeriod,
@@ -161,6 +162,11 @@ test('the subscription link', async ({openApp}) => {
   await getButton(page, 'Create my link').click();
   await getButton(page, 'Copy link').waitFor();
   await captureScreen(page, 'calendar-sync');
+  await page.evaluate(
+    action => window.gigbag.core.store.dispatch(action),
+    calendarSyncFinished({hasFailed: true}),
+  );
+  await captureScreen(page, 'calendar-sync-device-failed');
 });
 
 test('a large band', async ({openApp}) => {

@@ -221,3 +221,19 @@ test('a new band, offline on a narrow phone', async ({openApp}) => {
   await getButton(page, 'Back').click();
   await captureScreen(page, 'chat-list-offline');
 });
+
+test('a direct message with a former member', async ({openApp}) => {
+  const {bandId, admin, member} = await createTestBand();
+  const {id: channelId} = await member.call('createChannel', {
+    bandId,
+    createChannelRequest: {id: randomUUID(), kind: 'dm', memberIds: [admin.user.id]},
+  });
+  await member.call('sendMessage', {
+    bandId,
+    channelId,
+    sendMessageRequest: {id: randomUUID(), text: 'Thanks for everything. Keep the stand.'},
+  });
+  await admin.call('removeMember', {bandId, userId: member.user.id});
+  const page = await openConversation(await openApp(admin, bandId), 'Ben Ortiz');
+  await captureScreen(page, 'chat-former-member');
+});

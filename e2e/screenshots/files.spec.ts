@@ -104,3 +104,24 @@ test('another member’s image, as a member', async ({openApp}) => {
   await expect(getText(page, 'This file was deleted')).toBeVisible();
   await captureScreen(page, 'files-preview-deleted');
 });
+
+test('a damaged image', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  await uploadFile(admin, {bandId}, new File([posterBytes.subarray(0, 20)], 'Poster.png'));
+  const page = await openApp(admin, bandId);
+  await openMoreItem(page, 'Files');
+  await getButton(page, /^Poster\.png/).click();
+  await getText(page, /^The file seems to be damaged/).waitFor();
+  await captureScreen(page, 'files-preview-damaged');
+});
+
+test('denied access to photos', async ({openApp}) => {
+  const {bandId, admin} = await createTestBand();
+  const page = await openApp(admin, bandId);
+  await page.evaluate(() => localStorage.setItem('gigbag.photoPermission', 'denied'));
+  await openMoreItem(page, 'Files');
+  await getButton(page, 'Upload a file').click();
+  await getButton(page, /^Choose a photo/).click();
+  await getButton(page, 'Open settings').waitFor();
+  await captureScreen(page, 'files-photos-denied');
+});

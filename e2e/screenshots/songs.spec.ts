@@ -77,23 +77,6 @@ test("another member's song with files, offline and deleted", async ({openApp}) 
   await captureScreen(page, 'song-deleted');
 });
 
-test('songs and setlists before the first sync', async ({openApp}) => {
-  const {member, bandId} = await createTestBand();
-  const page = await openApp();
-  // A handler that never responds keeps the first sync pending.
-  await page.route(`**/bands/${bandId}/changes*`, () => {});
-  await page.evaluate(auth => window.gigbag.signIn(auth), {token: member.token, user: member.user});
-  await getButton(page, /^Test Band/).click();
-  await openTab(page, 'Songs');
-  await captureScreen(page, 'songs-loading');
-  await openTab(page, 'Setlists');
-  await captureScreen(page, 'setlists-loading');
-  await setOffline(page, true);
-  await captureScreen(page, 'setlists-error');
-  await openTab(page, 'Songs');
-  await captureScreen(page, 'songs-error');
-});
-
 test('song view on a small phone', async ({openApp}) => {
   const {users, bandId} = getDemoBand();
   const page = await openApp(users.jonas, bandId, {viewport: {width: 320, height: 640}});

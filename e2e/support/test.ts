@@ -15,22 +15,27 @@ export type OpenApp = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
-/** Prints the page's warnings and errors, except failed requests and the browser's lack of a native driver. */
-function printWarning(message: ConsoleMessage): void {
-  const isExpected =
-    /^(Failed to load resource|WebSocket connection|Animated: `useNativeDriver`)/.test(
-      message.text(),
-    );
-  const isWarning = ['warning', 'error'].includes(message.type()) && !isExpected;
-  if (isWarning && process.env.PREVIEW_MODE === 'development') {
-    process.stderr.write(`console.${message.type()}: ${message.text()}\n`);
-  }
+const EXPECTED_WARNINGS = [
+  // Tests fail requests on purpose.
+  /^(Failed to load resource|WebSocket connection)/,
+  // A browser has no native animation driver.
+  /^Animated: `useNativeDriver`/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+  // React reports the error that crashScreen causes.
+  /isMalformed/,
+];
+
+function isUnexpectedWarning(message: ConsoleMessage): boolean {
+  return (
+    ['warning', 'error'].includes(message.type()) &&
+    !EXPECTED_WARNINGS.some(pattern => pattern.test(message.text()))
+  );
 }
 
 export const test = base.extend<{openApp: OpenApp}>({
   openApp: async ({browser}, provide) => {
     const contexts: BrowserContext[] = [];
-    const pageErrors: Error[] = [];
+    const pageErrors: (Error | string)[] = [];
     await provide(async (client, bandId, options) => {
       const context = await browser.newContext({
         viewport: {width: 390, height: 844},
@@ -42,7 +47,11 @@ export const test = base.extend<{openApp: OpenApp}>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
-      page.on('console', printWarning);
+      page.on('console', message => {
+        if (isUnexpectedWarning(message)) {
+          pageErrors.push(message.text());
+        }
+      });
       await page.goto(getServices().previewUrl);
       if (client) {
         const auth = {token: client.token, user: client.user};
