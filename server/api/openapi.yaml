@@ -1109,6 +1109,8 @@ paths:
       operationId: deleteKittyEntry
       summary: Withdraws the caller's own pending entry. Any other status gets 409
         entry_not_pending.
+      description: An unknown ID gets 404 not_found, after which the caller's create
+        with that ID gets 410 resource_deleted.
       responses:
         "200":
           $ref: "#/components/responses/Deleted"
@@ -1639,6 +1641,8 @@ paths:
     delete:
       operationId: deletePracticeLog
       summary: Deletes one of the caller's logs.
+      description: An unknown ID gets 404 not_found, after which the caller's create
+        with that ID gets 410 resource_deleted.
       responses:
         "200":
           $ref: "#/components/responses/Deleted"

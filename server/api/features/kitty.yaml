@@ -55,6 +55,7 @@ paths:
     delete:
       operationId: deleteKittyEntry
       summary: Withdraws the caller's own pending entry. Any other status gets 409 entry_not_pending.
+      description: An unknown ID gets 404 not_found, after which the caller's create with that ID gets 410 resource_deleted.
       responses:
         '200': {$ref: '#/components/responses/Deleted'}
         default: {$ref: '#/components/responses/Error'}

@@ -55,6 +55,7 @@ paths:
     delete:
       operationId: deletePracticeLog
       summary: Deletes one of the caller's logs.
+      description: An unknown ID gets 404 not_found, after which the caller's create with that ID gets 410 resource_deleted.
       responses:
         '200': {$ref: '#/components/responses/Deleted'}
         default: {$ref: '#/components/responses/Error'}

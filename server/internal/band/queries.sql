@@ -20,8 +20,9 @@ UPDATE bands SET name = $2, genre = $3, currency = $4 WHERE id = $1 RETURNING *;
 -- name: SetInviteCode :exec
 UPDATE bands SET invite_code = $2 WHERE id = $1;
 
--- name: HasResourceOfType :one
-SELECT EXISTS (SELECT FROM band_changes WHERE band_id = $1 AND resource_type = $2);
+-- name: HasPublicResourceOfType :one
+-- Deleted resources count. The hidden tombstone of an ID that was never stored does not.
+SELECT EXISTS (SELECT FROM band_changes WHERE band_id = $1 AND resource_type = $2 AND visible_to IS NULL);
 
 -- name: ActivateMembership :exec
 INSERT INTO memberships (band_id, user_id, role, status, version) VALUES ($1, $2, $3, 'active', $4)

@@ -121,7 +121,7 @@ func (s *service) deleteBand(ctx context.Context, member changefeed.Member) erro
 }
 
 func validateCurrencyChange(ctx context.Context, tx *changefeed.Transaction, code string) error {
-	hasEntries, err := tx.Queries.HasResourceOfType(ctx, db.HasResourceOfTypeParams{
+	hasEntries, err := tx.Queries.HasPublicResourceOfType(ctx, db.HasPublicResourceOfTypeParams{
 		BandID: tx.Member.BandID, ResourceType: string(changefeed.KittyEntries),
 	})
 	if err != nil {

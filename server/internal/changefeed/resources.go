@@ -2,13 +2,11 @@ package changefeed
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
 
-	"gigbag/server/internal/api"
 	"gigbag/server/internal/apierror"
 	"gigbag/server/internal/db"
 )
@@ -61,26 +59,6 @@ func (t *Transaction) RequireExisting(ctx context.Context, resourceType Resource
 		return apierror.ErrResourceDeleted
 	}
 	return nil
-}
-
-// DeleteResource serves the DELETE route of the record id. deleteRow checks the actor's permission and deletes
-// the row. It is not called for a record that is already deleted, so the request is safe to repeat.
-func (f *Feed) DeleteResource(
-	ctx context.Context, member Member, resourceType ResourceType, id uuid.UUID,
-	deleteRow func(ctx context.Context, tx *Transaction, id uuid.UUID) error,
-) (api.DeletedJSONResponse, error) {
-	return RunBandTransaction(ctx, f, member, func(tx *Transaction) (api.DeletedJSONResponse, error) {
-		deletion := api.DeletedJSONResponse{ResourceType: string(resourceType), ID: id, Version: tx.Version}
-		err := tx.RequireExisting(ctx, resourceType, id)
-		if errors.Is(err, apierror.ErrResourceDeleted) {
-			return deletion, nil
-		}
-		if err != nil {
-			return deletion, err
-		}
-		tx.MarkDeleted(resourceType, id)
-		return deletion, deleteRow(ctx, tx, id)
-	})
 }
 
 // RequireReferences returns a 400 for field unless each of ids belongs to the band and is visible to the actor.

@@ -247,3 +247,39 @@ func TestConfirmedEntryCannotBeDeleted(t *testing.T) {
 
 	band.Admin.Delete(getEntryPath(band, entry)).RequireError(http.StatusConflict, "entry_not_pending")
 }
+
+// deleteUnknownEntry returns the ID whose deletion author has requested before any create.
+func deleteUnknownEntry(band *apptest.Band, author *apptest.Client) uuid.UUID {
+	id := uuid.New()
+	author.Delete(getEntryPath(band, api.KittyEntry{ID: id})).RequireError(http.StatusNotFound, "not_found")
+	return id
+}
+
+func TestCreateEntryThatArrivesAfterItsDeletionIsRefused(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+	id := deleteUnknownEntry(band, band.Admin)
+
+	postEntry(band, band.Admin, apptest.JSON{"id": id}).RequireError(http.StatusGone, "resource_deleted")
+}
+
+func TestDeletionOfUnknownEntryIsNotSynced(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+
+	deleteUnknownEntry(band, band.Admin)
+
+	assert.Empty(t, band.PullChanges(band.Admin, "").Deletions)
+}
+
+func TestRepeatedDeletionOfUnknownEntryIsNotFound(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+	id := deleteUnknownEntry(band, band.Admin)
+
+	band.Admin.Delete(getEntryPath(band, api.KittyEntry{ID: id})).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestDeletionOfUnknownEntryDoesNotLockTheCurrency(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+	deleteUnknownEntry(band, band.Admin)
+
+	band.Admin.Patch(band.Path, apptest.JSON{"currency": "EUR"}).RequireStatus(http.StatusOK)
+}

@@ -80,7 +80,7 @@ func (s *service) setEntryStatus(ctx context.Context, member changefeed.Member, 
 }
 
 func (s *service) deleteEntry(ctx context.Context, member changefeed.Member, entryID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return s.feed.DeleteResource(ctx, member, changefeed.KittyEntries, entryID, deletePendingEntry)
+	return s.feed.WithdrawResource(ctx, member, changefeed.KittyEntries, entryID, deletePendingEntry)
 }
 
 // insertEntry stores request as confirmed when the actor is an admin, and otherwise as pending.

@@ -113,6 +113,24 @@ func TestReplayDoesNotRestoreDeletedLog(t *testing.T) {
 	postLog(band, band.Admin, apptest.JSON{"id": id}).RequireError(http.StatusGone, "resource_deleted")
 }
 
+func TestCreateLogThatArrivesAfterItsDeletionIsRefused(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+	id := uuid.New()
+	band.Admin.Delete(band.Path+"/practice-logs/"+id.String()).RequireError(http.StatusNotFound, "not_found")
+
+	postLog(band, band.Admin, apptest.JSON{"id": id}).RequireError(http.StatusGone, "resource_deleted")
+}
+
+func TestRefusedDeletionOfAnotherMembersLogLeavesItSynced(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+	member := band.AddMember("B")
+	_, path := createLog(band, member)
+
+	band.Admin.Delete(path).RequireStatus(http.StatusNotFound)
+
+	assert.Len(t, band.PullChanges(member, "").Resources.PracticeLogs, 1)
+}
+
 func TestAccountDeletionErasesOnlyThatUsersLogs(t *testing.T) {
 	server := apptest.NewServer(t)
 	band := server.CreateBand()

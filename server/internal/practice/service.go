@@ -81,7 +81,7 @@ func (s *service) updateLog(ctx context.Context, member changefeed.Member, logID
 }
 
 func (s *service) deleteLog(ctx context.Context, member changefeed.Member, logID uuid.UUID) (api.DeletedJSONResponse, error) {
-	return s.feed.DeleteResource(ctx, member, changefeed.PracticeLogs, logID, deleteLogRow)
+	return s.feed.WithdrawResource(ctx, member, changefeed.PracticeLogs, logID, deleteLogRow)
 }
 
 func deleteLogRow(ctx context.Context, tx *changefeed.Transaction, logID uuid.UUID) error {

@@ -78,6 +78,18 @@ func TestImportSkipsTheSameTitleAndArtistInAnotherCase(t *testing.T) {
 	assert.Equal(t, "Herons", *added[0].Artist)
 }
 
+func TestImportSkipsAnUpperCaseTitleWithSpecialCasing(t *testing.T) {
+	band := apptest.NewServer(t).CreateBand()
+
+	for storedTitle, importedTitle := range map[string]string{"iki": "İKİ", "οδοσ": "ΟΔΟΣ"} {
+		createSong(band, band.Admin, apptest.JSON{"title": storedTitle})
+
+		added := importSongs(band, uuid.New(), []apptest.JSON{{"id": uuid.New(), "title": importedTitle}})
+
+		assert.Empty(t, added, importedTitle)
+	}
+}
+
 func TestRepeatedBatchNeverRestoresADeletedSong(t *testing.T) {
 	band := apptest.NewServer(t).CreateBand()
 	importID, songs := uuid.New(), newSongBodies(0, 1)

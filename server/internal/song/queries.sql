@@ -9,8 +9,8 @@ SELECT * FROM songs WHERE band_id = $1 AND id = $2;
 
 -- name: ListSongNamesByTitle :many
 SELECT title, artist FROM songs
-WHERE band_id = @band_id AND lower(title COLLATE "und-x-icu") = ANY (ARRAY(
-    SELECT lower(requested_title COLLATE "und-x-icu") FROM unnest(@titles::text[]) AS requested_title
+WHERE band_id = @band_id AND lower_code_points(title) = ANY (ARRAY(
+    SELECT lower_code_points(requested_title) FROM unnest(@titles::text[]) AS requested_title
 ));
 
 -- name: InsertSongs :copyfrom
