@@ -12,7 +12,7 @@ import {buildChannel, buildMessage} from './chatRecords';
 const PAGE_SIZE = 50;
 const CHANGES_PAGE_SIZE = 200;
 
-/** An in-process server for one band with one channel, whose socket can be told to fail. */
+/** An in-process server for one band with one channel, with injectable socket faults. */
 export class StandInChatServer {
   readonly messages: Message[] = [];
   /** The id of every message.send frame, repeats included. */

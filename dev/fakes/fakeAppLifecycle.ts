@@ -5,13 +5,13 @@ export function createFakeAppLifecycle(): AppLifecycle & {
   setIsInForeground(isInForeground: boolean): void;
 } {
   const emitter = createEmitter<boolean>();
-  let currentStatus = true;
+  let currentIsInForeground = true;
   return {
-    isInForeground: () => currentStatus,
+    isInForeground: () => currentIsInForeground,
     subscribe: emitter.subscribe,
     openSettings: async () => {},
     setIsInForeground(isInForeground) {
-      currentStatus = isInForeground;
+      currentIsInForeground = isInForeground;
       emitter.emit(isInForeground);
     },
   };

@@ -5,14 +5,14 @@ import {createEmitter} from './createEmitter';
 /** Opens real sockets from Node. Only the reported status is fake. */
 export function createFakeNetwork(): Network & {setHasNetwork(hasNetwork: boolean): void} {
   const emitter = createEmitter<boolean>();
-  let currentStatus = true;
+  let currentHasNetwork = true;
   return {
     subscribe(listener) {
-      listener(currentStatus);
+      listener(currentHasNetwork);
       return emitter.subscribe(listener);
     },
     setHasNetwork(hasNetwork) {
-      currentStatus = hasNetwork;
+      currentHasNetwork = hasNetwork;
       emitter.emit(hasNetwork);
     },
     sendRequest: request => fetch(request),

@@ -32,8 +32,12 @@ type Middleware = (
   next: () => void,
 ) => void;
 
-/** Serves the page for every path that middleware leaves, so that sign-in links open the app. */
-async function listen(port: number, page: string, middleware: Middleware): Promise<http.Server> {
+/** Serves the page for every path that middleware does not handle, so that sign-in links open the app. */
+async function startPageServer(
+  port: number,
+  page: string,
+  middleware: Middleware,
+): Promise<http.Server> {
   const server = http.createServer((request, response) =>
     middleware(request, response, () => response.setHeader('Content-Type', 'text/html').end(page)),
   );
@@ -49,7 +53,7 @@ export async function startLivePreview(port: number, serverUrl: string): Promise
     {watch: true},
   );
   const page = renderPage(serverUrl, '/dev/preview/index.bundle?platform=web&dev=true&lazy=false');
-  const server = await listen(port, page, metro.middleware as Middleware);
+  const server = await startPageServer(port, page, metro.middleware as Middleware);
   return {stop: () => Promise.all([server.close(), metro.end()])};
 }
 
@@ -69,7 +73,7 @@ export async function startBuiltPreview(
   fs.mkdirSync(buildDirectory, {recursive: true});
   fs.writeFileSync(path.join(buildDirectory, 'bundle.js'), code);
   const serveProject = serveStatic(projectRoot);
-  const server = await listen(
+  const server = await startPageServer(
     port,
     renderPage(serverUrl, '/assets/build/preview/bundle.js'),
     (request, response, next) => {

@@ -23,7 +23,7 @@ export interface ApiClient extends AuthResult {
 }
 
 /** Returns a function that calls the app's generated endpoints, and rejects with an ApiError. */
-export function createCallApi(serverUrl: string, token: string | null): CallApi {
+function createCallApi(serverUrl: string, token: string | null): CallApi {
   const session = {serverUrl, token};
   const store = configureStore({
     reducer: {session: () => session, [api.reducerPath]: api.reducer},

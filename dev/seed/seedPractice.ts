@@ -14,8 +14,8 @@ const NOTES = [
   '',
 ];
 
-/** Runs of practice days, as days ago from the first up to but excluding the second. */
-const runsByUser: Partial<Record<DemoUserName, [number, number][]>> = {
+/** Half-open ranges [start, end) of consecutive practice days, counted in days before today. */
+const dayRangesByUser: Partial<Record<DemoUserName, [number, number][]>> = {
   nia: [
     [0, 12],
     [14, 17],
@@ -40,8 +40,8 @@ const runsByUser: Partial<Record<DemoUserName, [number, number][]>> = {
 
 export const seedPractice: SeedStep = async ({bandId, users}) => {
   const {items: songs} = await users.nia.call('listSongs', {bandId});
-  for (const [name, runs] of Object.entries(runsByUser)) {
-    for (const daysAgo of runs.flatMap(([start, end]) => range(start, end))) {
+  for (const [name, dayRanges] of Object.entries(dayRangesByUser)) {
+    for (const daysAgo of dayRanges.flatMap(([start, end]) => range(start, end))) {
       const isWarmUp = daysAgo % NOTES.length === 1;
       await users[name as DemoUserName].call('createPracticeLog', {
         bandId,

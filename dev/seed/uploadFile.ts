@@ -4,7 +4,7 @@ import path from 'node:path';
 import type {FileItem} from '../../src/services/api';
 import type {ApiClient} from './ApiClient';
 
-/** A picture, drawn for the demo band. */
+/** The demo band's poster, as PNG. */
 export const posterBytes = new Uint8Array(fs.readFileSync(path.join(__dirname, 'demoPoster.png')));
 
 export async function uploadFile(

@@ -30,7 +30,9 @@ const listMessageTexts = ({state, channelId}: Phone) =>
   state.chat.caches[channelId].messages.map(message => message.text);
 
 /** Returns an offline phone whose cache holds changes that the restore has undone. */
-async function restoreBehindPhone(beforeRestore?: (phone: Phone) => Promise<void>): Promise<Phone> {
+async function createPhoneAheadOfRestore(
+  beforeRestore?: (phone: Phone) => Promise<void>,
+): Promise<Phone> {
   const [phone] = await startBand(1);
   const songId = await addSong(phone, 'before the backup');
   await sendMessage(phone, 'before the backup');
@@ -51,7 +53,7 @@ async function queueOneOfEachKind(phone: Phone): Promise<void> {
 }
 
 it('replaces the cache with the restored data, also when the band has passed the cached version', async () => {
-  const phone = await restoreBehindPhone();
+  const phone = await createPhoneAheadOfRestore();
   const newTexts = ['1', '2', '3', '4', '5'];
   for (const text of newTexts) {
     await sendMessage(phone, text);
@@ -65,7 +67,7 @@ it('replaces the cache with the restored data, also when the band has passed the
 });
 
 it('sends the outbox after a restore', async () => {
-  const phone = await restoreBehindPhone();
+  const phone = await createPhoneAheadOfRestore();
   await queueOneOfEachKind(phone);
 
   phone.device.network.setHasNetwork(true);
@@ -78,7 +80,7 @@ it('sends the outbox after a restore', async () => {
 });
 
 it('keeps the outbox of a session that the backup lacks, and sends it after the next sign-in', async () => {
-  const phone = await restoreBehindPhone(newSessionPhone => newSessionPhone.signIn());
+  const phone = await createPhoneAheadOfRestore(newSessionPhone => newSessionPhone.signIn());
   await queueOneOfEachKind(phone);
   phone.device.network.setHasNetwork(true);
   await waitUntilPasses(() => expect(selectIsSignedIn(phone.state)).toBe(false));
@@ -95,7 +97,7 @@ it('keeps the outbox of a session that the backup lacks, and sends it after the 
 it.each(['chat', 'resources'])(
   'converges when the app is killed before it has stored the replaced %s slice',
   async sliceName => {
-    const phone = await restoreBehindPhone();
+    const phone = await createPhoneAheadOfRestore();
     phone.blocksWrite = key => JSON.parse(key)[0] === sliceName;
     phone.device.network.setHasNetwork(true);
     await waitUntilPasses(() => expect(listMessageTexts(phone)).toEqual(['before the backup']));

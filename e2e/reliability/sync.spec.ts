@@ -19,7 +19,11 @@ const {startBand, killPhones} = setUpCluster();
 /** choice selects the record that an action applies to. */
 type Action = (phone: Phone, choice: number) => Promise<unknown> | void;
 
-function withItem<Item>(items: Item[], choice: number, apply: (item: Item) => Promise<void>) {
+function applyToChosenItem<Item>(
+  items: Item[],
+  choice: number,
+  apply: (item: Item) => Promise<void>,
+) {
   return items.length > 0 ? apply(items[choice % items.length]) : undefined;
 }
 
@@ -34,19 +38,21 @@ const createSongFields = (choice: number) => ({title: `Song ${choice}`, key: 'A'
 const requestActions: Record<string, Action> = {
   createSong: (phone, choice) => phone.dispatch(createSong(randomUUID(), createSongFields(choice))),
   updateSong: (phone, choice) =>
-    withItem(listSongs(phone), choice, song =>
+    applyToChosenItem(listSongs(phone), choice, song =>
       phone.dispatch(updateSong(song.id, song.version, createSongFields(choice))),
     ),
   deleteSong: (phone, choice) =>
-    withItem(listSongs(phone), choice, song => phone.dispatch(deleteSong(song.id))),
+    applyToChosenItem(listSongs(phone), choice, song => phone.dispatch(deleteSong(song.id))),
   editMessage: (phone, choice) =>
-    withItem(listOwnMessages(phone), choice, message =>
+    applyToChosenItem(listOwnMessages(phone), choice, message =>
       phone.dispatch(editMessage(message, `Edit ${choice}`)),
     ),
   deleteMessage: (phone, choice) =>
-    withItem(listOwnMessages(phone), choice, message => phone.dispatch(deleteMessage(message))),
+    applyToChosenItem(listOwnMessages(phone), choice, message =>
+      phone.dispatch(deleteMessage(message)),
+    ),
   toggleReaction: (phone, choice) =>
-    withItem(listMessages(phone), choice, message =>
+    applyToChosenItem(listMessages(phone), choice, message =>
       phone.dispatch(toggleReaction(message, 'fire')),
     ),
   pull: phone => phone.dispatch(syncAllBands()),
@@ -91,7 +97,7 @@ const scenarioArbitrary = fc.record({
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Delays or loses responses after the server has acted, and drops events. Returns the function that ends this. */
+/** Delays or loses responses after the server has acted, and drops events. Returns a function that ends the faults. */
 function injectFaults(phones: Phone[], scenario: Scenario): () => void {
   const [responseFaults, eventLosses] = [[...scenario.responseFaults], [...scenario.eventLosses]];
   const realFetch = globalThis.fetch;

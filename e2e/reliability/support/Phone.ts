@@ -14,7 +14,7 @@ import {startSession} from '../../../src/core/session/sessionThunks';
 import type {CacheStorage, Network} from '../../../src/services/device/types';
 import {waitUntilPasses} from './waitUntil';
 
-export const PASSWORD = 'correct horse battery';
+const PASSWORD = 'correct horse battery';
 export const OUTBOX_KINDS = ['message', 'practiceLog', 'kittyEntry'] satisfies OutboxKind[];
 type QueuedKind = (typeof OUTBOX_KINDS)[number];
 
@@ -104,12 +104,12 @@ export class Phone {
 
   private createCore(): Core {
     const storage = this.device.cacheStorage;
-    const write = (keys: string[], apply: () => Promise<void>) =>
+    const writeUnlessBlocked = (keys: string[], apply: () => Promise<void>) =>
       this.core !== core || keys.some(this.blocksWrite) ? new Promise<void>(() => {}) : apply();
     const cacheStorage: CacheStorage = {
       ...storage,
-      setMany: entries => write(Object.keys(entries), () => storage.setMany(entries)),
-      removeMany: keys => write(keys, () => storage.removeMany(keys)),
+      setMany: entries => writeUnlessBlocked(Object.keys(entries), () => storage.setMany(entries)),
+      removeMany: keys => writeUnlessBlocked(keys, () => storage.removeMany(keys)),
     };
     const core: Core = createCore({
       device: {

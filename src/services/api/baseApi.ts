@@ -11,7 +11,7 @@ interface StateWithSession {
   session: {serverUrl: string; token: string | null};
 }
 
-/** What the endpoints need of the store's thunk argument. */
+/** The part of the store's thunk argument that the endpoints use. */
 export interface ApiExtra {
   device: {network: Pick<Network, 'sendRequest'>};
 }
@@ -28,7 +28,7 @@ function toApiError(error: FetchBaseQueryError, request: Request | undefined): A
   if (request?.signal?.aborted) {
     return createNoResponseError('timeout', `request got no response in ${REQUEST_TIMEOUT_MS} ms`);
   }
-  // Any other response came from something in between, such as a proxy or a venue's Wi-Fi login page.
+  // Any other response came from an intermediary, such as a proxy or a venue's Wi-Fi login page.
   return createNoResponseError('unreachable', `request got no API response (${error.status})`);
 }
 

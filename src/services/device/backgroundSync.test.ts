@@ -23,5 +23,6 @@ it('finishes a timed-out headless task without running it', async () => {
 
   await runHeadlessTask({taskId: 'late', timeout: true});
 
-  expect([task.mock.calls, BackgroundFetch.finish.mock.lastCall]).toEqual([[], ['late']]);
+  expect(task).not.toHaveBeenCalled();
+  expect(BackgroundFetch.finish).toHaveBeenLastCalledWith('late');
 });

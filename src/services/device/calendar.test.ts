@@ -58,11 +58,17 @@ it('treats a partial grant as denied', async () => {
   expect(await calendar.requestPermission()).toBe(false);
 });
 
-it('creates an entry in the writable primary calendar, in the form that both platforms read', async () => {
+it('creates an entry in the writable primary calendar', async () => {
+  await calendar.saveEntry(entry);
+
+  expect(getSavedDetails().calendarId).toBe('3');
+});
+
+it('saves an entry in the form that both platforms read', async () => {
   await calendar.saveEntry(entry);
 
   expect(getSavedDetails()).toStrictEqual({
-    calendarId: '3',
+    calendarId: expect.any(String),
     startDate: '2027-03-20T19:00:00.000Z',
     endDate: '2027-03-20T22:00:00.000Z',
     timeZone: 'Europe/London',

@@ -50,20 +50,34 @@ describe('downloadFile', () => {
     );
   });
 
-  it('returns a refusal and stores nothing', async () => {
+  it('returns the status and body of a refusal', async () => {
     const response = await startDownload(Promise.resolve({statusCode: 403, body: '{}'})).response;
 
     expect(response).toEqual({status: 403, body: '{}'});
+  });
+
+  it('stores no file after a refusal', async () => {
+    await startDownload(Promise.resolve({statusCode: 403})).response;
+
     expect(fileSystem.moveFile).not.toHaveBeenCalled();
   });
 
-  it('rejects and removes the partial file when iOS reports a resumable interruption', async () => {
+  it('rejects when iOS reports a resumable interruption', async () => {
     const {started, response} = startDownload(new Promise(() => {}));
     await started;
 
     getDownloadOptions().resumable?.({jobId: 7});
 
     await expect(response).rejects.toThrow('interrupted');
+  });
+
+  it('removes the partial file of a failed download', async () => {
+    const {started, response} = startDownload(new Promise(() => {}));
+    await started;
+
+    getDownloadOptions().resumable?.({jobId: 7});
+    await Promise.allSettled([response]);
+
     expect(fileSystem.unlink).toHaveBeenCalledWith(getDownloadOptions().toFile);
   });
 

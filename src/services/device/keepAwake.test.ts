@@ -6,10 +6,17 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-it('keeps the screen on until it is released', () => {
-  const release = keepAwake.acquire();
+beforeEach(() => jest.clearAllMocks());
+
+it('keeps the screen on after acquire', () => {
+  keepAwake.acquire();
+
   expect(activateKeepAwake).toHaveBeenCalled();
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
+it('lets the screen turn off after the release', () => {
+  const release = keepAwake.acquire();
 
   release();
 

@@ -13,7 +13,7 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  /** The name under which Android lets the user tune this sort of notification. */
+  /** The Android notification channel, which the user configures in the system settings. */
   category: {id: string; name: string};
   target: NotificationTarget;
 }
@@ -40,6 +40,6 @@ export interface PushService {
 }
 
 export interface BackgroundSync {
-  /** Makes the system run task from time to time while the app is closed. */
+  /** Makes the system run task periodically while the app is closed. */
   register(task: () => Promise<void>): void;
 }

@@ -39,16 +39,18 @@ it.each([
   );
 });
 
-it('reports a press and ignores a dismissal', async () => {
+it.each([
+  ['reports a press', EventType.PRESS, [[target]]],
+  ['ignores a dismissal', EventType.DISMISSED, []],
+])('%s', async (_name, type, expectedCalls) => {
   notifee.getInitialNotification.mockResolvedValueOnce(null);
   const listener = jest.fn();
   notifications.onPress(listener);
   const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
 
-  await handleEvent({type: EventType.DISMISSED, detail: {notification: pressed}});
-  await handleEvent({type: EventType.PRESS, detail: {notification: pressed}});
+  await handleEvent({type, detail: {notification: pressed}});
 
-  expect(listener.mock.calls).toEqual([[target]]);
+  expect(listener.mock.calls).toEqual(expectedCalls);
 });
 
 it('reports the press that started the app', async () => {

@@ -7,15 +7,16 @@ export function sendXhr(
   {url, signal}: {url: string; signal?: AbortSignal},
 ): Promise<TransferResponse> {
   return new Promise((resolve, reject) => {
-    const rejectWith = (outcome: string) => () => reject(new Error(`request to ${url} ${outcome}`));
+    const createRejector = (outcome: string) => () =>
+      reject(new Error(`request to ${url} ${outcome}`));
     if (signal?.aborted) {
-      rejectWith('was aborted')();
+      createRejector('was aborted')();
       return;
     }
     xhr.onload = () => resolve({status: xhr.status, body: xhr.responseText});
-    xhr.onerror = rejectWith('got no response');
-    xhr.ontimeout = rejectWith('timed out');
-    xhr.onabort = rejectWith('was aborted');
+    xhr.onerror = createRejector('got no response');
+    xhr.ontimeout = createRejector('timed out');
+    xhr.onabort = createRejector('was aborted');
     signal?.addEventListener('abort', () => xhr.abort());
     xhr.send(body);
   });

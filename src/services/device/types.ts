@@ -1,8 +1,8 @@
-import type {BackgroundSync, Notifications, PushService} from './notificationTypes';
 import type {ComponentType} from 'react';
 import type {ViewProps} from 'react-native';
 import type {DeviceCalendar} from './calendarTypes';
 import type {FileTransfer, FileViewer, PhotoPicker} from './fileTypes';
+import type {BackgroundSync, Notifications, PushService} from './notificationTypes';
 
 export type Unsubscribe = () => void;
 
@@ -23,7 +23,7 @@ export interface CacheStorage {
 export interface Network {
   /** Calls listener with the current status, and then with each change. */
   subscribe(listener: (hasNetwork: boolean) => void): Unsubscribe;
-  /** Is fetch for text bodies. The response may lack its headers. */
+  /** Equivalent to fetch for text bodies. The response may lack its headers. */
   sendRequest(request: Request): Promise<Response>;
   openWebSocket(url: string, token: string): WebSocket;
 }
@@ -96,7 +96,7 @@ export interface Assets {
   readFont(asset: FontAsset): Promise<Uint8Array>;
 }
 
-/** What Metro makes of an imported font file. */
+/** Metro's asset ID of an imported font file. */
 export type FontAsset = number;
 
 export interface KeepAwake {
