@@ -21,13 +21,7 @@ interface DatePickerSheetProps extends PickerOptions {
 }
 
 /** The device's picker: in a sheet where it is inline, and as its own dialog elsewhere. */
-export function DatePickerSheet({
-  title,
-  isOpen,
-  onClose,
-  onChange,
-  ...options
-}: DatePickerSheetProps) {
+function DatePickerSheet({title, isOpen, onClose, onChange, ...options}: DatePickerSheetProps) {
   const {t} = useTranslation();
   const {isDark} = useTheme();
   const {Picker, isInline} = useDevice().datePicker;

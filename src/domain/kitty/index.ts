@@ -9,6 +9,6 @@ export {
   isConfirmed,
   splitFee,
 } from './ledger';
-export type {LedgerEntry, LedgerTotals, MemberTotals, MonthlyTotals} from './ledger';
+export type {LedgerEntry, MemberTotals} from './ledger';
 export {buildLedgerCsv} from './ledgerCsv';
 export type {CsvCell} from './ledgerCsv';
