@@ -8,6 +8,7 @@ import {createStyles, radii, sizes} from '../../theme';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
+import {registerOpenSheet, useHasOpenSheet} from './openSheets';
 import {useAnnouncement} from './useAnnouncement';
 
 function ToastContent({
@@ -32,16 +33,24 @@ const config: ToastConfig = {
   error: params => <ToastContent icon="alert-circle-outline" {...params} />,
 };
 
-/** Renders showToast and showErrorToast, above the bottom bars. */
+/**
+ * Renders showToast and showErrorToast, above the bottom bars. Toast.show uses the Toast that
+ * rendered last, so this one unmounts while a sheet covers it.
+ */
 export function Toasts() {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={insets.bottom + 92} />;
+  const hasOpenSheet = useHasOpenSheet();
+  // The cleanup runs when the last sheet closes, so that a toast outlives the sheet that showed it.
+  useEffect(() => (hasOpenSheet ? showLastToast : undefined), [hasOpenSheet]);
+  return hasOpenSheet ? null : (
+    <Toast config={config} position="bottom" bottomOffset={insets.bottom + 92} />
+  );
 }
 
-/** A sheet covers the app's Toasts, so it has its own. A toast outlives the sheet that showed it. */
+/** Replaces Toasts while its sheet is open. */
 export function SheetToasts() {
   const insets = useSafeAreaInsets();
-  useEffect(() => showLastToast, []);
+  useEffect(() => registerOpenSheet(), []);
   return <Toast config={config} position="top" topOffset={insets.top + 12} />;
 }
 

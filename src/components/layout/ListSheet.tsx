@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {BottomSheet} from './BottomSheet';
 import type {BottomSheetProps} from './BottomSheet';
+import {ConfirmProvider} from './ConfirmProvider';
 
 /** More rows than this fill the screen, so the sheet is tall and virtualizes them. */
 const MAX_STATIC_ROW_COUNT = 12;
@@ -31,23 +32,26 @@ export function ListSheet<Item>({
   const isLong = items.length > MAX_STATIC_ROW_COUNT;
   return (
     <BottomSheet {...sheetProps} isTall={isLong}>
-      {header}
-      {isLong ? (
-        <FlashList
-          data={items}
-          keyExtractor={getKey}
-          renderItem={({item, index}) => renderItem(item, index)}
-          initialScrollIndex={initialIndex}
-          keyboardShouldPersistTaps="handled"
-        />
-      ) : (
-        <View>
-          {items.map((item, index) => (
-            <View key={getKey(item)}>{renderItem(item, index)}</View>
-          ))}
-        </View>
-      )}
-      {footer}
+      {/* A row may call useConfirm, and iOS shows a second Modal only if it is nested in the first. */}
+      <ConfirmProvider>
+        {header}
+        {isLong ? (
+          <FlashList
+            data={items}
+            keyExtractor={getKey}
+            renderItem={({item, index}) => renderItem(item, index)}
+            initialScrollIndex={initialIndex}
+            keyboardShouldPersistTaps="handled"
+          />
+        ) : (
+          <View>
+            {items.map((item, index) => (
+              <View key={getKey(item)}>{renderItem(item, index)}</View>
+            ))}
+          </View>
+        )}
+        {footer}
+      </ConfirmProvider>
     </BottomSheet>
   );
 }
