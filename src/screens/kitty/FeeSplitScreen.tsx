@@ -80,8 +80,8 @@ export function FeeSplitScreen({route}: ScreenProps<'FeeSplit'>) {
   const [id] = useState(() => createUuid());
   const attendeeIds = useAppSelector(state => selectAttendeeIds(state, route.params?.eventId));
   const gigRows = useAppSelector(state => selectEventLedgerRows(state, route.params?.eventId));
-  const {incomeMinor, expenseMinor} = calculateTotals(gigRows);
-  const startsFromNet = incomeMinor > 0 && expenseMinor > 0;
+  const {expenseMinor, balanceMinor} = calculateTotals(gigRows);
+  const startsFromNet = expenseMinor > 0 && balanceMinor > 0;
   const form = useForm({
     initialValues: useInitialValues(route.params?.eventId, attendeeIds),
     schema: createSplitSchema(formats),
