@@ -17,11 +17,11 @@ const members = times(30, index => buildMember(`user-${index + 1}`));
 const scope = {bandId: testBand.id, channelId: 'general'};
 
 /** Opens #general offline, scrolled so that its view holds messageCount messages. */
-async function openConversation(messageCount: number): Promise<AppStore> {
+async function openConversation(messageCount: number, {hasOlder = false} = {}): Promise<AppStore> {
   const core = await startOfflineBand({members});
   const {store} = core;
   const messages = times(messageCount, index => buildMessage(index + 1, scope));
-  const range = {...scope, messages, hasOlder: false, hasNewer: false, version: messageCount};
+  const range = {...scope, messages, hasOlder, hasNewer: false, version: messageCount};
   store.dispatch(
     channelSaved(
       buildChannel({bandId: testBand.id, lastMessageVersion: messageCount, version: messageCount}),
@@ -57,6 +57,17 @@ it('shows a message that arrives', async () => {
   await act(async () => store.dispatch(messageReceived(buildMessage(6, scope))));
 
   expect(await screen.findByText('Message 6')).toBeOnTheScreen();
+});
+
+it('starts at the latest message when the first page had no row', async () => {
+  const store = await openConversation(0, {hasOlder: true});
+  const [key] = Object.keys(store.getState().chat.views);
+  const messages = times(200, index => buildMessage(index + 1, scope));
+  const range = {...scope, messages, hasOlder: false, hasNewer: false, version: 200};
+
+  await act(async () => store.dispatch(rangeLoaded({address: {table: 'views', key}, range})));
+
+  expect(screen.getByText('Message 200')).toBeOnTheScreen();
 });
 
 it('renders no row for a keystroke', async () => {

@@ -41,19 +41,16 @@ interface MessageListProps {
   ref: Ref<MessageListHandle>;
 }
 
-/** Opens at focusedId or the first unread row. Without one, a channel opens at its end and a thread at its parent. */
-function getInitialScrollProps(
-  rows: MessageRow[],
-  scope: RangeScope,
-  focusedId: string | undefined,
-) {
-  const index = rows.findIndex(row =>
-    focusedId ? row.message.id === focusedId : row.startsUnread,
-  );
-  if (index >= 0) {
-    return {initialScrollIndex: index, initialScrollIndexParams: {viewOffset: INITIAL_VIEW_OFFSET}};
+/** Opens at anchorIndex. When that is -1, a channel opens at its end and a thread at its parent. */
+function getInitialScrollProps(anchorIndex: number, rowCount: number, scope: RangeScope) {
+  if (anchorIndex >= 0) {
+    return {
+      initialScrollIndex: anchorIndex,
+      initialScrollIndexParams: {viewOffset: INITIAL_VIEW_OFFSET},
+    };
   }
-  return scope.parentId ? {} : {initialScrollIndex: rows.length - 1};
+  // FlashList reads the index when it first has rows, which can be later than its first render.
+  return scope.parentId ? {} : {initialScrollIndex: rowCount - 1};
 }
 
 function PageButton({loader, label}: {loader: PageLoader; label: string}) {
@@ -87,7 +84,9 @@ export function MessageList({
   const olderLoader = usePageLoader(view.key, 'older', hasOlder);
   const newerLoader = usePageLoader(view.key, 'newer', hasNewer);
   const isMotionReduced = useReducedMotion();
-  const [initialScrollProps] = useState(() => getInitialScrollProps(rows, scope, focusedId));
+  const [anchorIndex] = useState(() =>
+    rows.findIndex(row => (focusedId ? row.message.id === focusedId : row.startsUnread)),
+  );
   const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
   useReadTracking(rows, lastVisibleIndex);
   useImperativeHandle(ref, () => ({
@@ -132,7 +131,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={row => row.message.id}
         getItemType={row => (row.isOwn ? 'own' : 'other')}
-        {...initialScrollProps}
+        {...getInitialScrollProps(anchorIndex, rows.length, scope)}
         contentContainerStyle={scope.parentId ? undefined : styles.bottomAligned}
         maintainVisibleContentPosition={{
           animateAutoScrollToBottom: !isMotionReduced,
