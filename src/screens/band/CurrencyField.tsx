@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useField} from 'formik';
 import {sortBy} from 'lodash';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {
@@ -20,7 +20,8 @@ import {joinDetails} from '../../domain/text';
 
 /** Maps ISO 4217 codes to names. Hermes has no Intl.DisplayNames. */
 function useCurrencyNames(): Record<string, string> {
-  return useTranslation().t('currencies', {returnObjects: true});
+  const {t} = useTranslation();
+  return useMemo(() => t('currencies', {returnObjects: true}), [t]);
 }
 
 interface CurrencyListProps {

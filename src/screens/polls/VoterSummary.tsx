@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Avatar,
@@ -13,11 +12,10 @@ import {
   useFontScale,
 } from '../../components';
 import type {TextProps} from '../../components';
+import {truncateNameList, useNameList} from '../../components/lists/nameList';
 import {useMemberNames} from '../../hooks';
 import {sizes} from '../../theme';
 
-const MAX_NAME_COUNT = 5;
-const SHORTENED_NAME_COUNT = 3;
 /** With less width than this, at normal text size, the names move below the avatars. */
 const MIN_TEXT_WIDTH = 90;
 
@@ -29,7 +27,7 @@ interface VoterSummaryProps extends Pick<TextProps, 'variant' | 'color' | 'weigh
   formatText?(names: string): string;
 }
 
-/** Avatars and names of userIds. More than MAX_NAME_COUNT are shortened, and a press lists them all. */
+/** Avatars and names of userIds. When they are truncated, a press lists them all. */
 export function VoterSummary({
   userIds,
   sheetTitle,
@@ -37,25 +35,23 @@ export function VoterSummary({
   formatText = names => names,
   ...textProps
 }: VoterSummaryProps) {
-  const {t} = useTranslation();
-  const {getFullName, getShortNameOrYou} = useMemberNames();
+  const {getFullName} = useMemberNames();
+  const formatNames = useNameList();
   const fontScale = useFontScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isShortened = userIds.length > MAX_NAME_COUNT;
-  const shownIds = isShortened ? userIds.slice(0, SHORTENED_NAME_COUNT) : userIds;
-  const names = shownIds.map(getShortNameOrYou).join(', ');
-  const hiddenCount = userIds.length - shownIds.length;
+  const shownIds = truncateNameList(userIds);
+  const isTruncated = shownIds.length < userIds.length;
   const summary = (
     <Row isWrapping gap={6} style={styles.summary}>
       <AvatarStack userIds={shownIds} size={avatarSize} />
       <Text {...textProps} style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-        {formatText(isShortened ? t('polls.namesAndMore', {names, count: hiddenCount}) : names)}
+        {formatText(formatNames(userIds))}
       </Text>
     </Row>
   );
   return (
     <>
-      {isShortened ? (
+      {isTruncated ? (
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.button}>
           {summary}
           <Icon name="chevron-right" size={20} color="textMuted" />

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '../../components';
+import {formatNameList} from '../../components/lists/nameList';
 import {selectCanManage} from '../../core/bands/bandSelectors';
 import {exportSongs} from '../../core/songs/songFileThunks';
 import {selectSetlistNamesOfSong} from '../../core/songs/songSelectors';
@@ -13,21 +14,7 @@ import {
   useGoBack,
   useOnlineOnlyAction,
 } from '../../hooks';
-import {i18n} from '../../locales/i18n';
 import type {Song} from '../../services/api';
-
-const MAX_LISTED_NAME_COUNT = 3;
-
-function formatSetlistNames(names: string[]): string {
-  const listedNames = names
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(name => `“${name}”`)
-    .join(', ');
-  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return unlistedCount > 0
-    ? i18n.t('songs.view.namesAndMore', {names: listedNames, count: unlistedCount})
-    : listedNames;
-}
 
 /** Returns Export, and Delete for the song's creator or an admin. */
 export function useSongActions(song: Song): (SheetAction | false)[] {
@@ -40,12 +27,12 @@ export function useSongActions(song: Song): (SheetAction | false)[] {
   const canDelete = useAppSelector(state => selectCanManage(state, song));
 
   async function confirmAndDelete() {
-    const names = selectSetlistNamesOfSong(store.getState(), song.id);
+    const names = selectSetlistNamesOfSong(store.getState(), song.id).map(name => `“${name}”`);
     const isConfirmed = await confirm({
       title: t('songs.view.deleteTitle', {title: song.title}),
       text:
         names.length > 0
-          ? t('songs.view.deleteUsedText', {count: names.length, names: formatSetlistNames(names)})
+          ? t('songs.view.deleteUsedText', {count: names.length, names: formatNameList(names)})
           : t('songs.view.deleteText'),
       confirmLabel: t('songs.view.delete'),
     });

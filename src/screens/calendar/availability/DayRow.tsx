@@ -2,7 +2,7 @@ import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {flexStyles, Icon, Text, Touchable} from '../../../components';
-import {useNameList} from '../../../components/calendar/useNameList';
+import {useNameList} from '../../../components/lists/nameList';
 import type {DayAvailability} from '../../../domain/availability';
 import {joinDetails} from '../../../domain/text';
 import {useDateFormats} from '../../../hooks';

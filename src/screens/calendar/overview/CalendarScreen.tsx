@@ -19,7 +19,7 @@ import {
   SegmentedControl,
   TabHeader,
 } from '../../../components';
-import {useNameList} from '../../../components/calendar/useNameList';
+import {useNameList} from '../../../components/lists/nameList';
 import {selectUnavailabilities} from '../../../core/calendar/calendarSelectors';
 import {useAppSelector, useDateFormats, useNow, useToday} from '../../../hooks';
 import {CalendarSyncBanner} from '../sync/DeviceSync';
