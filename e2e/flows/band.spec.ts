@@ -48,7 +48,7 @@ test('a band is created with the chosen currency', async ({openApp}) => {
 
   await getButton(page, /^Kitty currency/).click();
   await getField(page, 'Search currencies').fill('euro');
-  await page.getByRole('radio', {name: /^Euro/}).click();
+  await getButton(page, /^Euro/).click();
   await getButton(page, 'Create').click();
 
   await expect(getText(page, '€0.00')).toBeVisible();

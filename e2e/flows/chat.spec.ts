@@ -241,7 +241,7 @@ test('opens at the first unread message and jumps to the latest', async ({openAp
   const {channelId, id: messageId} = (await postMessages(admin, bandId, listNumberedTexts(60)))[29];
   await member.call('advanceReadMark', {bandId, channelId, advanceReadMarkRequest: {messageId}});
   const page = await openConversation(await openApp(member, bandId), 'general');
-  await expect(getText(page, 'New messages')).toBeInViewport();
+  await expect(getText(page, /New messages$/)).toBeInViewport();
   await expect(getText(page, 'Message 30')).toBeInViewport();
 
   await getButton(page, 'Jump to latest').click();

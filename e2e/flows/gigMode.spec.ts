@@ -213,7 +213,7 @@ test('a follower who swipes has control until following again', async ({openApp}
 test('a leader without signal carries on and leads again after reconnecting', async ({openApp}) => {
   const {leader, follower} = await startLedGig(openApp);
   await setOffline(leader, true);
-  await getButton(leader, 'No signal').waitFor();
+  await getText(leader, 'No signal').waitFor();
 
   await swipeStage(leader, 'left');
   await expectLyrics(leader, 'closer');

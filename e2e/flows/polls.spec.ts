@@ -45,7 +45,7 @@ test('a new poll shows live results after voting', async ({openApp}) => {
   await getButton(page, 'Post').click();
   await page.getByRole('radio', {name: 'Monday'}).click();
   await getButton(page, 'Vote').click();
-  await expect(getText(page, 'Waiting for Ada')).toBeVisible();
+  await expect(getText(page, 'Yet to vote: Ada')).toBeVisible();
 
   const [poll] = (await admin.call('listPolls', {bandId})).items;
   await castVote(admin, poll, 1);

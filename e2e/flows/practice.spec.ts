@@ -63,7 +63,7 @@ test('deleting a log recalculates the streak', async ({openApp}) => {
   const page = await openPracticeWithLogs(openApp);
 
   await getButton(page, /Arpeggios/).click();
-  await getButton(page, 'Delete log').click();
+  await getButton(page, 'Delete session').click();
   await getButton(page, 'Delete').click();
 
   await expect(getStreak(page, 0)).toBeVisible();

@@ -39,8 +39,9 @@ for (const [reducedMotion, expectsMotion] of [
 
       await getButton(page, /^Switch band/).click();
 
-      await expect(page.getByRole('heading', {name: 'Your bands'})).toBeVisible();
-      const translatedViews = page.getByRole('dialog').locator('[style*="translateY"]');
+      const title = page.getByRole('heading', {name: 'Your bands'});
+      await expect(title).toBeVisible();
+      const translatedViews = page.locator('[style*="translateY"]', {has: title});
       await expect(translatedViews).toHaveCount(expectsMotion ? 1 : 0);
     });
 

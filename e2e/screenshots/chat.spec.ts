@@ -98,7 +98,9 @@ test('conversations', async ({openApp}) => {
 
 test('the composer', async ({openApp}) => {
   const page = await openConversation(await openDemoChat(openApp), 'general');
-  await getField(page, 'Message').pressSequentially('Thanks @');
+  // react-native-web blurs the field on any scroll of the list, so each step focuses it again.
+  await getField(page, 'Message').fill('Thanks ');
+  await getField(page, 'Message').press('@');
   await expect(getButton(page, 'Mention Theo Brandt')).toBeVisible();
   await captureScreen(page, 'chat-mention');
   await getField(page, 'Message').fill('This is the one I meant. Could you have a listen?');

@@ -65,7 +65,7 @@ test('kitty empty, queued and failed', async ({openApp}) => {
   await getButton(page, 'Close').click();
   await admin.call('updateBand', {bandId, updateBandRequest: {currency: 'EUR'}});
   await setOffline(page, false);
-  await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Delete').waitFor();
   await captureScreen(page, 'kitty-failed');
 });
 

@@ -1,6 +1,7 @@
 export * from './toasts';
 export * from './useAction';
 export * from './useConfirm';
+export * from './useConfirmDiscard';
 export * from './useDateFormats';
 export * from './useDevice';
 export * from './useDownload';

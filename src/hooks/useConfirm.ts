@@ -13,7 +13,10 @@ export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 export const ConfirmContext = createContext<Confirm>(async () => false);
 
-/** Returns a function that asks in a sheet. Call it only while no other sheet is open: iOS shows one at a time. */
+/**
+ * Returns a function that asks in a sheet. iOS shows one sheet at a time, so call it only while no
+ * other is open, or from a row of a ListSheet.
+ */
 export function useConfirm(): Confirm {
   return useContext(ConfirmContext);
 }

@@ -13,6 +13,7 @@ import {useAppDispatch, useAppSelector} from './useStore';
 export interface LeaveBandAction {
   label: string;
   hint: string;
+  deletesBand: boolean;
   confirmAndLeave(): Promise<void>;
 }
 
@@ -31,6 +32,7 @@ export function useLeaveBand(): LeaveBandAction {
     return {
       label: t('band.leave', {name}),
       hint: t('band.lastAdminHint'),
+      deletesBand: false,
       async confirmAndLeave() {
         const isConfirmed = await confirm({
           title: t('band.lastAdminTitle'),
@@ -48,6 +50,7 @@ export function useLeaveBand(): LeaveBandAction {
   return {
     label: isSoleMember ? t('band.delete') : t('band.leave', {name}),
     hint: t(isSoleMember ? 'band.deleteHint' : 'band.leaveHint'),
+    deletesBand: isSoleMember,
     async confirmAndLeave() {
       const isConfirmed = await confirm({
         title: t(isSoleMember ? 'band.deleteTitle' : 'band.leaveTitle', {name}),

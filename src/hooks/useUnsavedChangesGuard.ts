@@ -1,7 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useConfirm} from './useConfirm';
+import {useConfirmDiscard} from './useConfirmDiscard';
 import {useGoBack} from './useGoBack';
 
 interface UnsavedChangesGuard {
@@ -16,20 +15,14 @@ export function useUnsavedChangesGuard(
   hasChanges: boolean,
   onDiscard?: () => void,
 ): UnsavedChangesGuard {
-  const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const goBack = useGoBack();
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({data: {action}}) => {
     if (!isSaved.current) {
-      const isDiscarded = await confirm({
-        title: t('common.discardTitle'),
-        text: t('common.discardText'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-      });
+      const isDiscarded = await confirmDiscard();
       if (!isDiscarded) {
         return;
       }

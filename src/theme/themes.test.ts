@@ -47,6 +47,8 @@ const textLayers = [
   ['primary', 'onPrimary'],
   ['primaryContainer', 'onPrimaryContainer'],
   ['primaryContainer', 'text'],
+  ['primaryContainer', 'textMuted'],
+  ['text', 'background'],
   ['danger', 'surface'],
   ['header', 'onHeaderMuted'],
   ['header', 'headerControl', 'onHeader'],

@@ -29,12 +29,21 @@ export const typography = {
 
 export const sizes = {screenMargin: 16, cardGap: 12, touchTarget: 44, control: 52};
 
-export const radii = {card: 24, header: 24, hero: 28, bar: 28, sheet: 32, banner: 16, pill: 999};
+export const radii = {
+  card: 24,
+  header: 24,
+  hero: 28,
+  bar: 28,
+  sheet: 32,
+  banner: 16,
+  tile: 14,
+  pill: 999,
+};
 
 /** Cards and tiles have one tight corner. */
 export const shapes = {
   card: {borderRadius: radii.card, borderBottomRightRadius: 6},
-  tile: {borderRadius: 14, borderBottomRightRadius: 4},
+  tile: {borderRadius: radii.tile, borderBottomRightRadius: 4},
 } satisfies Record<string, ViewStyle>;
 
 export function getCardShadow({isDark}: Theme): ViewStyle {

@@ -5,6 +5,7 @@ import type {ColorName} from '../../theme';
 import {Icon} from '../display/Icon';
 import type {IconName} from '../display/Icon';
 import {MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, Text} from '../display/Text';
+import {useIsTextLarge} from '../display/useFontScale';
 import {Touchable} from './Touchable';
 
 interface VariantColors {
@@ -70,6 +71,8 @@ export function Button({
 }: ButtonProps) {
   const {surfaceStyle, foreground, spinnerColor} = useVariant(variant, color);
   const isSmall = size === 'small';
+  // A large label may wrap, which would leave the icon far from it.
+  const showsIcon = !useIsTextLarge() || isSmall;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -86,7 +89,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={spinnerColor} />
       ) : (
-        icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />
+        icon && showsIcon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />
       )}
       <Text
         variant={isSmall ? 'label' : 'subtitle'}

@@ -2,16 +2,13 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {
-  BottomSheet,
-  flexStyles,
-  Icon,
-  ListRow,
-  PickerField,
-  SearchField,
-  Text,
-} from '../../../components';
-import type {PickerFieldProps} from '../../../components';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
+import {BottomSheet} from '../layout/BottomSheet';
+import {ListRow} from '../layout/ListRow';
+import {flexStyles} from '../layout/Row';
+import {PickerField, SearchField} from './TextField';
+import type {PickerFieldProps} from './TextField';
 
 interface Choice {
   value: string;
@@ -82,7 +79,7 @@ function ChoiceList({
           contentContainerStyle={styles.list}
           ListEmptyComponent={
             <Text color="textMuted" align="center">
-              {t('calendar.editor.noMatches')}
+              {t('common.noMatches')}
             </Text>
           }
           renderItem={({item}) => (

@@ -40,12 +40,15 @@ export function OutboxStatus({item}: {item: OutboxItem}) {
       <Text variant="micro" color="danger">
         {t('common.notSent')}
       </Text>
-      <Button
-        variant="text"
-        size="small"
-        label={t('common.retry')}
-        onPress={() => dispatch(itemRetried(id))}
-      />
+      {/* The entry keeps its currency, so the server would refuse it again. */}
+      {item.errorCode !== 'currency_changed' && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('common.retry')}
+          onPress={() => dispatch(itemRetried(id))}
+        />
+      )}
       <Button
         variant="text"
         size="small"

@@ -5,7 +5,7 @@ import {selectSyncedVersion} from '../../core/resources/resourceSelectors';
 import {formatFileSize, isInlineImage} from '../../domain/files';
 import {useAppSelector, useDownload, useRecord} from '../../hooks';
 import type {FileItem} from '../../services/api';
-import {createStyles, shapes, useTheme} from '../../theme';
+import {createStyles, radii, useTheme} from '../../theme';
 import {Touchable} from '../controls/Touchable';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -105,7 +105,7 @@ export function AttachmentCard({fileId, sentVersion, onLongPress}: AttachmentCar
 
 const useStyles = createStyles(({colors}) => ({
   card: {
-    ...shapes.tile,
+    borderRadius: radii.tile,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -114,7 +114,7 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.background,
   },
   imageFrame: {
-    ...shapes.tile,
+    borderRadius: radii.tile,
     width: '100%',
     aspectRatio: 4 / 3,
     alignItems: 'center',

@@ -4,6 +4,7 @@ import {deleteFile} from '../../core/files/uploadThunks';
 import {formatFileSize} from '../../domain/files';
 import {useAction, useAppDispatch, useRecord} from '../../hooks';
 import {IconButton} from '../controls/Button';
+import {useIsTextLarge} from '../display/useFontScale';
 import {ListRow} from '../layout/ListRow';
 import {FileTile} from './FileTile';
 import {UploadRow} from './UploadRow';
@@ -41,13 +42,14 @@ export function AttachmentTray({
 }: {
   fileUploads: FileUploads;
 }) {
+  const isTextLarge = useIsTextLarge();
   if (uploads.length + attachmentIds.length === 0) {
     return null;
   }
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      style={styles.tray}
+      style={[styles.tray, isTextLarge && styles.tallTray]}
       contentContainerStyle={styles.content}>
       {attachmentIds.map(fileId => (
         <DraftAttachmentRow key={fileId} fileId={fileId} />
@@ -61,6 +63,7 @@ export function AttachmentTray({
 
 const styles = StyleSheet.create({
   tray: {maxHeight: 160, flexGrow: 0},
+  tallTray: {maxHeight: 240},
   content: {paddingHorizontal: 10},
   removeButton: {marginRight: -10},
 });

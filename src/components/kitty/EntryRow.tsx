@@ -31,7 +31,7 @@ export function EntryRow({row, onPress}: {row: LedgerRow; onPress?(): void}) {
   const isRejected = appearance === 'rejected';
   const amountText = formatEntryAmount(row);
   const isLong = isLongAmount(amountText);
-  const isStacked = useIsTextLarge() || isLong;
+  const isStacked = useIsTextLarge() || isLong || row.outboxItem?.sendState === 'pending';
   const person = row.payeeId
     ? t('kitty.shareFor', {name: getShortName(row.payeeId)})
     : getShortName(row.payerId);

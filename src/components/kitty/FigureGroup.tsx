@@ -1,12 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {Row, Text} from '..';
+import {Row, Text, useIsTextLarge} from '..';
 
 /** Labelled amounts side by side, which wrap when they are long. */
 export function FigureGroup({figures}: {figures: {label: string; value: string}[]}) {
+  const minWidth = useIsTextLarge() ? '47%' : '31%';
   return (
     <Row isWrapping>
       {figures.map(({label, value}) => (
-        <View key={label} accessible style={styles.figure}>
+        <View key={label} accessible style={[styles.figure, {minWidth}]}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
@@ -17,4 +18,4 @@ export function FigureGroup({figures}: {figures: {label: string; value: string}[
   );
 }
 
-const styles = StyleSheet.create({figure: {flexGrow: 1, flexShrink: 1, minWidth: '31%'}});
+const styles = StyleSheet.create({figure: {flexGrow: 1, flexShrink: 1}});

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
 import {useAppSelector} from '../../hooks';
 import {createStyles, radii, sizes} from '../../theme';
+import {Gradient} from '../display/Gradient';
 import {ConnectionBanner} from '../feedback/Banner';
 import {HeroBannerContext} from './Hero';
 
@@ -44,7 +45,12 @@ export function ScreenFrame({
   return (
     <View style={[styles.frame, {paddingLeft: insets.left, paddingRight: insets.right}]}>
       {header}
-      {pinnedBanner && <View style={styles.banners}>{pinnedBanner}</View>}
+      {pinnedBanner && (
+        <View style={styles.banners}>
+          {hasHero && <Gradient />}
+          {pinnedBanner}
+        </View>
+      )}
       <View style={[styles.body, !!footer && styles.bodyAboveFooter]}>
         <HeroBannerContext value={connectionBanner}>{children}</HeroBannerContext>
       </View>

@@ -5,11 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
 import type {RefreshControlProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {selectIsOffline} from '../../core/connection/connectionSlice';
-import {
-  selectActiveBandId,
-  selectIsAwaitingFirstSync,
-} from '../../core/resources/resourceSelectors';
+import {selectSyncErrorCode} from '../../core/bands/bandSelectors';
+import {selectIsAwaitingFirstSync} from '../../core/resources/resourceSelectors';
 import {syncAllBands} from '../../core/sync/syncThunks';
 import {useAppDispatch, useAppSelector} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
@@ -38,9 +35,7 @@ interface ScreenBody {
 function FirstSyncPlaceholder() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const errorCode = useAppSelector(state =>
-    selectIsOffline(state) ? 'unreachable' : state.bands.syncErrorCodes[selectActiveBandId(state)],
-  );
+  const errorCode = useAppSelector(selectSyncErrorCode);
   return errorCode ? (
     <ErrorState
       title={t('common.loadErrorTitle')}

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {sortBy} from 'lodash';
 import type {Band} from '../../services/api';
+import {selectIsOffline} from '../connection/connectionSlice';
 import {
   createRecordListSelector,
   selectActiveBandId,
@@ -17,6 +18,10 @@ export interface BandSummary {
 
 export const selectActiveBand = (state: RootState) =>
   selectRecord(state, 'bands', selectActiveBandId(state));
+
+/** Why the active band cannot sync, or undefined. */
+export const selectSyncErrorCode = (state: RootState): string | undefined =>
+  selectIsOffline(state) ? 'unreachable' : state.bands.syncErrorCodes[selectActiveBandId(state)];
 
 export const selectIsAdmin = (state: RootState) =>
   selectRecord(state, 'members', selectUserId(state))?.role === 'admin';

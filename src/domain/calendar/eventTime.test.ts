@@ -18,10 +18,14 @@ describe('toWallClock', () => {
   it('agrees with moment-timezone for any instant and zone', () => {
     const instants = fc.integer({min: Date.parse('1980-01-01'), max: Date.parse('2099-01-01')});
     fc.assert(
-      fc.property(instants, fc.constantFrom(...searchTimeZones('', 'UTC')), (instantMs, timeZone) => {
-        const {date, time} = toWallClock(instantMs, timeZone);
-        expect(`${date} ${time}`).toBe(moment.tz(instantMs, timeZone).format('YYYY-MM-DD HH:mm'));
-      }),
+      fc.property(
+        instants,
+        fc.constantFrom(...searchTimeZones('', 'UTC')),
+        (instantMs, timeZone) => {
+          const {date, time} = toWallClock(instantMs, timeZone);
+          expect(`${date} ${time}`).toBe(moment.tz(instantMs, timeZone).format('YYYY-MM-DD HH:mm'));
+        },
+      ),
       {seed: 4},
     );
   });

@@ -8,7 +8,10 @@ describe('searchTimeZones', () => {
     expect(searchTimeZones(query, 'UTC')).toEqual([expected]);
   });
 
-  it('lists the region of nearbyZone first', () => {
-    expect(searchTimeZones('', 'Europe/London')[0]).toBe('Europe/Amsterdam');
+  it('lists nearbyZone first, and then its region', () => {
+    expect(searchTimeZones('', 'Europe/London').slice(0, 2)).toEqual([
+      'Europe/London',
+      'Europe/Amsterdam',
+    ]);
   });
 });

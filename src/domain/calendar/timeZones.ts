@@ -23,10 +23,11 @@ const listTimeZones = once(() => {
   return uniq([...zones, 'UTC']).sort();
 });
 
-/** Returns the zones that match query, with those in the region of nearbyZone first. */
+/** Returns the zones that match query, with nearbyZone and then those of its region first. */
 export function searchTimeZones(query: string, nearbyZone: string): string[] {
   return sortBy(
     listTimeZones().filter(createTextMatcher(query)),
+    zone => zone !== nearbyZone,
     zone => getZoneRegion(zone) !== getZoneRegion(nearbyZone),
   );
 }

@@ -34,7 +34,7 @@ function splitSegment(segment: ChartSegment): ChartSegment[] {
   const firstPiece = {...segment, text: ''};
   const pieces: ChartSegment[] = [firstPiece];
   for (const text of segment.text.match(PIECE_PATTERN) ?? []) {
-    if (firstPiece.text.length <= symbolLength) {
+    if (firstPiece.text.trimEnd().length <= symbolLength) {
       firstPiece.text += text;
     } else if (text) {
       pieces.push({text});

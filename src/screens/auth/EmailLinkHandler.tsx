@@ -2,7 +2,7 @@ import {compact} from 'lodash';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet} from 'react-native';
-import {BottomSheet, Button, flexStyles, Row, Text} from '../../components';
+import {BottomSheet, Button, flexStyles, Row, Text, useHasOpenSheet} from '../../components';
 import type {LinkStep} from '../../core/session/emailLinkSlice';
 import {
   confirmLinkStep,
@@ -16,6 +16,9 @@ import {formatServerUrl} from '../../domain/account/serverUrl';
 import {parseSignInLink} from '../../domain/account/signInLink';
 import {useAction, useAppDispatch, useAppSelector, useUnsentWarning} from '../../hooks';
 import {getErrorCodeText} from '../../locales/i18n';
+
+/** Longer than a sheet takes to close. */
+const OPEN_DELAY_MS = 400;
 
 type SheetStep = Exclude<LinkStep, {name: 'verifying'}>;
 
@@ -98,6 +101,22 @@ function LinkSheet({step, isOpen}: {step: SheetStep; isOpen: boolean}) {
   );
 }
 
+/** iOS shows one sheet at a time, so a sheet that no tap opens must wait until the others have closed. */
+function useDeferredOpening(isRequested: boolean): boolean {
+  const hasOpenSheet = useHasOpenSheet();
+  const [isOpen, setIsOpen] = useState(false);
+  if (isOpen && !isRequested) {
+    setIsOpen(false);
+  }
+  useEffect(() => {
+    if (isRequested && !hasOpenSheet) {
+      const timer = setTimeout(() => setIsOpen(true), OPEN_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isRequested, hasOpenSheet]);
+  return isOpen;
+}
+
 /** Handles the email link that started or resumed the app. It outlives the navigators that a sign-in swaps. */
 export function EmailLinkHandler() {
   const dispatch = useAppDispatch();
@@ -119,7 +138,8 @@ export function EmailLinkHandler() {
   if (step && step !== shownStep) {
     setShownStep(step);
   }
-  return shownStep && <LinkSheet step={shownStep} isOpen={step !== null} />;
+  const isOpen = useDeferredOpening(step !== null);
+  return shownStep && <LinkSheet step={shownStep} isOpen={isOpen} />;
 }
 
 const styles = StyleSheet.create({text: {marginHorizontal: 8, marginBottom: 6}});

@@ -130,8 +130,8 @@ export function SignInScreen({navigation}: NativeStackScreenProps<AuthParamList,
           onSubmitEditing={() => (usesPassword ? passwordRef.current?.focus() : form.submitForm())}
         />
         {usesPassword && <PasswordField ref={passwordRef} />}
-        {server.field}
         <FormError />
+        {server.field}
         <Button
           label={t(usesPassword ? 'auth.signIn' : 'auth.sendLink')}
           isLoading={form.isSubmitting}

@@ -68,8 +68,8 @@ export function SignUpScreen({navigation, route}: NativeStackScreenProps<AuthPar
           onSubmitEditing={() => passwordRef.current?.focus()}
         />
         <PasswordField isNew ref={passwordRef} />
-        {server.field}
         <FormError />
+        {server.field}
         <Button
           label={t('auth.signUpAction')}
           isLoading={form.isSubmitting}

@@ -66,3 +66,29 @@ describe('ChangePasswordScreen', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+describe('an email link that arrives while a sheet is open', () => {
+  async function receiveLinkBehindSheet() {
+    const core = await startOfflineBand();
+    await renderApp(core);
+    await pressButton(/^Switch band/);
+    const step = {name: 'confirmServer', token: 'token', serverUrl: 'https://example.com'};
+    await act(async () => core.store.dispatch(linkStepChanged(step)));
+  }
+
+  it('opens no second sheet', async () => {
+    await receiveLinkBehindSheet();
+
+    await expect(screen.findByText('Sign in to another server?')).rejects.toThrow();
+  });
+
+  it('opens its sheet after the other has closed', async () => {
+    await receiveLinkBehindSheet();
+
+    await pressButton('Close');
+
+    expect(
+      await screen.findByText('Sign in to another server?', {}, {timeout: 30_000}),
+    ).toBeOnTheScreen();
+  });
+});

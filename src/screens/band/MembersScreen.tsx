@@ -113,7 +113,12 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
             title={leave.label}
             subtitle={leave.hint}
             titleColor="danger"
-            leading={<IconTile icon="exit-to-app" tone="danger" />}
+            leading={
+              <IconTile
+                icon={leave.deletesBand ? 'trash-can-outline' : 'exit-to-app'}
+                tone="danger"
+              />
+            }
             onPress={leave.confirmAndLeave}
           />
         </RowCard>

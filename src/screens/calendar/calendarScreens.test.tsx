@@ -34,7 +34,7 @@ async function openEventAsMember(
 it('names the members who have not replied', async () => {
   await openEventAsMember(buildGig(1));
 
-  expect(screen.getByText('Waiting for You, Ben')).toBeOnTheScreen();
+  expect(screen.getByText('Yet to reply: You, Ben')).toBeOnTheScreen();
 });
 
 const buildMembers = (count: number) => times(count, index => buildMember(`player-${index}`));
@@ -42,7 +42,7 @@ const buildMembers = (count: number) => times(count, index => buildMember(`playe
 it('counts the members who have not replied when they are many', async () => {
   await openEventAsMember(buildGig(1), buildMembers(19));
 
-  expect(screen.getByText(/^Waiting for .* and 17 more$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Yet to reply: .* and 17 more$/)).toBeOnTheScreen();
 });
 
 it.each([

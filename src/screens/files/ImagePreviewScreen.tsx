@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {
-  Banner,
+  EmptyState,
   ErrorState,
   MissingRecordScreen,
   ScreenFrame,
@@ -61,8 +61,7 @@ function ImageContent({file}: {file: FileItem}) {
   if (isUnreadable) {
     return (
       <StatusFrame>
-        <Banner
-          tone="danger"
+        <EmptyState
           icon="image-broken-variant"
           title={t('files.imageFailed')}
           text={t('files.imageUnreadable')}

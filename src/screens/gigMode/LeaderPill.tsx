@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {flexStyles, Icon, Text, tones, Touchable, useIsTextLarge} from '../../components';
 import type {IconName, Tone} from '../../components';
 import {selectOtherLeader} from '../../core/gigMode/gigSelectors';
@@ -63,13 +63,9 @@ export function LeaderPill({role}: {role: GigRole}) {
   const {label, icon, tone, onPress} = usePillState(role);
   const isTextLarge = useIsTextLarge();
   const {background, foreground} = tones[tone];
-  return (
-    <Touchable
-      aria-label={label}
-      aria-live="polite"
-      disabled={!onPress}
-      onPress={onPress}
-      style={[styles.pill, {backgroundColor: colors[background]}]}>
+  const style = [styles.pill, {backgroundColor: colors[background]}];
+  const content = (
+    <>
       {!isTextLarge && <Icon name={icon} size={18} color={foreground} />}
       <Text
         variant="label"
@@ -79,7 +75,16 @@ export function LeaderPill({role}: {role: GigRole}) {
         style={flexStyles.shrink}>
         {label}
       </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-label={label} aria-live="polite" onPress={onPress} style={style}>
+      {content}
     </Touchable>
+  ) : (
+    <View accessible aria-live="polite" style={style}>
+      {content}
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import {Button, flexStyles, Hero, HeroTitle, Icon, Row, Text, Touchable} from '.
 import {EventFacts} from '../../components/calendar/EventFacts';
 import {useEventFormats} from '../../components/calendar/useEventFormats';
 import {useLinkedSetlist} from '../../components/calendar/useLinkedSetlist';
+import {selectActiveBand, selectSyncErrorCode} from '../../core/bands/bandSelectors';
 import {selectNextEvent} from '../../core/calendar/calendarSelectors';
 import {selectIsActiveBandSynced} from '../../core/resources/resourceSelectors';
 import {hasStarted, toWallClock} from '../../domain/calendar/eventTime';
@@ -18,10 +19,16 @@ export function NextEventHero() {
   const nowMs = useNow();
   const event = useAppSelector(state => selectNextEvent(state, nowMs));
   const isSynced = useAppSelector(selectIsActiveBandSynced);
-  const placeholder = isSynced ? <NoEvent /> : <LoadingEvent />;
+  const placeholder = isSynced ? <NoEvent /> : <UnsyncedBand />;
   return (
     <Hero>{event ? <NextEvent key={event.id} event={event} nowMs={nowMs} /> : placeholder}</Hero>
   );
+}
+
+function UnsyncedBand() {
+  const bandName = useAppSelector(state => selectActiveBand(state)?.name ?? '');
+  const hasSyncFailed = useAppSelector(selectSyncErrorCode) !== undefined;
+  return hasSyncFailed ? <HeroTitle title={bandName} /> : <LoadingEvent />;
 }
 
 function NextEvent({event, nowMs}: {event: Event; nowMs: number}) {

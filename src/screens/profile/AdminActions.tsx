@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Icon, ListRow, RowCard} from '../../components';
+import {Icon, ListRow, RowCard, Text} from '../../components';
 import {selectIsAdmin, selectIsLastAdmin} from '../../core/bands/bandSelectors';
 import {removeMember, setMemberRole} from '../../core/bands/bandThunks';
 import {selectIsOffline} from '../../core/connection/connectionSlice';
@@ -59,32 +59,36 @@ export function AdminActions({member, isOwn}: {member: Member; isOwn: boolean}) 
     }
   }
 
-  const rowProps = {
-    disabled: isOffline || isRunning,
-    subtitle: isOffline ? t('common.needsConnection') : undefined,
-  };
+  const isDisabled = isOffline || isRunning;
   return (
-    <RowCard>
-      <ListRow
-        {...rowProps}
-        title={t(`profile.${roleKey}`)}
-        leading={
-          <Icon
-            name={isPromotion ? 'shield-account-outline' : 'shield-off-outline'}
-            color="textMuted"
-          />
-        }
-        onPress={confirmAndSetRole}
-      />
-      {!isOwn && (
+    <>
+      <RowCard>
         <ListRow
-          {...rowProps}
-          title={t('profile.remove')}
-          titleColor="danger"
-          leading={<Icon name="account-remove-outline" color="danger" />}
-          onPress={confirmAndRemove}
+          disabled={isDisabled}
+          title={t(`profile.${roleKey}`)}
+          leading={
+            <Icon
+              name={isPromotion ? 'shield-account-outline' : 'shield-off-outline'}
+              color="textMuted"
+            />
+          }
+          onPress={confirmAndSetRole}
         />
+        {!isOwn && (
+          <ListRow
+            disabled={isDisabled}
+            title={t('profile.remove')}
+            titleColor="danger"
+            leading={<Icon name="account-remove-outline" color="danger" />}
+            onPress={confirmAndRemove}
+          />
+        )}
+      </RowCard>
+      {isOffline && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('common.needsConnection')}
+        </Text>
       )}
-    </RowCard>
+    </>
   );
 }

@@ -42,6 +42,7 @@ export function CreateSetlistSheet({content, onCreated, ...props}: CreateSetlist
       {...props}
       submitLabel={t('setlists.create')}
       hint={isOffline ? t('setlists.createOfflineText') : undefined}
+      isSubmitDisabled={isOffline}
       initialValues={{name: content.name}}
       onSubmit={submitName}
       onClosed={finishAttempt}

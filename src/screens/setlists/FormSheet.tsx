@@ -16,6 +16,7 @@ export interface FormSheetProps<Values> extends Pick<
   onSubmit(values: Values): unknown;
   /** Closing the sheet submits what was typed, like every other edit in the builder. */
   submitsOnClose?: boolean;
+  isSubmitDisabled?: boolean;
   renderFields(submitForm: () => void): ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function FormSheet<Values extends FormikValues>({
   schema,
   onSubmit,
   submitsOnClose = false,
+  isSubmitDisabled,
   renderFields,
   ...sheetProps
 }: FormSheetProps<Values>) {
@@ -53,7 +55,12 @@ export function FormSheet<Values extends FormikValues>({
       <FormikProvider value={form}>
         {renderFields(form.submitForm)}
         <FormError />
-        <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+        <Button
+          label={submitLabel}
+          isLoading={form.isSubmitting}
+          isDisabled={isSubmitDisabled}
+          onPress={form.submitForm}
+        />
       </FormikProvider>
     </BottomSheet>
   );

@@ -79,7 +79,8 @@ export function VersionsSheet({draftContent, stored, onClose, ...sheetProps}: Ve
           />
         )}
         <Button
-          variant="tonal"
+          variant={stored ? 'tonal' : 'text'}
+          color={stored ? undefined : 'danger'}
           label={t(stored ? 'setlists.conflict.keepTheirs' : 'setlists.conflict.discard')}
           onPress={() => onClose('discard')}
           style={styles.discardButton}

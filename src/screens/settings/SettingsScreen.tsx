@@ -109,7 +109,12 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           <ListRow
             title={leaveBand.label}
             subtitle={leaveBand.hint}
-            leading={<IconTile tone="neutral" icon="exit-to-app" />}
+            leading={
+              <IconTile
+                tone="neutral"
+                icon={leaveBand.deletesBand ? 'trash-can-outline' : 'exit-to-app'}
+              />
+            }
             onPress={leaveBand.confirmAndLeave}
           />
         )}

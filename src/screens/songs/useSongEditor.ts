@@ -6,7 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {useForm} from '../../components';
 import {createSong, fetchSong, updateSong} from '../../core/songs/songThunks';
-import {useAction, useAppDispatch, useConfirm, useUnsavedChangesGuard} from '../../hooks';
+import {
+  useAction,
+  useAppDispatch,
+  useConfirm,
+  useConfirmDiscard,
+  useUnsavedChangesGuard,
+} from '../../hooks';
 import type {Draft} from '../../hooks';
 import {hasErrorCode} from '../../services/api';
 import type {Song} from '../../services/api';
@@ -50,6 +56,7 @@ export function useSongEditor(song: Song | undefined, draft: Draft<SongDraft>): 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const {runAction} = useAction();
   const [base, setBase] = useState(() => draft.initialValue?.base ?? createBase(song));
   const [initialValues] = useState(draft.initialValue?.values ?? base.values);
@@ -131,12 +138,7 @@ export function useSongEditor(song: Song | undefined, draft: Draft<SongDraft>): 
     hasRestoredDraft,
     conflictingSong,
     async resetDraft() {
-      const isConfirmed = await confirm({
-        title: t('common.discardTitle'),
-        text: t('common.discardText'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-      });
+      const isConfirmed = await confirmDiscard();
       if (!isConfirmed) {
         return;
       }

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {Avatar, Row, Text} from '../../../components';
+import {Avatar, flexStyles, Row, Text} from '../../../components';
 import {sizes} from '../../../theme';
 import type {GridLayout} from './useGridLayout';
 
@@ -19,9 +19,14 @@ export function MonthHeaderRow({month, userIds, grid}: MonthHeaderRowProps) {
   const title = firstDay.format('MMMM YYYY');
   if (!grid) {
     return (
-      <Text variant="subtitle" role="heading" style={styles.title}>
-        {title}
-      </Text>
+      <Row style={styles.titleRow}>
+        <Text variant="subtitle" role="heading" style={flexStyles.fill}>
+          {title}
+        </Text>
+        <Text variant="micro" color="textMuted">
+          {t('calendar.findDate.free')}
+        </Text>
+      </Row>
     );
   }
   return (
@@ -47,7 +52,7 @@ export function MonthHeaderRow({month, userIds, grid}: MonthHeaderRowProps) {
 }
 
 const styles = StyleSheet.create({
-  title: {paddingTop: 12, paddingBottom: 4},
+  titleRow: {paddingTop: 12, paddingBottom: 4},
   row: {minHeight: sizes.control},
   cell: {flex: 1, alignItems: 'center'},
 });

@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import {moveStart} from '../../../domain/calendar/eventForm';
 import {formatAmount} from '../../../domain/money';
-import {useConfirm, useDevice} from '../../../hooks';
+import {useConfirmDiscard, useDevice} from '../../../hooks';
 import type {ScreenProps} from '../../../navigation/routes';
 import {DeviceSyncCard} from '../sync/DeviceSync';
 import {ClashWarning} from './ClashWarning';
@@ -26,7 +26,7 @@ const statuses = ['tentative', 'confirmed', 'cancelled'] as const;
 
 export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'>) {
   const {t} = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const {locale} = useDevice();
   const {eventId, date, pickedDate} = route.params ?? {};
   const editor = useEventEditor(eventId, date);
@@ -41,12 +41,7 @@ export function EventEditorScreen({navigation, route}: ScreenProps<'EventEditor'
   }, [navigation, pickedDate, setValues]);
 
   async function confirmDraftDiscard() {
-    const isConfirmed = await confirm({
-      title: t('calendar.editor.discardDraftTitle'),
-      text: t('common.discardText'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-    });
+    const isConfirmed = await confirmDiscard(t('calendar.editor.discardDraftTitle'));
     if (isConfirmed) {
       editor.discardChanges();
     }

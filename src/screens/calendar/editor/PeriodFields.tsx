@@ -1,7 +1,15 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {DateField, Field, Row, SegmentedControl, Text, useFontScale} from '../../../components';
+import {
+  DateField,
+  Field,
+  Row,
+  SegmentedControl,
+  Text,
+  useFontScale,
+  SearchableChoiceField,
+} from '../../../components';
 import {
   countSeriesEvents,
   EVENT_DATE_LIMITS,
@@ -16,7 +24,6 @@ import {
   getZoneRegion,
   searchTimeZones,
 } from '../../../domain/calendar/timeZones';
-import {SearchableChoiceField} from './SearchableChoiceField';
 
 const MIN_DATE_WIDTH = 148;
 const MIN_TIME_WIDTH = 144;

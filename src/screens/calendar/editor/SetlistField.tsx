@@ -1,10 +1,10 @@
 import {useField} from 'formik';
 import {sortBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
+import {SearchableChoiceField} from '../../../components';
 import {selectTable} from '../../../core/resources/resourceSelectors';
 import {createTextMatcher} from '../../../domain/searchText';
 import {useAppSelector} from '../../../hooks';
-import {SearchableChoiceField} from './SearchableChoiceField';
 
 export function SetlistField() {
   const {t} = useTranslation();

@@ -86,7 +86,12 @@ function FeedLink({feedUrl, onRevoke}: {feedUrl: string; onRevoke(): Promise<voi
 
   return (
     <>
-      <Text variant="caption" selectable style={styles.link}>
+      <Text
+        variant="caption"
+        selectable
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.link}>
         {feedUrl}
       </Text>
       <Row isWrapping>

@@ -6,7 +6,7 @@ import {decodeMentions, parseMessageText} from '../../../domain/chat/messageText
 import {
   useAction,
   useAppDispatch,
-  useConfirm,
+  useConfirmDiscard,
   useMemberNames,
   useUnsavedChangesGuard,
 } from '../../../hooks';
@@ -23,7 +23,7 @@ interface MessageEditorProps {
 export function MessageEditor({channel, message, onEnd}: MessageEditorProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const {runAction, isRunning} = useAction();
   const initialText = decodeMentions(message.text, useMemberNames().getFullName);
   const [text, setText] = useState(initialText);
@@ -37,14 +37,7 @@ export function MessageEditor({channel, message, onEnd}: MessageEditorProps) {
   useUnsavedChangesGuard(hasChanges);
 
   async function cancelEdit() {
-    const canDiscard =
-      !hasChanges ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        text: t('common.discardText'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-      }));
+    const canDiscard = !hasChanges || (await confirmDiscard());
     if (canDiscard) {
       onEnd();
     }

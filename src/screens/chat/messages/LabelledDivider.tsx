@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Row, Text} from '../../../components';
+import {flexStyles, Row, Text} from '../../../components';
 import {createStyles} from '../../../theme';
 
 export function LabelledDivider({
@@ -16,6 +16,8 @@ export function LabelledDivider({
       {line}
       <Text
         variant="micro"
+        align="center"
+        style={flexStyles.shrink}
         weight={isAccented ? 'semiBold' : 'medium'}
         color={isAccented ? 'primary' : 'textMuted'}>
         {label}

@@ -86,8 +86,15 @@ export const MessageRowView = memo(function MessageRowContent(props: MessageRowV
   return (
     <View>
       <View style={styles.dividers}>
-        {startsDay && <LabelledDivider label={formatDay(message.createdAt)} />}
-        {startsUnread && <LabelledDivider isAccented label={t('chat.newMessages')} />}
+        {(startsDay || startsUnread) && (
+          <LabelledDivider
+            isAccented={startsUnread}
+            label={joinDetails(
+              startsDay && formatDay(message.createdAt),
+              startsUnread && t('chat.newMessages'),
+            )}
+          />
+        )}
       </View>
       <View style={[styles.row, startsGroup && styles.groupStart, isFocused && styles.focused]}>
         {!isOwn && (
