@@ -36,6 +36,7 @@ export {OutboxStatus} from './feedback/OutboxStatus';
 export {Skeleton} from './feedback/Skeleton';
 export {Toasts} from './feedback/Toasts';
 export {EditorScreen} from './forms/EditorScreen';
+export {EmailLinkRequest} from './forms/EmailLinkRequest';
 export {FormDateField, FormError, FormTextField} from './forms/FormFields';
 export {createIntegerTextSchema, createTextSchema} from './forms/schemas';
 export {useForm} from './forms/useForm';

@@ -1,38 +1,22 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import * as yup from 'yup';
-import {Banner, EditorScreen, useForm} from '../../components';
+import {EditorScreen, useForm, EmailLinkRequest} from '../../components';
 import {setPassword} from '../../core/account/accountThunks';
-import {requestEmailLink} from '../../core/session/emailLinkThunks';
 import {selectUser} from '../../core/session/sessionSlice';
-import {
-  showToast,
-  useAction,
-  useAppDispatch,
-  useAppSelector,
-  useUnsavedChangesGuard,
-} from '../../hooks';
+import {showToast, useAppDispatch, useAppSelector, useUnsavedChangesGuard} from '../../hooks';
 import {AuthLink, AuthText} from './AuthScreen';
 import {currentPasswordSchema, newPasswordSchema, PasswordField} from './fields';
 
 function PasswordResetLink({email}: {email: string}) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const {runAction} = useAction();
-  const [isLinkSent, setIsLinkSent] = useState(false);
-  async function requestResetLink() {
-    setIsLinkSent(await runAction(() => dispatch(requestEmailLink(email, true))));
-  }
-  return isLinkSent ? (
-    <Banner
-      tone="success"
-      icon="email-fast-outline"
-      title={t('auth.checkEmail')}
-      text={t('auth.linkSent', {email})}
+  return (
+    <EmailLinkRequest
+      email={email}
+      isPasswordReset
+      renderPrompt={requestLink => <AuthLink label={t('auth.forgot')} onPress={requestLink} />}
     />
-  ) : (
-    <AuthLink label={t('auth.forgot')} onPress={requestResetLink} />
   );
 }
 
